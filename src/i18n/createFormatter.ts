@@ -1,0 +1,124 @@
+import { MILLISECONDS_PER_DAY, toEpochDay } from '../domain/dates/epochDay';
+import { addDays, getYear } from '../domain/dates/localDate';
+import { createYearMonth, getYearMonth } from '../domain/dates/months';
+import type { DateRange, LocalDate, LocalTime, YearMonth } from '../domain/dates/types';
+import type { TimeRange } from '../domain/schedule/types';
+
+/** The examples are for `en-GB`. */
+const DATE_STYLES = {
+  /** 2 March */
+  dayMonth: { day: 'numeric', month: 'long' },
+  /** 2 Mar */
+  dayMonthShort: { day: 'numeric', month: 'short' },
+  /** 2 March 2027 */
+  date: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** 2 Mar 2027 */
+  dateShort: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** Tuesday 2 March */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Tue 2 Mar */
+  weekdayDayMonthShort: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Tuesday, 2 March 2027 */
+  weekdayDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** Tue, 2 Mar 2027 */
+  weekdayDateShort: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+const RANGE_START_STYLES = { date: 'dayMonth', dateShort: 'dayMonthShort' } as const;
+const DAY_NUMBER_PATTERN = /\d+\.?/;
+const REFERENCE_SUNDAY: LocalDate = '2023-12-31';
+
+export type DateStyle = keyof typeof DATE_STYLES;
+export type DateRangeStyle = 'dayMonth' | 'dayMonthShort' | 'date' | 'dateShort';
+
+/** Norwegian month and weekday names are lowercase: use `capitalizeText` where they start a line. */
+export type Formatter = {
+  formatDate: (date: LocalDate, style: DateStyle) => string;
+  /** "2–3 March", "28 February – 3 March", or one date when both ends are equal. */
+  formatDateRange: (range: DateRange, style: DateRangeStyle) => string;
+  /** "March 2027", capitalized. */
+  formatMonth: (month: YearMonth) => string;
+  /** `month` is 1 to 12. */
+  formatMonthName: (month: number, width: 'long' | 'short') => string;
+  /** `weekday` is ISO: Monday is 1. */
+  formatWeekday: (weekday: number, width: 'long' | 'short' | 'narrow') => string;
+  formatTime: (time: LocalTime) => string;
+  formatTimeRange: (range: TimeRange) => string;
+  formatNumber: (value: number, fractionDigits?: number) => string;
+  /** `percent` is 0 to 100, shown with one decimal. */
+  formatPercent: (percent: number) => string;
+};
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
+  const value = cache.get(key) ?? create();
+  cache.set(key, value);
+  return value;
+}
+
+/** Each `Intl` format is created once, on first use: a constructor call costs 2 to 5 ms on Android. */
+export function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
+  const dateFormats = new Map<string, Intl.DateTimeFormat>();
+  const numberFormats = new Map<string, Intl.NumberFormat>();
+
+  function getDateFormat(key: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    return getOrCreate(
+      dateFormats,
+      key,
+      () => new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...options, timeZone: 'UTC' }),
+    );
+  }
+
+  function formatWith(date: LocalDate, key: string, options: Intl.DateTimeFormatOptions): string {
+    return getDateFormat(key, options).format(toEpochDay(date) * MILLISECONDS_PER_DAY);
+  }
+
+  function formatDecimal(value: number, style: 'decimal' | 'percent', digits: number): string {
+    const options = { style, minimumFractionDigits: digits, maximumFractionDigits: digits };
+    const createFormat = (): Intl.NumberFormat => new Intl.NumberFormat(locale, options);
+    return getOrCreate(numberFormats, `${style}${digits}`, createFormat).format(value);
+  }
+
+  function formatDate(date: LocalDate, style: DateStyle): string {
+    return formatWith(date, style, DATE_STYLES[style]);
+  }
+
+  // Hermes has no dependable `formatRange`, so the range is assembled from its two ends.
+  function formatDateRange({ startDate, endDate }: DateRange, style: DateRangeStyle): string {
+    const endText = formatDate(endDate, style);
+    if (startDate === endDate) return endText;
+    if (getYearMonth(startDate) === getYearMonth(endDate)) {
+      const startDay = DAY_NUMBER_PATTERN.exec(formatDate(startDate, style))?.[0];
+      return endText.replace(DAY_NUMBER_PATTERN, (endDay) => `${startDay}–${endDay}`);
+    }
+    const hasYear = style === 'date' || style === 'dateShort';
+    const isSameYear = getYear(startDate) === getYear(endDate);
+    const startStyle = hasYear && isSameYear ? RANGE_START_STYLES[style] : style;
+    return `${formatDate(startDate, startStyle)} – ${endText}`;
+  }
+
+  function formatTime(time: LocalTime): string {
+    const hour = uses24HourClock ? '2-digit' : 'numeric';
+    const hourCycle = uses24HourClock ? 'h23' : 'h12';
+    const format = getDateFormat('time', { hour, minute: '2-digit', hourCycle });
+    return format.format(Date.parse(`1970-01-01T${time}:00Z`));
+  }
+
+  return {
+    formatDate,
+    formatDateRange,
+    formatMonth: (month) =>
+      capitalizeText(formatWith(`${month}-01`, 'monthYear', { month: 'long', year: 'numeric' })),
+    formatMonthName: (month, width) =>
+      formatWith(`${createYearMonth(2024, month)}-01`, `month-${width}`, { month: width }),
+    formatWeekday: (weekday, width) =>
+      formatWith(addDays(REFERENCE_SUNDAY, weekday), `weekday-${width}`, { weekday: width }),
+    formatTime,
+    formatTimeRange: ({ startTime, endTime }) => `${formatTime(startTime)}–${formatTime(endTime)}`,
+    formatNumber: (value, fractionDigits = 0) => formatDecimal(value, 'decimal', fractionDigits),
+    formatPercent: (percent) => formatDecimal(percent / 100, 'percent', 1),
+  };
+}

@@ -1,0 +1,3 @@
+import type { deviations as english } from '../en/deviations';
+
+export const deviations: typeof english = {};

@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import type { Localization } from './createLocalization';
+
+export const LocalizationContext = createContext<Localization | null>(null);
+
+export function useLocalization(): Localization {
+  const localization = useContext(LocalizationContext);
+  if (!localization) throw new Error('useLocalization was called outside LocalizationContext');
+  return localization;
+}
