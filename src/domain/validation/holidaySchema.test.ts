@@ -1,0 +1,200 @@
+import { type } from 'arktype';
+import { holidayPeriodSchema } from './holidayPeriodSchema';
+import { holidayRuleSchema } from './holidayRuleSchema';
+import { holidayListSchema, holidaySchema } from './holidaySchema';
+import { toValidationCode } from './validationCode';
+
+const WEEKS = { type: 'iso_weeks', startWeek: 8, endWeek: 8, startOffsetDays: 0 };
+const EASTER = { type: 'easter', startOffsetDays: -8, endOffsetDays: 1 };
+const NTH_WEEKDAY = { ...EASTER, type: 'nth_weekday', month: 5, weekday: 1, ordinal: -1 };
+const DAYTIME = { startTime: '09:00', endTime: '19:00' };
+const RULE = {
+  firstYear: null,
+  lastYear: null,
+  dateRule: WEEKS,
+  assignment: 'A',
+  split: null,
+  visitTimes: null,
+};
+const PERIOD = {
+  year: 2027,
+  startDate: '2027-12-20',
+  endDate: '2028-01-01',
+  firstParent: 'A',
+  splitDate: null,
+};
+
+function listErrors(result) {
+  if (!(result instanceof type.errors)) return [];
+  return [...result].map((error) => `${error.path.join('.')}: ${toValidationCode(error.message)}`);
+}
+
+function createFixedDates(startMonthDay, endMonthDay) {
+  return { type: 'fixed_dates', startMonthDay, endMonthDay };
+}
+
+function createHoliday(kind, fields = {}) {
+  return { kind, name: null, rules: [], periods: [], ...fields };
+}
+
+describe('holidayRuleSchema', () => {
+  test.each([
+    { ...WEEKS, startWeek: 1, endWeek: 53 },
+    { ...WEEKS, startOffsetDays: -2 },
+    { ...WEEKS, startOffsetDays: -3 },
+    { ...EASTER, startOffsetDays: -70, endOffsetDays: 70 },
+    { ...EASTER, startOffsetDays: 39, endOffsetDays: 39 },
+    { ...NTH_WEEKDAY, ordinal: 4 },
+    createFixedDates('02-29', '02-29'),
+    createFixedDates('04-01', '09-30'),
+    createFixedDates('10-01', '03-31'),
+  ])('accepts the date rule %j', (dateRule) => {
+    expect(listErrors(holidayRuleSchema({ ...RULE, dateRule }))).toEqual([]);
+  });
+
+  test.each([
+    [{ ...WEEKS, startWeek: 0 }, 'startWeek: weekOutOfRange'],
+    [{ ...WEEKS, endWeek: 54 }, 'endWeek: weekOutOfRange'],
+    [{ ...WEEKS, endWeek: 8.5 }, 'endWeek: weekOutOfRange'],
+    [{ ...WEEKS, startWeek: 9 }, 'endWeek: endWeekBeforeStartWeek'],
+    [{ ...WEEKS, startOffsetDays: -1 }, 'startOffsetDays: invalidValue'],
+    [{ ...EASTER, startOffsetDays: -71 }, 'startOffsetDays: offsetOutOfRange'],
+    [{ ...EASTER, endOffsetDays: 71 }, 'endOffsetDays: offsetOutOfRange'],
+    [{ ...EASTER, startOffsetDays: 2 }, 'endOffsetDays: endBeforeStart'],
+    [{ ...NTH_WEEKDAY, startOffsetDays: 2 }, 'endOffsetDays: endBeforeStart'],
+    [{ ...NTH_WEEKDAY, ordinal: 5 }, 'ordinal: invalidValue'],
+    [{ ...NTH_WEEKDAY, month: 13 }, 'month: invalidValue'],
+    [createFixedDates('02-30', '03-05'), 'startMonthDay: invalidValue'],
+    [createFixedDates('04-01', '10-01'), 'endMonthDay: fixedDatesTooLong'],
+    [createFixedDates('10-01', '04-01'), 'endMonthDay: fixedDatesTooLong'],
+  ])('rejects the date rule %j with %s', (dateRule, expectedError) => {
+    const result = holidayRuleSchema({ ...RULE, dateRule });
+    expect(listErrors(result)).toEqual([`dateRule.${expectedError}`]);
+  });
+
+  test.each([
+    { firstYear: 1990, lastYear: 2099 },
+    { firstYear: 2027, lastYear: 2027 },
+    { visitTimes: { startTime: '09:00', endTime: '09:01' } },
+    { split: { type: 'fixed_date', monthDay: '12-28' } },
+  ])('accepts %j', (fields) => {
+    expect(listErrors(holidayRuleSchema({ ...RULE, ...fields }))).toEqual([]);
+  });
+
+  test.each([
+    [{ firstYear: 1989 }, 'firstYear: yearOutOfRange'],
+    [{ lastYear: 2100 }, 'lastYear: yearOutOfRange'],
+    [{ firstYear: 2028, lastYear: 2027 }, 'lastYear: lastYearBeforeFirstYear'],
+    [{ visitTimes: { ...DAYTIME, endTime: '09:00' } }, 'visitTimes.endTime: endTimeNotAfterStart'],
+    [{ visitTimes: DAYTIME, split: { type: 'half' } }, 'split: daytimeHolidayWithNights'],
+  ])('rejects %j with %s', (fields, expectedError) => {
+    expect(listErrors(holidayRuleSchema({ ...RULE, ...fields }))).toEqual([expectedError]);
+  });
+});
+
+describe('holidayPeriodSchema', () => {
+  test.each([
+    { endDate: '2027-12-20' },
+    { endDate: '2028-12-19' },
+    { splitDate: '2027-12-21' },
+    { splitDate: '2028-01-01' },
+  ])('accepts %j', (fields) => {
+    expect(listErrors(holidayPeriodSchema({ ...PERIOD, ...fields }))).toEqual([]);
+  });
+
+  test.each([
+    [{ endDate: '2027-12-19' }, 'endDate: endBeforeStart'],
+    [{ endDate: '2028-12-20' }, 'endDate: rangeTooLong'],
+    [{ splitDate: '2027-12-20' }, 'splitDate: splitOutsidePeriod'],
+    [{ splitDate: '2028-01-02' }, 'splitDate: splitOutsidePeriod'],
+    [{ year: 2100 }, 'year: yearOutOfRange'],
+  ])('rejects %j with %s', (fields, expectedError) => {
+    expect(listErrors(holidayPeriodSchema({ ...PERIOD, ...fields }))).toEqual([expectedError]);
+  });
+});
+
+describe('holidaySchema', () => {
+  function createPeriod(startDate, endDate) {
+    return { ...PERIOD, startDate, endDate };
+  }
+
+  test.each([
+    ['christmas', [createPeriod('2027-11-01', '2027-12-26')]],
+    ['christmas', [createPeriod('2028-01-31', '2028-01-31')]],
+    ['winter', [createPeriod('2027-12-31', '2028-01-05')]],
+    [
+      'summer',
+      [createPeriod('2027-07-01', '2027-07-07'), createPeriod('2027-07-08', '2027-07-09')],
+    ],
+  ])('accepts %s with the periods %j', (kind, periods) => {
+    expect(listErrors(holidaySchema(createHoliday(kind, { periods })))).toEqual([]);
+  });
+
+  test.each([
+    ['christmas', createPeriod('2027-10-31', '2027-12-26'), 'christmasStartOutOfRange'],
+    ['christmas', createPeriod('2028-02-01', '2028-02-02'), 'christmasStartOutOfRange'],
+    ['winter', createPeriod('2028-01-01', '2028-01-05'), 'periodOutsideYear'],
+  ])('rejects %s with the period %j as %s', (kind, period, expectedCode) => {
+    const result = holidaySchema(createHoliday(kind, { periods: [period] }));
+    expect(listErrors(result)).toEqual([`periods.0.startDate: ${expectedCode}`]);
+  });
+
+  test('rejects periods that share one night', () => {
+    const periods = [PERIOD, createPeriod('2027-12-10', '2027-12-20')];
+    const result = holidaySchema(createHoliday('winter', { periods }));
+    expect(listErrors(result)).toEqual(['periods.1.startDate: periodOverlap']);
+  });
+
+  test('rejects a second Christmas period in one year', () => {
+    const periods = [PERIOD, createPeriod('2027-12-01', '2027-12-02')];
+    const result = holidaySchema(createHoliday('christmas', { periods }));
+    expect(listErrors(result)).toEqual(['periods.1.startDate: christmasYearTaken']);
+  });
+
+  test('rejects a period of a daytime holiday', () => {
+    const fields = { rules: [{ ...RULE, visitTimes: DAYTIME }], periods: [PERIOD] };
+    const result = holidaySchema(createHoliday('winter', fields));
+    expect(listErrors(result)).toEqual(['periods: daytimeHolidayWithNights']);
+  });
+
+  test('rejects a summer block that starts before Monday', () => {
+    const rules = [{ ...RULE, dateRule: { ...WEEKS, startOffsetDays: -3 } }];
+    const result = holidaySchema(createHoliday('summer', { rules }));
+    expect(listErrors(result)).toEqual(['rules.0.dateRule.startOffsetDays: invalidValue']);
+  });
+
+  test('trims a custom name before checking its length', () => {
+    const result = holidaySchema(createHoliday('custom', { name: ` ${'x'.repeat(40)} ` }));
+    expect(result.name).toHaveLength(40);
+  });
+
+  test.each([
+    ['custom', null, 'nameRequired'],
+    ['custom', '  ', 'nameRequired'],
+    ['custom', 'x'.repeat(41), 'nameTooLong'],
+    ['easter', 'Easter', 'invalidValue'],
+  ])('rejects %s named %j as %s', (kind, name, expectedCode) => {
+    const result = holidaySchema(createHoliday(kind, { name }));
+    expect(listErrors(result)).toEqual([`name: ${expectedCode}`]);
+  });
+});
+
+describe('holidayListSchema', () => {
+  const builtInHolidays = ['christmas', 'winter', 'autumn', 'easter', 'summer'].map((kind) =>
+    createHoliday(kind),
+  );
+
+  test('accepts several custom holidays', () => {
+    const custom = createHoliday('custom', { name: 'Birthday' });
+    expect(listErrors(holidayListSchema([custom, custom, ...builtInHolidays]))).toEqual([]);
+  });
+
+  test('rejects a second holiday of a built-in kind', () => {
+    const result = holidayListSchema([...builtInHolidays, createHoliday('easter')]);
+    expect(listErrors(result)).toEqual(['5.kind: holidayKindTaken']);
+  });
+
+  test('rejects a list that lacks a built-in kind', () => {
+    expect(listErrors(holidayListSchema(builtInHolidays.slice(1)))).toEqual([': invalidValue']);
+  });
+});
