@@ -1,0 +1,59 @@
+import { and, eq, gte, inArray, lte, ne } from 'drizzle-orm';
+import type { StoredDeviation } from '../../domain/schedule/storedTypes';
+import { RuleViolationError } from '../../domain/validation/validationCode';
+import type { Database } from '../Database';
+import { runRecordedWrite } from '../runRecordedWrite';
+import { deviationsTable } from '../schema/recordTables';
+
+/** Sorted by `startDate`. */
+export function listDeviations(database: Database, childId: string): StoredDeviation[] {
+  return database
+    .select()
+    .from(deviationsTable)
+    .where(eq(deviationsTable.childId, childId))
+    .orderBy(deviationsTable.startDate)
+    .all();
+}
+
+/** Inserts or updates all of `deviations`, or none: an overlap throws `RuleViolationError`. */
+export function saveDeviations(database: Database, deviations: StoredDeviation[]): void {
+  runRecordedWrite(database, (transaction) => {
+    for (const deviation of deviations) {
+      transaction
+        .insert(deviationsTable)
+        .values(deviation)
+        .onConflictDoUpdate({ target: deviationsTable.id, set: deviation })
+        .run();
+    }
+    // Checked after every write, so that one row can move into dates that another one leaves.
+    for (const deviation of deviations) assertNoOverlap(transaction, deviation);
+  });
+}
+
+export function deleteDeviations(database: Database, deviationIds: string[]): void {
+  runRecordedWrite(database, (transaction) => {
+    transaction.delete(deviationsTable).where(inArray(deviationsTable.id, deviationIds)).run();
+  });
+}
+
+function assertNoOverlap(transaction: Database, deviation: StoredDeviation): void {
+  const { id, childId, startDate, endDate } = deviation;
+  const overlapping = transaction
+    .select({ id: deviationsTable.id })
+    .from(deviationsTable)
+    .where(
+      and(
+        eq(deviationsTable.childId, childId),
+        lte(deviationsTable.startDate, endDate),
+        gte(deviationsTable.endDate, startDate),
+        ne(deviationsTable.id, id),
+      ),
+    )
+    .get();
+  if (overlapping) {
+    throw new RuleViolationError(
+      'deviationOverlap',
+      `startDate ${startDate} to endDate ${endDate} overlaps deviation ${overlapping.id}`,
+    );
+  }
+}
