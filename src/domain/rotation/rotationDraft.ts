@@ -1,0 +1,114 @@
+import { toEpochDay } from '../dates/epochDay';
+import type { LocalDate, LocalTime } from '../dates/types';
+import { getWeekday, getWeekStart, MONDAY } from '../dates/weeks';
+import type { ParentSlot } from '../family/parentSlot';
+import { listCycleParents } from '../schedule/listCycleParents';
+import type { StoredRotation } from '../schedule/storedTypes';
+import type { Rotation, RotationCycle } from '../schedule/types';
+import { cycleLengthSchema } from '../validation/rotationSchema';
+import { getCyclePattern, getFirstParent, swapParents } from './cycleOperations';
+import { createTemplateCycle, getCycleName, type CycleName, type TemplateId } from './templates';
+
+/** The state of the rotation editor. */
+export type RotationDraft = {
+  cycle: RotationCycle;
+  handoverTime: LocalTime | null;
+  /** The date from which templates start. A `custom` one starts on the Monday on or before it. */
+  chosenDate: LocalDate;
+  /** Null unless the user chose Custom, whose grid has any length and starts on any weekday. */
+  customGrid: {
+    /** As typed: `cycle` keeps its last valid length while this is out of range. */
+    cycleLength: number;
+    /** The nights that a shorter length cut off, restored when the length grows again. */
+    removedNights: ParentSlot[];
+  } | null;
+};
+
+function createCustomGrid(cycle: RotationCycle): RotationDraft['customGrid'] {
+  return { cycleLength: getCyclePattern(cycle).length, removedNights: [] };
+}
+
+/** One week each, from the Monday of the week of `today`. */
+export function createDefaultDraft(today: LocalDate): RotationDraft {
+  const chosenDate = getWeekStart(today, MONDAY);
+  const cycle = createTemplateCycle('oneWeek', chosenDate);
+  return { cycle, handoverTime: null, chosenDate, customGrid: null };
+}
+
+export function createDraft(rotation: StoredRotation, today: LocalDate): RotationDraft {
+  const { id, createdAt, updatedAt, validFrom, handoverTime, ...cycle } = rotation;
+  const weekday = 'handoverWeekday' in cycle ? cycle.handoverWeekday : MONDAY;
+  const firstDate = validFrom !== null && validFrom > today ? validFrom : today;
+  return {
+    cycle,
+    handoverTime,
+    chosenDate: getWeekStart(firstDate, weekday),
+    customGrid: getCycleName(cycle) === 'custom' ? createCustomGrid(cycle) : null,
+  };
+}
+
+export function toRotation(draft: RotationDraft, validFrom: LocalDate | null): Rotation {
+  return { ...draft.cycle, handoverTime: draft.handoverTime, validFrom };
+}
+
+export function getDraftName(draft: RotationDraft): CycleName {
+  return draft.customGrid ? 'custom' : getCycleName(draft.cycle);
+}
+
+/** A weekends-of-the-month pattern opens with the weekend, so its first parent has fewer nights. */
+function isLedByParentA(cycle: RotationCycle): boolean {
+  return getFirstParent(cycle) === (cycle.type === 'monthly_weekends' ? 'B' : 'A');
+}
+
+/** The cycle that choosing `templateId` gives: it keeps the draft's date and leading parent. */
+export function getTemplateCycle(draft: RotationDraft, templateId: TemplateId): RotationCycle {
+  if (getDraftName(draft) === templateId) return draft.cycle;
+  const cycle = createTemplateCycle(templateId, draft.chosenDate);
+  return isLedByParentA(draft.cycle) ? cycle : swapParents(cycle);
+}
+
+export function selectTemplate(draft: RotationDraft, templateId: TemplateId): RotationDraft {
+  return { ...draft, cycle: getTemplateCycle(draft, templateId), customGrid: null };
+}
+
+/** Copies the nights of the current cycle into a grid that the user can change freely. */
+export function selectCustomGrid(draft: RotationDraft): RotationDraft {
+  if (draft.customGrid) return draft;
+  const startDate = 'startDate' in draft.cycle ? draft.cycle.startDate : draft.chosenDate;
+  const startDay = toEpochDay(startDate);
+  const endDay = startDay + getCyclePattern(draft.cycle).length - 1;
+  const pattern = listCycleParents(draft.cycle, { startDay, endDay });
+  const cycle: RotationCycle = { type: 'custom', startDate, pattern };
+  return { ...draft, cycle, customGrid: createCustomGrid(cycle) };
+}
+
+/** The handover weekday follows the start date until the user sets a different one. */
+export function setStartDate(draft: RotationDraft, date: LocalDate): RotationDraft {
+  const { cycle } = draft;
+  if (cycle.type === 'custom') {
+    const startDate = draft.customGrid ? date : getWeekStart(date, MONDAY);
+    return { ...draft, chosenDate: date, cycle: { ...cycle, startDate } };
+  }
+  if (!('startParent' in cycle)) return { ...draft, chosenDate: date };
+
+  const followsStartDate = cycle.handoverWeekday === getWeekday(cycle.startDate);
+  const handoverWeekday = followsStartDate ? getWeekday(date) : cycle.handoverWeekday;
+  return { ...draft, chosenDate: date, cycle: { ...cycle, startDate: date, handoverWeekday } };
+}
+
+/** Added nights go to the parent of the last night. */
+export function setCycleLength(draft: RotationDraft, cycleLength: number): RotationDraft {
+  const { cycle, customGrid } = draft;
+  if (cycle.type !== 'custom' || !customGrid) return draft;
+  if (!cycleLengthSchema.allows(cycleLength)) {
+    return { ...draft, customGrid: { ...customGrid, cycleLength } };
+  }
+  const nights = [...cycle.pattern, ...customGrid.removedNights];
+  const lastParent = nights[nights.length - 1] ?? 'A';
+  const pattern = Array.from({ length: cycleLength }, (_, index) => nights[index] ?? lastParent);
+  return {
+    ...draft,
+    cycle: { ...cycle, pattern },
+    customGrid: { cycleLength, removedNights: nights.slice(cycleLength) },
+  };
+}
