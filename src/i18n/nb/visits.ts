@@ -1,3 +1,35 @@
 import type { visits as english } from '../en/visits';
 
-export const visits: typeof english = {};
+export const visits: typeof english = {
+  title: 'Dagsamvær',
+  add: 'Legg til dagsamvær',
+  footer: 'Dagsamvær vises i kalenderen og teller aldri som netter. Det utgår i ferier.',
+  empty: {
+    title: 'Ingen dagsamvær',
+    message: 'Legg til fast samvær uten overnatting, for eksempel middag hver onsdag.',
+  },
+  everyWeek: 'Hver {{weekday}}',
+  everyOtherWeek: 'Annenhver {{weekday}}',
+  form: {
+    addTitle: 'Nytt dagsamvær',
+    editTitle: 'Endre dagsamvær',
+    parent: 'Hos',
+    startDate: 'Første gang',
+    interval: 'Gjentas',
+    weekly: 'Hver uke',
+    fortnightly: 'Annenhver uke',
+    startTime: 'Fra',
+    endTime: 'Til',
+    endDate: 'Siste dag',
+    nextVisits: 'Neste samvær',
+    noVisits: 'Ingen samvær de neste 12 ukene.',
+    skipped: 'Utgår: allerede hos {{name}}',
+    stop: 'Avslutt fra i dag',
+    stopTitle: 'Avslutte dette samværet?',
+    stopMessage: 'Samvær før i dag blir stående i kalenderen.',
+    stopConfirm: 'Avslutt',
+    remove: 'Slett fra alle datoer',
+    removeTitle: 'Slette dette samværet?',
+    removeMessage: '{{description}} hos {{name}} fjernes fra alle datoer.',
+  },
+};
