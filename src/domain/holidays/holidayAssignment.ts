@@ -1,0 +1,25 @@
+import { getOtherParent, type ParentSlot } from '../family/parentSlot';
+import type { HolidayAssignment } from '../schedule/types';
+
+export type AssignmentMode = 'alternate' | 'fixed' | 'previous_night';
+
+export function getAssignmentMode(assignment: HolidayAssignment): AssignmentMode {
+  if (assignment === 'previous_night') return assignment;
+  return assignment === 'A' || assignment === 'B' ? 'fixed' : 'alternate';
+}
+
+/** The assignment in `mode` that makes `parent` the first parent in `year`. */
+export function createAssignment(
+  mode: AssignmentMode,
+  parent: ParentSlot,
+  year: number,
+): HolidayAssignment {
+  switch (mode) {
+    case 'previous_night':
+      return mode;
+    case 'fixed':
+      return parent;
+    case 'alternate':
+      return `alternate_even_${year % 2 === 0 ? parent : getOtherParent(parent)}`;
+  }
+}
