@@ -1,3 +1,69 @@
 import type { documents as english } from '../en/documents';
 
-export const documents: typeof english = {};
+export const documents: typeof english = {
+  titles: { calendar: 'Samværskalender', report: 'Samværsrapport', csv: 'Netter' },
+  created: 'Laget {{date}}',
+  pageNumber: 'Side {{page}} av {{total}}',
+  continued: '{{title}}, fortsatt',
+  planOnly: 'Bare planen: avvik vises ikke',
+  weekShort: 'Uke',
+  fromTime: 'fra {{time}}',
+  legend: {
+    nights: 'Hver dato viser hvor barnet sover den natten',
+    deviation: 'Avvik fra planen',
+    visit: 'Dagsamvær',
+    holiday: 'Ferie eller merkedag',
+  },
+  deviations: {
+    title: 'Avvik',
+    dates: 'Datoer',
+    planned: 'Planlagt',
+    actual: 'Faktisk',
+    days: 'Dager',
+    noPlan: 'Ingen plan',
+    bothParents: 'Delt',
+  },
+  report: {
+    planned: 'Planlagt',
+    deviationDays: 'Ekstra dager fra avvik',
+    net_one: 'Netto forskjell: {{name}} har {{count}} ekstra dag mer',
+    net_other: 'Netto forskjell: {{name}} har {{count}} ekstra dager mer',
+    netEven: 'Ingen netto forskjell i ekstra dager',
+    method:
+      'En dato teller for forelderen barnet sover hos den natten; dagsamvær telles ikke. Faktiske netter følger planen der det ikke er registrert avvik. Tallene bygger på den ene forelderens egne registreringer.',
+    future:
+      'Netter etter {{date}} ligger fram i tid: de viser planen og avvik som er registrert på forhånd.',
+    nightsByMonth: 'Netter per måned',
+    month: 'Måned',
+    plannedWith: '{{name}}, planlagt',
+    actualWith: '{{name}}, faktisk',
+    total: 'Sum',
+    reason: 'Årsak',
+    entered: 'Registrert',
+    lastEdited: 'Sist endret',
+    deviationRemark:
+      'Dager teller bare datoene i perioden som avviker fra planen. Klokkeslettene er fra telefonens klokke.',
+    noDeviations: 'Det er ikke registrert avvik i denne perioden.',
+    notes: 'Notater',
+    date: 'Dato',
+    noteTitle: 'Tittel',
+  },
+  events: {
+    stay: '{{child}} hos {{name}}',
+    handover: 'Overlevering: {{child}} til {{name}}',
+    visit: 'Dagsamvær: {{child}} med {{name}}',
+    reminder: 'I morgen: {{child}} skal til {{name}}',
+  },
+  csv: {
+    date: 'Dato',
+    weekday: 'Ukedag',
+    week: 'Uke',
+    planned: 'Planlagt hos',
+    actual: 'Faktisk hos',
+    deviation: 'Avvik',
+    handover: 'Overlevering',
+    handoverTime: 'Klokkeslett for overlevering',
+    holiday: 'Ferie',
+    visits: 'Dagsamvær',
+  },
+};
