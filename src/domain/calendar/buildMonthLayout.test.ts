@@ -1,0 +1,85 @@
+import {
+  buildCustomCycle,
+  buildCyclePlan,
+  buildFixedDates,
+  buildHoliday,
+  buildHolidayRule,
+  buildPeriod,
+  buildPlan,
+} from '../../../test/support/scheduleBuilders';
+import { resolveDays } from '../schedule/resolveDays';
+import { buildMonthLayout, getMonthGridRange } from './buildMonthLayout';
+import { findRuns } from './findRuns';
+
+function buildRows(month, firstWeekday, plan = buildPlan()) {
+  return buildMonthLayout(month, firstWeekday, (range) => resolveDays(plan, [], range)).rows;
+}
+
+test.each([
+  ['2027-02', 1, 4],
+  ['2027-03', 1, 5],
+  ['2027-05', 1, 6],
+  ['2027-02', 7, 5],
+])('%s with first weekday %i has %i rows', (month, firstWeekday, expectedRowCount) => {
+  expect(buildRows(month, firstWeekday)).toHaveLength(expectedRowCount);
+});
+
+test('the grid range fills the first and last row', () => {
+  expect(getMonthGridRange('2027-01', 7)).toEqual({
+    startDate: '2026-12-27',
+    endDate: '2027-02-06',
+  });
+});
+
+test('marks the cells of the neighboring month', () => {
+  const cells = buildRows('2027-01', 1)[0].cells.slice(3, 5);
+  expect(cells).toMatchObject([
+    { dayOfMonth: 31, isInMonth: false },
+    { dayOfMonth: 1, isInMonth: true },
+  ]);
+});
+
+test.each([1, 6, 7])(
+  'a row that starts on weekday %i has the week number of its Thursday',
+  (firstWeekday) => {
+    expect(
+      buildRows('2027-01', firstWeekday)
+        .slice(0, 2)
+        .map((row) => row.weekNumber),
+    ).toEqual([53, 1]);
+  },
+);
+
+test('a band is open where its stay continues on another row', () => {
+  const plan = buildCyclePlan(buildCustomCycle('AABBAAA', '2027-03-01'));
+  expect(buildRows('2027-03', 1, plan)[0].bands).toEqual([
+    { parent: 'A', startColumn: 0, columnCount: 2, isStayStart: false, isStayEnd: true },
+    { parent: 'B', startColumn: 2, columnCount: 2, isStayStart: true, isStayEnd: true },
+    { parent: 'A', startColumn: 4, columnCount: 3, isStayStart: true, isStayEnd: false },
+  ]);
+});
+
+test('a holiday span continues across its split', () => {
+  const holiday = buildHoliday({
+    periods: [buildPeriod('2027-03-02', '2027-03-05', { splitDate: '2027-03-04' })],
+  });
+  const [row] = buildRows('2027-03', 1, buildPlan({ holidays: [holiday] }));
+  expect(row.holidaySpans).toEqual([{ holiday, startColumn: 1, columnCount: 4 }]);
+});
+
+test('a daytime holiday has a span', () => {
+  const visitTimes = { startTime: '09:00', endTime: '19:00' };
+  const holiday = buildHoliday({
+    rules: [buildHolidayRule(buildFixedDates('03-07', '03-07'), { visitTimes })],
+  });
+  const [row] = buildRows('2027-03', 1, buildPlan({ holidays: [holiday] }));
+  expect(row.holidaySpans).toEqual([{ holiday, startColumn: 6, columnCount: 1 }]);
+});
+
+test('findRuns groups only adjacent equal values', () => {
+  expect(findRuns([1, 3, 2, 5], (value) => value % 2)).toEqual([
+    { value: 1, startIndex: 0, length: 2 },
+    { value: 0, startIndex: 2, length: 1 },
+    { value: 1, startIndex: 3, length: 1 },
+  ]);
+});

@@ -1,0 +1,74 @@
+import {
+  buildCustomCycle,
+  buildDeviation,
+  buildPlan,
+  buildRotation,
+  buildVisitRule,
+} from '../../../test/support/scheduleBuilders';
+import { resolveDays } from '../schedule/resolveDays';
+import { getCurrentStay } from './getCurrentStay';
+
+/** B has the nights from Monday 11 January 2027, and A from Monday 18 January. */
+function buildWeeklyPlan(handoverTime) {
+  return buildPlan({
+    rotations: [buildRotation(buildCustomCycle('AAAAAAA BBBBBBB'), { handoverTime })],
+  });
+}
+
+function getStay(plan, date, time, deviations = []) {
+  return getCurrentStay(date, time, (range) => resolveDays(plan, deviations, range));
+}
+
+test('names the parent and the next handover on an ordinary day', () => {
+  expect(getStay(buildWeeklyPlan('16:00'), '2027-01-08', '09:00')).toEqual({
+    parent: 'A',
+    isHandoverTimeUnknown: false,
+    activeVisit: null,
+    nextHandover: { date: '2027-01-11', time: '16:00', toParent: 'B' },
+  });
+});
+
+test('keeps the previous parent until the handover time', () => {
+  expect(getStay(buildWeeklyPlan('16:00'), '2027-01-11', '15:59')).toMatchObject({
+    parent: 'A',
+    nextHandover: { date: '2027-01-11', toParent: 'B' },
+  });
+});
+
+test('changes parent at the handover time', () => {
+  expect(getStay(buildWeeklyPlan('16:00'), '2027-01-11', '16:00')).toMatchObject({
+    parent: 'B',
+    nextHandover: { date: '2027-01-18', toParent: 'A' },
+  });
+});
+
+test('names the parent of the coming night on a handover day without a time', () => {
+  expect(getStay(buildWeeklyPlan(null), '2027-01-11', '07:00')).toMatchObject({
+    parent: 'B',
+    isHandoverTimeUnknown: true,
+  });
+});
+
+test('has no next handover when one parent has every night', () => {
+  expect(getStay(buildPlan(), '2027-01-11', '07:00').nextHandover).toBeNull();
+});
+
+test('finds a handover more than a year ahead', () => {
+  const deviations = [buildDeviation('2028-06-01', '2028-06-02')];
+  expect(getStay(buildPlan(), '2027-01-11', '07:00', deviations).nextHandover.date).toBe(
+    '2028-06-01',
+  );
+});
+
+test('is null when no parent has the night', () => {
+  expect(getStay(buildPlan({ rotations: [] }), '2027-01-11', '07:00')).toBeNull();
+});
+
+test.each([
+  ['17:29', null],
+  ['17:30', { parent: 'B', startTime: '17:30', endTime: '20:30' }],
+  ['20:30', null],
+])('the active visit at %s is %j', (time, expectedVisit) => {
+  const plan = buildPlan({ visitRules: [buildVisitRule('2027-01-13')] });
+  expect(getStay(plan, '2027-01-13', time).activeVisit).toEqual(expectedVisit);
+});
