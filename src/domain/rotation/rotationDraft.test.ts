@@ -1,0 +1,76 @@
+import { createPlanWithRows, ONE_WEEK_ROTATION } from '../../../test/support/planFixtures';
+import { getCyclePattern, swapParents } from './cycleOperations';
+import {
+  createDefaultDraft,
+  createDraft,
+  selectCustomGrid,
+  selectTemplate,
+  setCycleLength,
+  setStartDate,
+  toRotation,
+  type RotationDraft,
+} from './rotationDraft';
+
+const draft = createDefaultDraft('2027-03-10');
+const customDraft = selectCustomGrid(draft);
+
+function getNights({ cycle }: RotationDraft) {
+  return getCyclePattern(cycle).join('');
+}
+
+test('the default is one week each from the Monday of this week', () => {
+  expect(draft.cycle).toEqual({
+    type: 'one_week',
+    startDate: '2027-03-08',
+    startParent: 'A',
+    handoverWeekday: 1,
+  });
+});
+
+test('an unedited draft converts back to the stored rotation', () => {
+  const [storedRotation] = createPlanWithRows().rotations;
+  expect(toRotation(createDraft(storedRotation, '2027-03-10'), null)).toEqual(ONE_WEEK_ROTATION);
+});
+
+test('the handover weekday follows the start date', () => {
+  expect(setStartDate(draft, '2027-03-12').cycle).toMatchObject({ handoverWeekday: 5 });
+});
+
+test('a handover weekday that the user set stays when the start date changes', () => {
+  const fridayDraft = { ...draft, cycle: { ...ONE_WEEK_ROTATION, handoverWeekday: 5 } };
+  expect(setStartDate(fridayDraft, '2027-03-10').cycle).toMatchObject({ handoverWeekday: 5 });
+});
+
+test('a template stays on its weekdays when the start date changes', () => {
+  const templateDraft = selectTemplate(draft, 'everyWeekend');
+  expect(setStartDate(templateDraft, '2027-03-17').cycle).toMatchObject({
+    startDate: '2027-03-15',
+  });
+});
+
+test('a custom grid starts on the chosen date itself', () => {
+  expect(setStartDate(customDraft, '2027-03-17').cycle).toMatchObject({ startDate: '2027-03-17' });
+});
+
+test('choosing another template keeps the parent who starts', () => {
+  const swappedDraft = { ...draft, cycle: swapParents(draft.cycle) };
+  expect(getNights(selectTemplate(swappedDraft, 'fourThree'))).toBe('BBBBAAA');
+});
+
+test('choosing a template after weekends of the month keeps the parent with the most nights', () => {
+  expect(getNights(selectTemplate(selectTemplate(draft, 'oddWeekends'), 'fourThree'))).toBe(
+    'AAAABBB',
+  );
+});
+
+test('the custom grid opens with the nights of the current cycle', () => {
+  expect(getNights(customDraft)).toBe('AAAAAAABBBBBBB');
+});
+
+test('nights cut off by a shorter cycle return when it grows again', () => {
+  expect(getNights(setCycleLength(setCycleLength(customDraft, 1), 10))).toBe('AAAAAAABBB');
+});
+
+test.each([0, 57, 1.5, NaN])('a cycle length of %s leaves the nights alone', (cycleLength) => {
+  expect(getNights(setCycleLength(customDraft, cycleLength))).toBe('AAAAAAABBBBBBB');
+});
