@@ -1,0 +1,35 @@
+import { createCustomHoliday, createHoliday } from '../../../preview/scenarios/builders';
+import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
+import { addCustomHoliday, deleteCustomHoliday, reorderHolidays } from './holidayListEdits';
+
+const plan = createHolidayPlan([
+  createCustomHoliday('Birthday', []),
+  createHoliday('christmas', []),
+  createHoliday('summer', []),
+]);
+
+function listIds({ holidays }) {
+  return holidays.map(({ id }) => id);
+}
+
+test('adds a custom holiday after the custom ones and above the built-in ones', () => {
+  const updated = addCustomHoliday(plan, 'eid', 'Eid');
+  expect(listIds(updated)).toEqual(['Birthday', 'eid', 'christmas', 'summer']);
+});
+
+test('deletes a custom holiday', () => {
+  expect(listIds(deleteCustomHoliday(plan, 'Birthday'))).toEqual(['christmas', 'summer']);
+});
+
+test('refuses to delete a built-in holiday', () => {
+  expect(() => deleteCustomHoliday(plan, 'summer')).toThrow('built-in kind summer');
+});
+
+test('reorders the holidays', () => {
+  const holidayIds = ['summer', 'Birthday', 'christmas'];
+  expect(listIds(reorderHolidays(plan, holidayIds))).toEqual(holidayIds);
+});
+
+test('returns the same plan for the same order', () => {
+  expect(reorderHolidays(plan, ['Birthday', 'christmas', 'summer'])).toBe(plan);
+});

@@ -1,0 +1,65 @@
+import { createHoliday, createWeekRule } from '../../../preview/scenarios/builders';
+import { createHolidayPlan, createWriteContext } from '../../../test/support/createHolidayPlan';
+import { listYearPeriods, setYearPeriods } from './holidayPeriodEdits';
+
+const context = createWriteContext('2027-03-10');
+
+function createPeriod(startDate, endDate, firstParent, splitDate = null) {
+  return { year: Number(startDate.slice(0, 4)), startDate, endDate, firstParent, splitDate };
+}
+
+describe('listYearPeriods', () => {
+  test('gives a rule that splits in half as one period with a split date', () => {
+    const holiday = createHoliday('winter', [
+      createWeekRule(8, 8, 'B', { split: { type: 'half' } }),
+    ]);
+    expect(listYearPeriods(holiday, 2027, [])).toEqual([
+      createPeriod('2027-02-22', '2027-02-28', 'B', '2027-02-26'),
+    ]);
+  });
+
+  test('gives a rule that splits weekly as one period a week', () => {
+    const rule = createWeekRule(27, 29, 'A', { split: { type: 'weekly' } });
+    expect(listYearPeriods(createHoliday('summer', [rule]), 2027, [])).toEqual([
+      createPeriod('2027-07-05', '2027-07-11', 'A'),
+      createPeriod('2027-07-12', '2027-07-18', 'B'),
+      createPeriod('2027-07-19', '2027-07-25', 'A'),
+    ]);
+  });
+});
+
+describe('setYearPeriods', () => {
+  const period2026 = createPeriod('2026-02-23', '2026-03-01', 'B');
+  const plan = createHolidayPlan([
+    createHoliday('winter', [createWeekRule(8, 8, 'A')], [period2026]),
+  ]);
+
+  function setPeriods(year, periods) {
+    return setYearPeriods(plan, { holidayId: 'winter', year, periods }, context);
+  }
+
+  test('keeps the periods of other years', () => {
+    const period2027 = createPeriod('2027-03-01', '2027-03-07', 'A');
+    expect(setPeriods(2027, [period2027]).holidays[0].periods).toMatchObject([
+      period2026,
+      period2027,
+    ]);
+  });
+
+  test('replaces the periods of the year', () => {
+    const edited = { ...period2026, firstParent: 'A' };
+    expect(setPeriods(2026, [edited]).holidays[0].periods).toMatchObject([edited]);
+  });
+
+  test('removes the periods of the year when given none', () => {
+    expect(setPeriods(2026, []).holidays[0].periods).toEqual([]);
+  });
+
+  test('returns the same plan for an unedited period', () => {
+    expect(setPeriods(2026, [period2026])).toBe(plan);
+  });
+
+  test('returns the same plan for the dates that the rule already gives', () => {
+    expect(setPeriods(2027, [createPeriod('2027-02-22', '2027-02-28', 'A')])).toBe(plan);
+  });
+});
