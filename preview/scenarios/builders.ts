@@ -36,6 +36,8 @@ export type Scenario = Plan & {
   preferences: Partial<Preferences>;
   /** The creation date of the children and the plans. */
   createdDate: LocalDate;
+  /** Overrides the database's schema version. */
+  schemaVersion?: number;
 };
 
 export function createRotation(

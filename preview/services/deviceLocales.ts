@@ -10,4 +10,6 @@ export const DEVICE_LOCALES = {
 
 export type LocaleTag = keyof typeof DEVICE_LOCALES;
 
+export const LOCALE_TAGS = Object.keys(DEVICE_LOCALES) as LocaleTag[];
+
 export const DEFAULT_LOCALE_TAG: LocaleTag = 'en-GB';

@@ -1,6 +1,8 @@
 import { TextInput } from 'react-native';
 import initSqlJs from 'sql.js';
-import { SCENARIO_TODAY } from '../../preview/scenarios/builders';
+import { SCENARIO_TODAY, type Scenario } from '../../preview/scenarios/builders';
+import { createScenarioBytes } from '../../preview/scenarios/createScenarioBytes';
+import { getScenario, type ScenarioName } from '../../preview/scenarios/scenarios';
 import { createSqlJsDatabaseFile } from '../../preview/services/createSqlJsDatabaseFile';
 import {
   DEFAULT_LOCALE_TAG,
@@ -36,9 +38,9 @@ export type FakeDevice = {
   openConfirmation: (ConfirmationRequest & { resolve: (isConfirmed: boolean) => void }) | null;
 };
 
-export type FakeDeviceOptions = Partial<
+export type FakeServicesOptions = Partial<
   Pick<FakeDevice, 'now' | 'locale' | 'faults' | 'pickedFile'>
->;
+> & { scenario?: ScenarioName | Scenario };
 
 export function createPickedFile(text: string, byteCount = Buffer.byteLength(text)): PickedFile {
   return { byteCount, readText: async () => text };
@@ -53,7 +55,8 @@ function FakeTimePicker({ label, value, onChange, renderTrigger }: TimePickerPro
   );
 }
 
-export async function createFakeServices(options: FakeDeviceOptions = {}) {
+export async function createFakeServices(options: FakeServicesOptions = {}) {
+  const { scenario: scenarioOption = 'empty', ...deviceOptions } = options;
   const device: FakeDevice = {
     now: SCENARIO_TODAY,
     locale: DEFAULT_LOCALE_TAG,
@@ -66,13 +69,16 @@ export async function createFakeServices(options: FakeDeviceOptions = {}) {
     isSplashScreenVisible: true,
     systemBars: null,
     openConfirmation: null,
-    ...options,
+    ...deviceOptions,
   };
   const hasFault = (fault: Fault) => device.faults.includes(fault);
+  const sqlJs = await initSqlJs();
+  const scenario = getScenario(scenarioOption);
+  const initialBytes = scenario ? createScenarioBytes(sqlJs, scenario) : undefined;
   let idCount = 0;
 
   const services = {
-    databaseFile: createSqlJsDatabaseFile({ sqlJs: await initSqlJs(), hasFault }),
+    databaseFile: createSqlJsDatabaseFile({ sqlJs, initialBytes, hasFault }),
     files: {
       sharePdf: async (file) => {
         await applyShareFaults(hasFault);

@@ -1,0 +1,122 @@
+import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+import initSqlJs from 'sql.js';
+import { SCENARIO_TODAY, type Scenario } from '../../preview/scenarios/builders';
+import { createScenarioBytes } from '../../preview/scenarios/createScenarioBytes';
+import { LONG_NAMES, renameFamily } from '../../preview/scenarios/names';
+import type { ScenarioName } from '../../preview/scenarios/scenarios';
+import { DATABASE_STORAGE_KEY } from '../../preview/services/browserStorage';
+import type { LocaleTag } from '../../preview/services/deviceLocales';
+import type { Fault } from '../../preview/services/faults';
+import type { Localization } from '../../src/i18n/createLocalization';
+import { captureScreen, type CaptureOptions } from './captureScreen';
+
+const LAUNCH_TIMEOUT_MS = 60_000;
+
+type Settings = {
+  baseURL: string | undefined;
+  localeTag: LocaleTag;
+  hasLongNames: boolean;
+  localization: Localization;
+};
+
+type LaunchOptions = {
+  /** `YYYY-MM-DD` or `YYYY-MM-DDTHH:mm`. An empty string selects the browser's clock. */
+  now?: string;
+  faults?: Fault[];
+};
+
+export type SharedFile = { fileName: string; text: string };
+
+/** The user's steps in the preview, in the language of the running variant. */
+export class PreviewApp {
+  constructor(
+    private readonly page: Page,
+    private readonly settings: Settings,
+  ) {}
+
+  async launch(scenario: ScenarioName | Scenario, options: LaunchOptions = {}) {
+    const { now = SCENARIO_TODAY, faults = [] } = options;
+    const { localeTag, hasLongNames } = this.settings;
+    const parameters = new URLSearchParams({ locale: localeTag, now, faults: faults.join(',') });
+    if (typeof scenario === 'string') {
+      parameters.set('scenario', scenario);
+      if (hasLongNames && scenario !== 'specialNames') parameters.set('names', 'long');
+    } else {
+      await this.storeScenario(hasLongNames ? renameFamily(scenario, LONG_NAMES) : scenario);
+    }
+    await this.page.goto(`/?${parameters}`);
+    await this.waitForLaunch();
+  }
+
+  async relaunch() {
+    await this.page.reload();
+    await this.waitForLaunch();
+  }
+
+  /** Replaces the active faults, without a reload. */
+  async setFaults(faults: Fault[]) {
+    const url = new URL(this.page.url());
+    url.searchParams.set('faults', faults.join(','));
+    await this.page.evaluate((href) => history.replaceState(history.state, '', href), url.href);
+  }
+
+  /** Writes `screenshots/<variant>/<name>.png`, and checks for overflow and with axe. */
+  async capture(name: string, options?: CaptureOptions) {
+    await captureScreen(this.page, name, options);
+  }
+
+  /** A string `name` matches the whole label. */
+  async pressButton(name: string | RegExp) {
+    await this.page.getByRole('button', { name, exact: true }).last().click();
+  }
+
+  async openTab(tab: 'calendar' | 'deviations' | 'notes' | 'settings') {
+    const name = this.settings.localization.t(`common.tabs.${tab}`);
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** `time` is `HH:mm`. */
+  async pickTime(label: string, time: string) {
+    await this.page.getByRole('button', { name: label }).last().click();
+    await this.getDialog().getByLabel(label).fill(time);
+    await this.answerConfirmation(true);
+  }
+
+  getDialog() {
+    return this.page.getByRole('alertdialog');
+  }
+
+  async answerConfirmation(isConfirmed: boolean) {
+    await this.getDialog()
+      .locator(`button[value=${isConfirmed ? 'confirm' : 'cancel'}]`)
+      .click();
+    await expect(this.getDialog()).toHaveCount(0);
+  }
+
+  /** Runs `startSharing` and returns the file. A PDF arrives as `<fileName>.<paperSize>.html`. */
+  async receiveSharedFile(startSharing: () => Promise<void>): Promise<SharedFile> {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), startSharing()]);
+    const text = await readFile(await download.path(), 'utf8');
+    return { fileName: download.suggestedFilename(), text };
+  }
+
+  /** Runs `openPicker` and picks `file`. */
+  async pickFile(openPicker: () => Promise<void>, { fileName, text }: SharedFile) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
+    await chooser.setFiles({ name: fileName, mimeType: 'text/plain', buffer: Buffer.from(text) });
+  }
+
+  private async storeScenario(scenario: Scenario) {
+    const bytes = createScenarioBytes(await initSqlJs(), scenario);
+    const entry = { name: DATABASE_STORAGE_KEY, value: Buffer.from(bytes).toString('base64') };
+    const { origin } = new URL(this.settings.baseURL ?? '');
+    await this.page
+      .context()
+      .setStorageState({ cookies: [], origins: [{ origin, localStorage: [entry] }] });
+  }
+
+  private async waitForLaunch() {
+    await expect(this.page.locator('#splash')).toHaveCount(0, { timeout: LAUNCH_TIMEOUT_MS });
+  }
+}

@@ -1,0 +1,84 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+export type CaptureOptions = {
+  /** Makes the viewport tall enough for the screen's scrolling content. */
+  isFullHeight?: boolean;
+};
+
+const MAX_FULL_HEIGHT = 4000;
+const BLOCKING_IMPACTS = ['serious', 'critical'];
+/** This rule is about a desktop keyboard's focus order, which a phone's scroll view lacks. */
+const DESKTOP_ONLY_RULES = ['scrollable-region-focusable'];
+
+/** Runs in the page: the text and controls that the left or right edge of the screen cuts. */
+function listOverflowingElements(): string[] {
+  function isInHorizontalScroller(element: Element | null): boolean {
+    if (!element) return false;
+    const isScroller = ['auto', 'scroll'].includes(getComputedStyle(element).overflowX);
+    return isScroller || isInHorizontalScroller(element.parentElement);
+  }
+
+  return [...document.querySelectorAll('[dir=auto], [role], button, input, textarea')]
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      const isCut = [0, innerWidth].some((edge) => left < edge - 1 && right > edge + 1);
+      return (
+        isCut &&
+        !element.closest('[aria-hidden=true], [inert]') &&
+        !isInHorizontalScroller(element.parentElement)
+      );
+    })
+    .map((element) => element.ariaLabel ?? element.textContent.slice(0, 60));
+}
+
+/** Runs in the page: the most content that a visible scroll view hides, in pixels. */
+function measureHiddenHeight(): number {
+  const hiddenHeights = [...document.querySelectorAll('div')]
+    .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
+    .filter((element) => !element.closest('[aria-hidden=true], [inert]'))
+    .map((element) => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...hiddenHeights);
+}
+
+/** Some animations are driven from JavaScript, so only equal frames show that they have ended. */
+async function waitForStableFrame(page: Page) {
+  const MAX_FRAME_COUNT = 6;
+  let previousFrame: Buffer = Buffer.alloc(0);
+  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
+    const frame = await page.screenshot({ animations: 'disabled', type: 'jpeg', scale: 'css' });
+    if (frame.equals(previousFrame)) return;
+    previousFrame = frame;
+  }
+}
+
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .disableRules(DESKTOP_ONLY_RULES)
+    .analyze();
+  return violations
+    .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact ?? ''))
+    .map(
+      ({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0]?.failureSummary} ${nodes[0]?.html}`,
+    );
+}
+
+export async function captureScreen(page: Page, name: string, options: CaptureOptions = {}) {
+  const viewport = page.viewportSize();
+  if (!viewport) throw new Error('captureScreen needs a fixed viewport');
+
+  await waitForStableFrame(page);
+  if (options.isFullHeight) {
+    const height = viewport.height + (await page.evaluate(measureHiddenHeight));
+    await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_FULL_HEIGHT) });
+    await waitForStableFrame(page);
+  }
+  const path = `screenshots/${test.info().project.name}/${name}.png`;
+  await page.screenshot({ path, animations: 'disabled' });
+
+  expect.soft(await page.evaluate(listOverflowingElements), `overflow in ${name}`).toEqual([]);
+  expect.soft(await listAccessibilityViolations(page), `axe findings in ${name}`).toEqual([]);
+  await page.setViewportSize(viewport);
+}
