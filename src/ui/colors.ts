@@ -1,6 +1,9 @@
 /** Text and marks drawn on a parent color, in both color schemes and in print. */
 export const ON_PARENT_COLOR = '#1D1B20';
 
+/** How much of a parent color remains on the dates of a neighboring month. */
+export const FADED_PARENT_OPACITY = 0.36;
+
 export const LIGHT_COLORS = {
   background: '#FAF8F5',
   surface: '#FFFFFF',
@@ -11,10 +14,12 @@ export const LIGHT_COLORS = {
   text: '#1D1B20',
   textMuted: '#66616B',
   textInverse: '#FFFFFF',
+  onFadedParent: '#55505A',
   danger: '#B3261E',
   dangerBackground: '#FCE9E6',
   warning: '#7A4B00',
   warningBackground: '#FFF1D6',
+  pressedOverlay: 'rgba(29, 27, 32, 0.14)',
   scrim: 'rgba(20, 19, 22, 0.45)',
 };
 
@@ -28,10 +33,12 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   text: '#F6F3EE',
   textMuted: '#A9A4AE',
   textInverse: '#1D1B20',
+  onFadedParent: '#E4E0E6',
   danger: '#FFB4AB',
   dangerBackground: '#40201D',
   warning: '#FFD591',
   warningBackground: '#3A2C10',
+  pressedOverlay: 'rgba(255, 255, 255, 0.28)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -1,0 +1,23 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+/** The message beside a field. Renders nothing while `message` is undefined. */
+export function ErrorText({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Row alignItems="flex-start" gap="xs">
+      <Box paddingTop="xxs">
+        <Icon icon={CircleAlert} size={15} color="danger" />
+      </Box>
+      <Text variant="secondary" color="danger" role="alert">
+        {message}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,18 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme, type ColorToken } from './theme';
+
+export type IconGlyph = LucideIcon;
+
+type IconProps = { icon: IconGlyph; size?: number; color?: ColorToken };
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Box } from './Box';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export type RowContentProps = {
+  title: string;
+  overline?: string;
+  subtitle?: string;
+  /** Truncates `subtitle`; unlimited by default. */
+  subtitleLineCount?: number;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A setting's label is lighter than an item's name. */
+  titleVariant?: 'row' | 'label';
+  isDestructive?: boolean;
+};
+
+/** The layout that list, switch and option rows share. */
+export function RowContent({
+  title,
+  overline,
+  subtitle,
+  subtitleLineCount,
+  leading,
+  trailing,
+  titleVariant = 'row',
+  isDestructive = false,
+}: RowContentProps): ReactElement {
+  return (
+    <Row minHeight={56} paddingHorizontal="l" paddingVertical="m" gap="m">
+      {leading}
+      <Box flex={1}>
+        {overline ? <Text variant="caption">{overline}</Text> : null}
+        <Text variant={titleVariant} color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Box>
+      {trailing}
+    </Row>
+  );
+}
+
+/** What a screen reader says for a row: its texts in reading order. */
+export function joinLabels(...texts: (string | undefined)[]): string {
+  return texts.filter(Boolean).join(', ');
+}

@@ -1,0 +1,94 @@
+import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Box } from './Box';
+import { createStylesHook } from './createStylesHook';
+import { ErrorText } from './ErrorText';
+import { FONT_FAMILIES } from './fonts';
+import { Text } from './Text';
+import { useTheme, type ColorToken } from './theme';
+
+const LABEL_HEIGHT = 22;
+
+const useStyles = createStylesHook(({ colors, spacing }) => ({
+  // The negative margin extends the input's touch target over the label.
+  input: {
+    minHeight: 54,
+    marginTop: -LABEL_HEIGHT,
+    paddingTop: LABEL_HEIGHT,
+    paddingBottom: spacing.s,
+    paddingHorizontal: spacing.m,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: 17,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid' as const,
+  },
+  multiline: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
+}));
+
+export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+  label: string;
+  error?: string;
+  /** Shown below the field, right-aligned, such as a character count. */
+  counter?: string;
+  /** The smallest height of a `multiline` field, in points. */
+  minHeight?: number;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+};
+
+function getBorderColor(hasError: boolean, isFocused: boolean): ColorToken {
+  if (hasError) return 'danger';
+  return isFocused ? 'text' : 'transparent';
+}
+
+export function TextField({
+  label,
+  error,
+  counter,
+  minHeight = 96,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Box gap="xs">
+      <Box
+        backgroundColor="surfaceMuted"
+        borderRadius="field"
+        borderWidth={1.5}
+        borderColor={getBorderColor(error !== undefined, isFocused)}
+      >
+        <Text variant="caption" paddingHorizontal="m" paddingTop="s" aria-hidden>
+          {label}
+        </Text>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.text}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={2}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && [styles.multiline, { minHeight }]]}
+        />
+      </Box>
+      <ErrorText message={error} />
+      {counter ? (
+        <Text variant="caption" textAlign="right" isTabular>
+          {counter}
+        </Text>
+      ) : null}
+    </Box>
+  );
+}
