@@ -1,4 +1,7 @@
 import { createInstance, type TFunction } from 'i18next';
+import { countDates } from '../domain/dates/dateRange';
+import { addDays } from '../domain/dates/localDate';
+import type { DateRange } from '../domain/dates/types';
 import type { Language } from '../domain/family/types';
 import type { Holiday } from '../domain/schedule/types';
 import { createFormatter, type Formatter } from './createFormatter';
@@ -31,6 +34,8 @@ export type Localization = LocaleSettings &
     t: TFunction;
     /** "Emma, Noah and Lea". Hermes has no `Intl.ListFormat`. */
     formatList: (items: string[]) => string;
+    /** "2 nights, back on Sunday 16 May". */
+    formatStay: (range: DateRange) => string;
     getHolidayName: (holiday: Pick<Holiday, 'kind' | 'name'>) => string;
   };
 
@@ -49,16 +54,22 @@ export function createLocalization(settings: LocaleSettings): Localization {
     initAsync: false,
   });
   const { t } = i18n;
+  const formatter = createFormatter(`${language}-${regionCode ?? 'GB'}`, uses24HourClock);
 
   return {
     ...settings,
-    ...createFormatter(`${language}-${regionCode ?? 'GB'}`, uses24HourClock),
+    ...formatter,
     t,
     formatList: (items) => {
       const last = items[items.length - 1] ?? '';
       if (items.length < 2) return last;
       return t('common.listPair', { first: items.slice(0, -1).join(', '), last });
     },
+    formatStay: (range) =>
+      t('common.picker.returnSummary', {
+        nights: t('common.nights', { count: countDates(range) }),
+        date: formatter.formatDate(addDays(range.endDate, 1), 'weekdayDayMonth'),
+      }),
     getHolidayName: ({ kind, name }) =>
       kind === 'custom' ? (name ?? '') : t(`common.holidayKinds.${kind}`),
   };

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { MonthRow } from '../../domain/calendar/buildMonthLayout';
+import { findColumnSpans, positionRowLabels } from '../../domain/calendar/positionRowLabels';
+import { containsDate } from '../../domain/dates/dateRange';
+import type { DateRange } from '../../domain/dates/types';
+import type { ParentSlot } from '../../domain/family/parentSlot';
+import type { Holiday } from '../../domain/schedule/types';
+import { getSpanPosition, MAX_GRID_FONT_SCALE, type GridStyles } from './useGridStyles';
+
+export type RowBackgroundProps = {
+  row: MonthRow;
+  styles: GridStyles;
+  backdrop: 'background' | 'surface';
+  hasHolidayPills: boolean;
+  selectedRange: DateRange | null | undefined;
+  getBandName: (slot: ParentSlot, columnCount: number) => string;
+  getHolidayName: (holiday: Holiday) => string;
+};
+
+/** What a row draws across several cells. Hidden from screen readers: each cell's label says it. */
+export function RowBackground({
+  row,
+  styles,
+  backdrop,
+  hasHolidayPills,
+  selectedRange,
+  getBandName,
+  getHolidayName,
+}: RowBackgroundProps): ReactElement {
+  const { names, pills } = positionRowLabels(row, hasHolidayPills);
+  const fadedSpans = findColumnSpans(row, (cell) => !cell.isInMonth);
+  const selectedSpans = selectedRange
+    ? findColumnSpans(row, (cell) => containsDate(selectedRange, cell.day.date))
+    : [];
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      {row.bands.map((band, index) => (
+        <View
+          key={index}
+          testID={`band-${row.cells[band.startColumn]?.day.date}`}
+          style={[
+            styles.band,
+            styles[band.parent ?? 'unassigned'],
+            band.isStayStart && styles.stayStart,
+            band.isStayEnd && styles.stayEnd,
+            getSpanPosition(band),
+          ]}
+        />
+      ))}
+      {fadedSpans.map((span, index) => (
+        <View key={index} style={[styles.fade, styles[backdrop], getSpanPosition(span)]} />
+      ))}
+      {names.map((name, index) => (
+        <Text
+          key={index}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          style={[
+            styles.name,
+            name.columnCount === 1 && styles.nameInOneColumn,
+            name.isAbovePill && styles.nameAbovePill,
+            getSpanPosition(name),
+          ]}
+        >
+          {getBandName(name.parent, name.columnCount)}
+        </Text>
+      ))}
+      {pills.map((pill, index) => (
+        <Text
+          key={index}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.pill, getSpanPosition(pill)]}
+        >
+          {getHolidayName(pill.holiday)}
+        </Text>
+      ))}
+      {selectedSpans.map((span, index) => (
+        <View key={index} style={[styles.selection, getSpanPosition(span)]} />
+      ))}
+    </View>
+  );
+}

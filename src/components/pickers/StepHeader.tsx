@@ -1,0 +1,41 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Box } from '../../ui/Box';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+type StepAction = { label: string; onPress: () => void; isDisabled?: boolean };
+
+type StepHeaderProps = {
+  title: string;
+  /** Makes the title a button. */
+  titleAction?: StepAction;
+  previous: StepAction;
+  next: StepAction;
+};
+
+/** A month, year or span of years, with buttons to the previous and the next. */
+export function StepHeader({ title, titleAction, previous, next }: StepHeaderProps): ReactElement {
+  const titleRow = (
+    <Row gap="xs" paddingLeft="xs">
+      <Text variant="row" maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
+      {titleAction && <Icon icon={ChevronDown} size={16} />}
+    </Row>
+  );
+  return (
+    <Row gap="none">
+      <Box flex={1}>
+        {titleAction ? <Touchable {...titleAction}>{titleRow}</Touchable> : titleRow}
+      </Box>
+      <IconButton icon={ChevronLeft} {...previous} />
+      <IconButton icon={ChevronRight} {...next} />
+    </Row>
+  );
+}
