@@ -1,0 +1,4 @@
+export const calendarScreens = {};
+export function CalendarTab(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export const deviationScreens = {};
+export function DeviationsTab(): null {
+  return null;
+}

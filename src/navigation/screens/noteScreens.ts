@@ -1,0 +1,4 @@
+export const noteScreens = {};
+export function NotesTab(): null {
+  return null;
+}
