@@ -1,4 +1,4 @@
-import { buildMonthLayout } from '../../domain/calendar/buildMonthLayout';
+import { buildMonthLayout, type MonthRow } from '../../domain/calendar/buildMonthLayout';
 import { getMonthRange, listMonths } from '../../domain/dates/months';
 import type { YearMonth } from '../../domain/dates/types';
 import { resolveDays } from '../../domain/schedule/resolveDays';
@@ -28,10 +28,8 @@ export type MonthPdfOptions = {
 
 const VISIT_SYMBOL = renderHtml`<i class="visit-symbol"></i>`;
 
-function listLegendMarks(
-  days: ResolvedDay[],
-  { localization: { t } }: DocumentSource,
-): LegendMark[] {
+function listLegendMarks(rows: MonthRow[], { localization: { t } }: DocumentSource): LegendMark[] {
+  const days = rows.flatMap((row) => row.cells.map((cell) => cell.day));
   const marks: LegendMark[] = [];
   if (days.some((day) => day.isDeviation)) {
     marks.push({ symbol: DEVIATION_DOT, label: t('documents.legend.deviation') });
@@ -78,14 +76,14 @@ function createMonthPages(
   const { firstWeekday, regionCode, formatMonth } = source.localization;
   const resolveRange: DayResolver = (range) => resolveDays(source.plan, source.deviations, range);
   const days = resolveRange(getMonthRange(month));
+  const { rows } = buildMonthLayout(month, firstWeekday, resolveRange);
   const bodyHeight = getBodyHeight(getPaperSize(regionCode));
 
   const legend = options.includeLegend
-    ? [createLegend(source, countNights(days).effective, listLegendMarks(days, source))]
+    ? [createLegend(source, countNights(days).effective, listLegendMarks(rows, source))]
     : [];
   const table = createDeviationTable(days, options.includeComments, source);
   const tableHeight = table.blocks.length > 0 ? table.headerHeight + sumHeights(table.blocks) : 0;
-  const { rows } = buildMonthLayout(month, firstWeekday, resolveRange);
   const grid = createMonthGrid(rows, bodyHeight - sumHeights(legend) - tableHeight, source);
 
   const bodies = paginateSections([createSection([...grid, ...legend]), table], bodyHeight);

@@ -10,10 +10,11 @@ import { capitalizeText } from '../../i18n/createFormatter';
 import { getParentNames } from '../getParentNames';
 import { DEVIATION_DOT } from '../pdf/createLegend';
 import { getSpanStyle } from '../pdf/getSpanStyle';
-import { sumHeights, type Block } from '../pdf/paginateSections';
+import { type Block } from '../pdf/paginateSections';
 import { renderHtml, type Html } from '../pdf/renderHtml';
 import type { DocumentSource } from '../types';
 import {
+  HOLIDAY_HEIGHT,
   MAX_ROW_HEIGHT,
   MIN_ROW_HEIGHT,
   ROW_GAP,
@@ -96,22 +97,34 @@ function createWeekdayRow({ localization }: DocumentSource): Block {
   };
 }
 
-function getMinRowHeight(row: MonthRow): number {
-  const visitCount = Math.max(...row.cells.map((cell) => cell.day.visits.length));
-  return MIN_ROW_HEIGHT + visitCount * VISIT_HEIGHT;
+function getContentHeight({ cells, holidaySpans }: MonthRow): number {
+  const visitCount = Math.max(...cells.map((cell) => cell.day.visits.length));
+  const holidayHeight = holidaySpans.length > 0 ? HOLIDAY_HEIGHT : 0;
+  return MIN_ROW_HEIGHT + visitCount * VISIT_HEIGHT + holidayHeight;
 }
 
-/** The rows grow equally to fill `availableHeight`, and exceed it only to fit their content. */
+/** The largest common row height that fits `availableHeight`. A row with more content exceeds it. */
+function findRowHeight(rows: MonthRow[], availableHeight: number): number {
+  const contentHeights = rows.map(getContentHeight);
+  const getGridHeight = (rowHeight: number): number =>
+    contentHeights.reduce(
+      (sum, height) => sum + Math.max(height, rowHeight) + ROW_GAP,
+      WEEKDAY_ROW_HEIGHT,
+    );
+
+  let rowHeight = MAX_ROW_HEIGHT;
+  while (rowHeight > MIN_ROW_HEIGHT && getGridHeight(rowHeight) > availableHeight) rowHeight -= 1;
+  return rowHeight;
+}
+
 export function createMonthGrid(
   rows: MonthRow[],
   availableHeight: number,
   source: DocumentSource,
 ): Block[] {
-  const minHeight = sumHeights(rows.map((row) => ({ height: getMinRowHeight(row) + ROW_GAP })));
-  const freeHeight = Math.max(0, availableHeight - WEEKDAY_ROW_HEIGHT - minHeight);
-  const growth = Math.min(Math.floor(freeHeight / rows.length), MAX_ROW_HEIGHT - MIN_ROW_HEIGHT);
+  const rowHeight = findRowHeight(rows, availableHeight);
   return [
     createWeekdayRow(source),
-    ...rows.map((row) => createRow(row, getMinRowHeight(row) + growth, source)),
+    ...rows.map((row) => createRow(row, Math.max(getContentHeight(row), rowHeight), source)),
   ];
 }

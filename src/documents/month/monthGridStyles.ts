@@ -3,8 +3,9 @@ import { renderHtml } from '../pdf/renderHtml';
 
 export const WEEKDAY_ROW_HEIGHT = 20;
 export const ROW_GAP = 4;
-/** The day number, the parent's name, the handover time and a holiday label. */
-export const MIN_ROW_HEIGHT = 80;
+/** The day number, the parent's name and the handover time. */
+export const MIN_ROW_HEIGHT = 60;
+export const HOLIDAY_HEIGHT = 20;
 export const MAX_ROW_HEIGHT = 150;
 export const VISIT_HEIGHT = 29;
 

@@ -7,8 +7,9 @@ import type { TableCell } from './createTable';
 export function createDeviationCells(
   { deviation, plannedParents, countedDayCount }: DeviationSummary,
   { parents, localization: { t } }: DocumentSource,
+  maxNameLength?: number,
 ): TableCell[] {
-  const names = getParentNames(parents);
+  const names = getParentNames(parents, maxNameLength);
 
   function createPlannedCell(): TableCell {
     const [parent, otherParent] = plannedParents;

@@ -27,12 +27,12 @@ export const TABLE_STYLES = renderHtml`
 h2 { height: ${TITLE_HEIGHT}px; padding-top: 20px; font-size: 14px; line-height: 18px; }
 table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: ${FONT_SIZE}px; line-height: ${LINE_HEIGHT}px; }
 th, td { padding: ${ROW_PADDING}px ${CELL_PADDING}px ${ROW_PADDING}px 0; text-align: left; vertical-align: top; }
-th { color: ${LIGHT_COLORS.textMuted}; font-weight: 600; vertical-align: bottom; }
+th { color: ${LIGHT_COLORS.textMuted}; font-weight: 600; vertical-align: bottom; white-space: pre-line; }
 td { border-top: ${BORDER_WIDTH}px solid ${LIGHT_COLORS.border}; }
 tbody tr:first-child td, .total td { border-top-color: ${LIGHT_COLORS.text}; }
 .total td { font-weight: 700; }
 .numeric { text-align: right; }
-.detail { padding-top: 0; border-top: 0; color: ${LIGHT_COLORS.textMuted}; white-space: pre-wrap; }
+.detail { padding-top: 0; border-top: 0; color: ${LIGHT_COLORS.textMuted}; white-space: pre-wrap; tab-size: 3; }
 .parent-cell { position: relative; display: block; padding-left: ${SWATCH_INDENT}px; }
 .parent-cell i { position: absolute; left: 0; top: 3px; width: 9px; height: 9px; border-radius: 3px; }
 `;

@@ -1,21 +1,22 @@
 /** A line break, or a word with the spaces after it. */
 const TOKEN_PATTERN = /\n|[^ \n]+ *| +/g;
 
-/** Upper estimates in em for the system sans-serif fonts. The first matching pattern applies. */
-const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/[ .,:;'!ijl]/, 0.3],
-  [/[frtI()-]/, 0.4],
-  [/[mwæMW@%]/, 1],
-  [/[a-z0-9ß-ÿ]/, 0.6],
-  [/[!-~]/, 0.78],
-  [/\t/, 2.5],
-  [/[\u00a0-\u2026]/, 1],
+/** Upper estimates in em for the system sans-serif fonts. */
+const CHARACTER_GROUPS: [string, number][] = [
+  [" \u00a0\u202f.,:;'’!ijl", 0.3],
+  ['frtI()-/', 0.4],
+  ['0123456789abcdeghknopqsuvxyzåäöøéü–', 0.6],
+  ['ABCDEFGHJKLNOPQRSTUVXYZÅÄÖØ', 0.76],
 ];
-const WIDE_CHARACTER_WIDTH = 1.4;
+const CHARACTER_WIDTHS = new Map(
+  CHARACTER_GROUPS.flatMap(([characters, width]) =>
+    Array.from(characters, (character) => [character, width] as const),
+  ),
+);
 
+/** Other alphabets and punctuation end at U+2026; symbols, CJK and emoji follow. */
 function estimateCharacterWidth(character: string): number {
-  const entry = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
-  return entry?.[1] ?? WIDE_CHARACTER_WIDTH;
+  return CHARACTER_WIDTHS.get(character) ?? (character <= '\u2026' ? 1 : 1.4);
 }
 
 /** In the unit of `fontSize`. */

@@ -11,13 +11,14 @@ import type { DeviationSummary } from '../../domain/totals/summarizeDeviations';
 import type { Localization } from '../../i18n/createLocalization';
 import { getParentNames } from '../getParentNames';
 import { createDeviationCells } from '../pdf/createDeviationCells';
-import { createTable, type TableCell } from '../pdf/createTable';
+import { createTable, type TableCell, type TableColumn } from '../pdf/createTable';
 import type { Section } from '../pdf/paginateSections';
 import { sortByDate } from '../sortByDate';
 import type { DocumentSource } from '../types';
 
 /** The summary above the tables has the complete names. */
-const MAX_LABEL_NAME_LENGTH = 14;
+const MAX_LABEL_NAME_LENGTH = 19;
+const MAX_CELL_NAME_LENGTH = 10;
 
 function createCountCells(label: string, { planned, effective }: NightCounts): TableCell[] {
   const counts = PARENT_SLOTS.flatMap((slot) => [planned[slot], effective[slot]]);
@@ -52,6 +53,13 @@ export function createMonthTable(
   );
 }
 
+function listHistoryColumns({ t }: Localization): TableColumn[] {
+  return [
+    { label: t('documents.report.entered'), widthPercent: 21 },
+    { label: t('documents.report.lastEdited'), widthPercent: 21 },
+  ];
+}
+
 function createHistoryCells(
   { createdAt, updatedAt }: { createdAt: Timestamp; updatedAt: Timestamp },
   { formatDate, formatTime }: Localization,
@@ -76,7 +84,7 @@ export function createDeviationTable(
     return {
       cells: [
         { text: formatDateRange(deviation, 'dateShort') },
-        ...createDeviationCells(summary, source),
+        ...createDeviationCells(summary, source, MAX_CELL_NAME_LENGTH),
         { text: deviation.reason ? t(`common.reasons.${deviation.reason}`) : '–' },
         ...createHistoryCells(deviation, localization),
       ],
@@ -84,13 +92,12 @@ export function createDeviationTable(
     };
   });
   const columns = [
-    { label: t('documents.deviations.dates'), widthPercent: 18 },
+    { label: t('documents.deviations.dates'), widthPercent: 16 },
     { label: t('documents.deviations.planned'), widthPercent: 13 },
     { label: t('documents.deviations.actual'), widthPercent: 13 },
-    { label: t('documents.deviations.days'), widthPercent: 7, isNumeric: true },
+    { label: t('documents.deviations.days'), widthPercent: 7 },
     { label: t('documents.report.reason'), widthPercent: 9 },
-    { label: t('documents.report.entered'), widthPercent: 20 },
-    { label: t('documents.report.lastEdited'), widthPercent: 20 },
+    ...listHistoryColumns(localization),
   ];
   return createTable({ title: t('documents.deviations.title'), columns, rows }, localization);
 }
@@ -114,10 +121,9 @@ export function createNoteTable(
     detail: note.body,
   }));
   const columns = [
-    { label: t('documents.report.date'), widthPercent: 18 },
+    { label: t('documents.report.date'), widthPercent: 16 },
     { label: t('documents.report.noteTitle'), widthPercent: 42 },
-    { label: t('documents.report.entered'), widthPercent: 20 },
-    { label: t('documents.report.lastEdited'), widthPercent: 20 },
+    ...listHistoryColumns(localization),
   ];
   return createTable({ title: t('documents.report.notes'), columns, rows }, localization);
 }

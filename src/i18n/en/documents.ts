@@ -24,8 +24,8 @@ export const documents = {
   report: {
     planned: 'Planned',
     deviationDays: 'Extra days from deviations',
-    net_one: 'Net difference: {{name}} has {{count}} extra day more',
-    net_other: 'Net difference: {{name}} has {{count}} extra days more',
+    net_one: 'Net difference: {{name}} has {{count}} day more',
+    net_other: 'Net difference: {{name}} has {{count}} days more',
     netEven: 'No net difference in extra days',
     method:
       'A date counts for the parent with whom the child sleeps that night; daytime visits are not counted. Actual nights follow the plan except where a deviation is registered. The figures come from one parent’s own records.',
@@ -33,8 +33,8 @@ export const documents = {
       'Nights after {{date}} are still to come: they show the plan and deviations registered in advance.',
     nightsByMonth: 'Nights by month',
     month: 'Month',
-    plannedWith: '{{name}}, planned',
-    actualWith: '{{name}}, actual',
+    plannedWith: '{{name}}\nplanned',
+    actualWith: '{{name}}\nactual',
     total: 'Total',
     reason: 'Reason',
     entered: 'Entered',

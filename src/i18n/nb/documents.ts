@@ -26,8 +26,8 @@ export const documents: typeof english = {
   report: {
     planned: 'Planlagt',
     deviationDays: 'Ekstra dager fra avvik',
-    net_one: 'Netto forskjell: {{name}} har {{count}} ekstra dag mer',
-    net_other: 'Netto forskjell: {{name}} har {{count}} ekstra dager mer',
+    net_one: 'Netto forskjell: {{name}} har {{count}} dag mer',
+    net_other: 'Netto forskjell: {{name}} har {{count}} dager mer',
     netEven: 'Ingen netto forskjell i ekstra dager',
     method:
       'En dato teller for forelderen barnet sover hos den natten; dagsamvær telles ikke. Faktiske netter følger planen der det ikke er registrert avvik. Tallene bygger på den ene forelderens egne registreringer.',
@@ -35,8 +35,8 @@ export const documents: typeof english = {
       'Netter etter {{date}} ligger fram i tid: de viser planen og avvik som er registrert på forhånd.',
     nightsByMonth: 'Netter per måned',
     month: 'Måned',
-    plannedWith: '{{name}}, planlagt',
-    actualWith: '{{name}}, faktisk',
+    plannedWith: '{{name}}\nplanlagt',
+    actualWith: '{{name}}\nfaktisk',
     total: 'Sum',
     reason: 'Årsak',
     entered: 'Registrert',
