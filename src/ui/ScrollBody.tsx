@@ -11,14 +11,20 @@ const styles = StyleSheet.create({ scroll: { flex: 1 }, content: { flexGrow: 1 }
 type ScrollBodyProps = {
   /** Extra space below the content, in points, for the home bar. */
   bottomInset?: number;
+  /** The height of a button that stays above the keyboard, in points. */
+  stickyFooterHeight?: number;
   children: ReactNode;
 };
 
 /** A screen's scrolling content, with the gutter. Keeps the focused field above the keyboard. */
-export function ScrollBody({ bottomInset = 0, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({
+  bottomInset = 0,
+  stickyFooterHeight = 0,
+  children,
+}: ScrollBodyProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_GAP}
+      bottomOffset={KEYBOARD_GAP + stickyFooterHeight}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       style={styles.scroll}

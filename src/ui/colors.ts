@@ -33,7 +33,7 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   text: '#F6F3EE',
   textMuted: '#A9A4AE',
   textInverse: '#1D1B20',
-  onFadedParent: '#E4E0E6',
+  onFadedParent: '#F0ECF2',
   danger: '#FFB4AB',
   dangerBackground: '#40201D',
   warning: '#FFD591',

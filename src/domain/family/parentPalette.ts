@@ -1,4 +1,4 @@
-/** The same in light, dark and print. Each has a contrast of 7.4:1 or more under `#1D1B20` text. */
+/** The same in light, dark and print. Each has a contrast of 7:1 or more under `#1D1B20` text. */
 export const PARENT_PALETTE = [
   { name: 'teal', color: '#70CDC7' },
   { name: 'apricot', color: '#FCCA94' },
