@@ -1,5 +1,8 @@
+import { type } from 'arktype';
 import { eq } from 'drizzle-orm';
 import type { StoredHoliday, StoredPlan } from '../domain/schedule/storedTypes';
+import { planSchema } from '../domain/validation/planSchema';
+import { RuleViolationError, toValidationCode } from '../domain/validation/validationCode';
 import type { Database } from './Database';
 import { insertRows } from './insertRows';
 import {
@@ -11,8 +14,12 @@ import {
   visitRulesTable,
 } from './schema/planTables';
 
-/** Inserts `plan`, or replaces every row of the plan with its id. Call inside a transaction. */
+/**
+ * Inserts `plan`, or replaces every row of the plan with its id. Call inside a transaction.
+ * Throws `RuleViolationError` when `plan` breaks a rule of `planSchema`.
+ */
 export function writePlanRows(transaction: Database, plan: StoredPlan): void {
+  assertValidPlan(plan);
   const { id: planId, createdAt } = plan;
   transaction
     .insert(plansTable)
@@ -30,6 +37,14 @@ export function writePlanRows(transaction: Database, plan: StoredPlan): void {
     visitRulesTable,
     plan.visitRules.map((rule, sortIndex) => ({ ...rule, planId, sortIndex })),
   );
+}
+
+function assertValidPlan(plan: StoredPlan): void {
+  const result = planSchema(plan);
+  if (result instanceof type.errors) {
+    const code = toValidationCode(result.issues[0]?.message);
+    throw new RuleViolationError(code, `plan ${plan.id} is invalid: ${result.summary}`);
+  }
 }
 
 function insertRotations(transaction: Database, plan: StoredPlan): void {

@@ -5,6 +5,35 @@ CREATE TABLE `backup_status` (
 	CONSTRAINT "single_row" CHECK(id = 1)
 );
 --> statement-breakpoint
+CREATE TABLE `snapshot_drafts` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`snapshot_id` integer NOT NULL,
+	`note_id` text,
+	`draft` text NOT NULL,
+	FOREIGN KEY (`snapshot_id`) REFERENCES `snapshots`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `snapshot_notes` (
+	`sequence_number` integer PRIMARY KEY NOT NULL,
+	`snapshot_id` integer NOT NULL,
+	`note_id` text NOT NULL,
+	`note` text NOT NULL,
+	FOREIGN KEY (`snapshot_id`) REFERENCES `snapshots`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `snapshot_notes_by_snapshot` ON `snapshot_notes` (`snapshot_id`);--> statement-breakpoint
+CREATE INDEX `snapshot_notes_by_note` ON `snapshot_notes` (`note_id`);--> statement-breakpoint
+CREATE TABLE `snapshots` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`created_at` text NOT NULL,
+	`reason` text NOT NULL,
+	`last_backup_at` text,
+	`has_changes` integer NOT NULL,
+	`data` text NOT NULL,
+	CONSTRAINT "reason_is_known" CHECK(reason IN ('restore', 'undo')),
+	CONSTRAINT "data_is_json" CHECK(data IS NULL OR json_valid(data))
+);
+--> statement-breakpoint
 CREATE TABLE `children` (
 	`sequence_number` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,

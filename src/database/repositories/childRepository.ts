@@ -1,7 +1,9 @@
-import { count, eq, notInArray } from 'drizzle-orm';
+import { eq, notInArray } from 'drizzle-orm';
 import type { Child } from '../../domain/family/types';
 import type { StoredPlan } from '../../domain/schedule/storedTypes';
+import { countRows } from '../countRows';
 import type { Database } from '../Database';
+import { deleteNotes } from '../deleteNotes';
 import { runRecordedWrite } from '../runRecordedWrite';
 import { childrenTable } from '../schema/familyTables';
 import { plansTable } from '../schema/planTables';
@@ -52,16 +54,17 @@ export function updateChild(
 /** Also deletes the child's notes and deviations, and its plan unless a sibling shares it. */
 export function deleteChild(database: Database, childId: string): void {
   runRecordedWrite(database, (transaction) => {
+    deleteNotes(transaction, eq(notesTable.childId, childId));
     transaction.delete(childrenTable).where(eq(childrenTable.id, childId)).run();
     deleteUnusedPlans(transaction);
   });
 }
 
 export function countChildRecords(database: Database, childId: string): ChildRecordCounts {
-  const countRows = (table: typeof notesTable | typeof deviationsTable): number =>
-    database.select({ rowCount: count() }).from(table).where(eq(table.childId, childId)).get()
-      ?.rowCount ?? 0;
-  return { noteCount: countRows(notesTable), deviationCount: countRows(deviationsTable) };
+  return {
+    noteCount: countRows(database, notesTable, eq(notesTable.childId, childId)),
+    deviationCount: countRows(database, deviationsTable, eq(deviationsTable.childId, childId)),
+  };
 }
 
 function deleteUnusedPlans(transaction: Database): void {

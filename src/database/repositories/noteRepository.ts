@@ -3,6 +3,7 @@ import type { DateRange, LocalDate } from '../../domain/dates/types';
 import type { Note } from '../../domain/family/types';
 import { foldSearchText } from '../../domain/notes/foldSearchText';
 import type { Database } from '../Database';
+import { deleteNotes } from '../deleteNotes';
 import { NOTE_COLUMNS, toNoteRow } from '../noteRows';
 import { runRecordedWrite } from '../runRecordedWrite';
 import { notesTable } from '../schema/recordTables';
@@ -75,11 +76,8 @@ export function saveNote(database: Database, note: Note): void {
   });
 }
 
-/** Also deletes the note's draft. */
 export function deleteNote(database: Database, noteId: string): void {
-  runRecordedWrite(database, (transaction) => {
-    transaction.delete(notesTable).where(eq(notesTable.id, noteId)).run();
-  });
+  runRecordedWrite(database, (transaction) => deleteNotes(transaction, eq(notesTable.id, noteId)));
 }
 
 function matchRange(childId: string, range: DateRange): SQL | undefined {
