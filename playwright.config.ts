@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/findChromium';
 import type { VariantOptions } from './e2e/support/test';
+import { OFFLINE_VARIABLES } from './scripts/expoCli';
+import { findChromium } from './scripts/findChromium';
 
 const TEST_SERVER_PORT = 8091;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -45,6 +46,6 @@ export default defineConfig<VariantOptions>({
         command: `npm run preview -- --port ${TEST_SERVER_PORT}`,
         url: baseURL,
         timeout: BUNDLE_TIMEOUT_MS,
-        env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+        env: { CI: '1', ...OFFLINE_VARIABLES },
       },
 });

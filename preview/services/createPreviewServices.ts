@@ -1,7 +1,7 @@
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
-import { createTimestamp } from '../../src/domain/dates/timestamp';
 import type { Timestamp } from '../../src/domain/dates/types';
+import { getCurrentTimestamp } from '../../src/platform/getCurrentTimestamp';
 import type { DatabaseFile, DeviceLocale, Services } from '../../src/services';
 import { SCENARIO_TODAY } from '../scenarios/builders';
 import { createScenarioBytes } from '../scenarios/createScenarioBytes';
@@ -48,9 +48,7 @@ function createStoredDatabaseFile(sqlJs: SqlJsStatic): DatabaseFile {
 
 function getTimestamp(): Timestamp {
   const fixedDateTime = getUrlParameter('now');
-  if (fixedDateTime) return toFixedTimestamp(fixedDateTime);
-  const now = new Date();
-  return createTimestamp(now.getTime(), -now.getTimezoneOffset());
+  return fixedDateTime ? toFixedTimestamp(fixedDateTime) : getCurrentTimestamp();
 }
 
 function getDeviceLocale(): DeviceLocale {
