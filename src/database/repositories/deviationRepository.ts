@@ -1,4 +1,5 @@
-import { and, eq, gte, inArray, lte, ne } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte } from 'drizzle-orm';
+import type { DateRange } from '../../domain/dates/types';
 import type { StoredDeviation } from '../../domain/schedule/storedTypes';
 import { RuleViolationError } from '../../domain/validation/validationCode';
 import type { Database } from '../Database';
@@ -11,6 +12,26 @@ export function listDeviations(database: Database, childId: string): StoredDevia
     .select()
     .from(deviationsTable)
     .where(eq(deviationsTable.childId, childId))
+    .orderBy(deviationsTable.startDate)
+    .all();
+}
+
+/** The deviations that overlap `range`, sorted by `startDate`. */
+export function listDeviationsInRange(
+  database: Database,
+  childIds: string[],
+  range: DateRange,
+): StoredDeviation[] {
+  return database
+    .select()
+    .from(deviationsTable)
+    .where(
+      and(
+        inArray(deviationsTable.childId, childIds),
+        lte(deviationsTable.startDate, range.endDate),
+        gte(deviationsTable.endDate, range.startDate),
+      ),
+    )
     .orderBy(deviationsTable.startDate)
     .all();
 }
@@ -38,18 +59,9 @@ export function deleteDeviations(database: Database, deviationIds: string[]): vo
 
 function assertNoOverlap(transaction: Database, deviation: StoredDeviation): void {
   const { id, childId, startDate, endDate } = deviation;
-  const overlapping = transaction
-    .select({ id: deviationsTable.id })
-    .from(deviationsTable)
-    .where(
-      and(
-        eq(deviationsTable.childId, childId),
-        lte(deviationsTable.startDate, endDate),
-        gte(deviationsTable.endDate, startDate),
-        ne(deviationsTable.id, id),
-      ),
-    )
-    .get();
+  const overlapping = listDeviationsInRange(transaction, [childId], deviation).find(
+    (other) => other.id !== id,
+  );
   if (overlapping) {
     throw new RuleViolationError(
       'deviationOverlap',
