@@ -9,7 +9,9 @@ import { DATABASE_STORAGE_KEY } from '../../preview/services/browserStorage';
 import type { LocaleTag } from '../../preview/services/deviceLocales';
 import type { Fault } from '../../preview/services/faults';
 import type { Localization } from '../../src/i18n/createLocalization';
+import { createPickerSteps, type PickerSteps } from '../../test/support/createPickerSteps';
 import { captureScreen, type CaptureOptions } from './captureScreen';
+import { createPageDriver } from './createPageDriver';
 
 const LAUNCH_TIMEOUT_MS = 60_000;
 
@@ -30,10 +32,15 @@ export type SharedFile = { fileName: string; text: string };
 
 /** The user's steps in the preview, in the language of the running variant. */
 export class PreviewApp {
+  /** Steps for the fields that open a sheet: `pickDate`, `pickNightRange` and so on. */
+  readonly pickers: PickerSteps;
+
   constructor(
     private readonly page: Page,
     private readonly settings: Settings,
-  ) {}
+  ) {
+    this.pickers = createPickerSteps(createPageDriver(page), settings.localization);
+  }
 
   async launch(scenario: ScenarioName | Scenario, options: LaunchOptions = {}) {
     const { now = SCENARIO_TODAY, faults = [] } = options;
@@ -78,7 +85,11 @@ export class PreviewApp {
 
   /** `time` is `HH:mm`. */
   async pickTime(label: string, time: string) {
-    await this.page.getByRole('button', { name: label }).last().click();
+    const { t } = this.settings.localization;
+    const trigger = this.page.getByRole('button', { name: `${label}, ` }).last();
+    // The first press on an empty field gives it a time, and the next opens the picker.
+    if ((await trigger.textContent()) === t('common.notSet')) await trigger.click();
+    await trigger.click();
     await this.getDialog().getByLabel(label).fill(time);
     await this.answerConfirmation(true);
   }

@@ -1,13 +1,9 @@
 import { useLayoutEffect } from 'react';
 import type { SystemBarsProps } from '../../src/services';
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/ui/colors';
-import { applyRenderFault } from './faults';
-import { hasUrlFault } from './urlParameters';
 
 /** Publishes the theme to the page, whose dialogs are outside the React tree. */
 export function PreviewSystemBars({ colorScheme }: SystemBarsProps): null {
-  applyRenderFault(hasUrlFault);
-
   useLayoutEffect(() => {
     const { style } = document.documentElement;
     const colors = colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS;

@@ -10,6 +10,7 @@ import { getScenario, SCENARIO_NAMES } from '../scenarios/scenarios';
 import { readStoredDatabase, writeStoredDatabase } from './browserStorage';
 import { createSqlJsDatabaseFile } from './createSqlJsDatabaseFile';
 import { DEFAULT_LOCALE_TAG, DEVICE_LOCALES, LOCALE_TAGS } from './deviceLocales';
+import { applyRenderFault } from './faults';
 import { previewFiles } from './previewFiles';
 import { PreviewSystemBars } from './PreviewSystemBars';
 import { PreviewTimePicker } from './PreviewTimePicker';
@@ -47,6 +48,7 @@ function createStoredDatabaseFile(sqlJs: SqlJsStatic): DatabaseFile {
 }
 
 function getTimestamp(): Timestamp {
+  applyRenderFault(hasUrlFault);
   const fixedDateTime = getUrlParameter('now');
   return fixedDateTime ? toFixedTimestamp(fixedDateTime) : getCurrentTimestamp();
 }

@@ -5,7 +5,7 @@ import type { DatabaseFault } from './createSqlJsDatabaseFile';
  * - `write`: each INSERT, UPDATE and DELETE throws.
  * - `share`: printing, sharing and picking a file reject.
  * - `slowShare`: printing and sharing stay pending until the fault is switched off.
- * - `render`: a component throws while it renders.
+ * - `render`: reading the clock throws, which crashes each screen that shows today's date.
  */
 export type Fault = DatabaseFault | 'share' | 'slowShare' | 'render';
 

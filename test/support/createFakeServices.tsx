@@ -96,7 +96,10 @@ export async function createFakeServices(options: FakeServicesOptions = {}) {
         device.cacheDeletionCount += 1;
       },
     },
-    getTimestamp: () => toFixedTimestamp(device.now),
+    getTimestamp: () => {
+      applyRenderFault(hasFault);
+      return toFixedTimestamp(device.now);
+    },
     createId: () => `id-${String(++idCount).padStart(6, '0')}`,
     getDeviceLocale: () => DEVICE_LOCALES[device.locale],
     requestConfirmation: (request) =>
@@ -111,7 +114,6 @@ export async function createFakeServices(options: FakeServicesOptions = {}) {
     },
     TimePicker: FakeTimePicker,
     SystemBars: (props) => {
-      applyRenderFault(hasFault);
       device.systemBars = props;
       return null;
     },

@@ -1,0 +1,82 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import type { LocaleTag } from '../../preview/services/deviceLocales';
+import { createPickerSteps, type PickerDriver } from './createPickerSteps';
+import { createTestLocalization } from './createTestLocalization';
+
+const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 4000 };
+
+function getLast<Element>(elements: Element[], description: string): Element {
+  const element = elements.at(-1);
+  if (!element) throw new Error(`Found no ${description}`);
+  return element;
+}
+
+function getOpenSheet() {
+  const sheets = screen.container.queryAll(({ type }) => type === 'Modal');
+  return within(getLast(sheets, 'open sheet'));
+}
+
+function getFieldButton(label: string) {
+  const buttons = screen
+    .getAllByRole('button')
+    .filter(({ props }) => getLabel(props).startsWith(`${label}, `));
+  return getLast(buttons, `field labeled "${label}"`);
+}
+
+function getLabel(props: Record<string, unknown>): string {
+  return String(props['aria-label'] ?? props.accessibilityLabel);
+}
+
+const driver: PickerDriver = {
+  openField: (label) => fireEvent.press(getFieldButton(label)),
+  listLabels: async (role) =>
+    getOpenSheet()
+      .queryAllByRole(role)
+      .map(({ props }) => getLabel(props)),
+  pressControl: (role, name) => fireEvent.press(getOpenSheet().getByRole(role, { name })),
+};
+
+export function createLocalizedPickerSteps(localeTag?: LocaleTag) {
+  return createPickerSteps(driver, createTestLocalization(localeTag));
+}
+
+export const { pickDate, pickNightRange, pickMonth, pickOption, selectDay } =
+  createLocalizedPickerSteps();
+
+/** `time` is `HH:mm`. */
+export async function pickTime(label: string, time: string) {
+  // An empty field mounts its picker only after a press.
+  await fireEvent.press(getFieldButton(label));
+  const pickers = screen.getAllByTestId(`time-picker:${label}`);
+  await fireEvent.changeText(getLast(pickers, `time picker labeled "${label}"`), time);
+}
+
+/** Of several matches, the last belongs to the topmost screen. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEvent.press(getLast(await screen.findAllByRole(role, { name }), `${role} ${name}`));
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+}
+
+/** Replaces the text of the field. */
+export async function enterText(label: string | RegExp, text: string) {
+  const fields = await screen.findAllByLabelText(label);
+  await fireEvent.changeText(getLast(fields, `field labeled "${label}"`), text);
+}
+
+export async function openTab(name: string) {
+  await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+}
+
+/** LegendList renders no row until a layout event gives it a size. */
+export async function layOutLists() {
+  const scrollViews = screen.container.queryAll(
+    ({ type, props }) => type === 'RCTScrollView' && Boolean(props.onLayout),
+  );
+  for (const scrollView of scrollViews) {
+    await fireEvent(scrollView, 'layout', { nativeEvent: { layout: LIST_LAYOUT } });
+  }
+}
