@@ -1,1 +1,3 @@
-export const exportScreens = {};
+import { ExportScreen } from '../../features/export/ExportScreen';
+
+export const exportScreens = { Export: ExportScreen };

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useServices } from '../../services';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { DocumentThumbnail } from './DocumentThumbnail';
+import { DOCUMENT_TYPES, type DocumentType } from './exportSettings';
+
+/** Three tiles fit a row of a phone at the default text size, and fewer under large text. */
+const MIN_TILE_WIDTH = 96;
+
+type DocumentPickerProps = { value: DocumentType; onChange: (documentType: DocumentType) => void };
+
+export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactElement {
+  const { t } = useLocalization();
+  const { playHaptic } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = { flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale };
+
+  function selectDocument(documentType: DocumentType): void {
+    playHaptic('selection');
+    onChange(documentType);
+  }
+
+  return (
+    <Row
+      role="radiogroup"
+      aria-label={t('exporting.document')}
+      flexWrap="wrap"
+      alignItems="stretch"
+    >
+      {DOCUMENT_TYPES.map((documentType) => {
+        const name = t(`exporting.documents.${documentType}.name`);
+        const isSelected = documentType === value;
+        return (
+          <Touchable
+            key={documentType}
+            role="radio"
+            label={name}
+            aria-checked={isSelected}
+            onPress={() => selectDocument(documentType)}
+            style={tileStyle}
+          >
+            <Card
+              flexGrow={1}
+              alignItems="center"
+              padding="xs"
+              paddingVertical="s"
+              gap="xs"
+              borderWidth={2}
+              borderColor={isSelected ? 'text' : 'transparent'}
+              backgroundColor={isSelected ? 'surface' : 'surfaceMuted'}
+            >
+              <DocumentThumbnail documentType={documentType} />
+              <Text variant="control" textAlign="center">
+                {name}
+              </Text>
+            </Card>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}

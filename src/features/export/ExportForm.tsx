@@ -1,0 +1,110 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { SelectField } from '../../components/pickers/SelectField';
+import { StackScreen } from '../../components/StackScreen';
+import { useErrorMessage } from '../../components/useErrorMessage';
+import type { Child, Parents } from '../../domain/family/types';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useToday } from '../../state/useClock';
+import { useFamily, usePlan } from '../../state/useFamily';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ListCard } from '../../ui/ListCard';
+import { Section } from '../../ui/Section';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { DocumentPicker } from './DocumentPicker';
+import { ExportContentFields } from './ExportContentFields';
+import { ExportPeriodFields } from './ExportPeriodFields';
+import {
+  createExportSettings,
+  findPeriodError,
+  WITHOUT_PRIVATE_TEXT,
+  type DocumentType,
+  type ExportParams,
+  type ExportSettings,
+} from './exportSettings';
+import { PrivacyNotice } from './PrivacyNotice';
+import { useDocumentExport } from './useDocumentExport';
+
+const FILE_FORMATS = {
+  month: 'pdf',
+  year: 'pdf',
+  report: 'pdf',
+  icalendar: 'icalendar',
+  csv: 'csv',
+} as const;
+
+type ExportFormProps = { params: ExportParams; parents: Parents; initialChild: Child };
+
+export function ExportForm({ params, parents, initialChild }: ExportFormProps): ReactElement {
+  const { t } = useLocalization();
+  const getErrorMessage = useErrorMessage();
+  const today = useToday();
+  const { children } = useFamily();
+  const [childId, setChildId] = useState(initialChild.id);
+  const [settings, setSettings] = useState(() => createExportSettings(params, today));
+  const child = children.find(({ id }) => id === childId) ?? initialChild;
+  const hasRotation = usePlan(child.planId).rotations.length > 0;
+  const { status, exportDocument, clearFailure } = useDocumentExport(parents, child);
+
+  const { documentType } = settings;
+  const format = FILE_FORMATS[documentType];
+  const periodError = getErrorMessage(findPeriodError(settings));
+  const isBusy = status === 'busy';
+  useAnnouncement(isBusy ? t('exporting.creating') : undefined);
+
+  function changeSettings(changes: Partial<ExportSettings>): void {
+    setSettings((current) => ({ ...current, ...changes }));
+    clearFailure();
+  }
+
+  function selectDocument(selectedType: DocumentType): void {
+    if (selectedType === documentType) return;
+    changeSettings({ documentType: selectedType, ...WITHOUT_PRIVATE_TEXT });
+  }
+
+  function selectChild(selectedId: string): void {
+    if (selectedId === child.id) return;
+    setChildId(selectedId);
+    changeSettings(WITHOUT_PRIVATE_TEXT);
+  }
+
+  const footer = (
+    <>
+      {status === 'failed' && (
+        <Banner tone="error" message={t(`exporting.formats.${format}.failed`)} />
+      )}
+      <PrivacyNotice settings={settings} />
+      <Button
+        label={isBusy ? t('exporting.creating') : t(`exporting.formats.${format}.create`)}
+        icon={Share}
+        isBusy={isBusy}
+        isDisabled={periodError !== undefined}
+        onPress={() => void exportDocument(settings)}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title={t('exporting.title')} footer={footer}>
+      <Section footnote={t(`exporting.documents.${documentType}.description`)}>
+        <DocumentPicker value={documentType} onChange={selectDocument} />
+      </Section>
+      {!hasRotation && (
+        <Banner tone="warning" message={t('exporting.noRotation', { name: child.name })} />
+      )}
+      {children.length > 1 && (
+        <ListCard>
+          <SelectField
+            label={t('common.child.picker')}
+            options={children.map(({ id, name }) => ({ value: id, label: name }))}
+            value={child.id}
+            onChange={selectChild}
+          />
+        </ListCard>
+      )}
+      <ExportPeriodFields settings={settings} error={periodError} onChange={changeSettings} />
+      <ExportContentFields settings={settings} onChange={changeSettings} />
+    </StackScreen>
+  );
+}
