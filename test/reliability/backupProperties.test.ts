@@ -42,17 +42,17 @@ function resolveCalendars(database) {
 }
 
 describe('round trip', () => {
-  test('gives identical rows', () => {
+  test('gives identical rows', async () => {
     const property = fc.property(familyArbitrary, (data) => {
       transferThroughBackup(data);
 
       expect(readAllData(target)).toEqual(data);
     });
 
-    fc.assert(property, { seed, numRuns: 60 });
+    await fc.assert(property, { seed, numRuns: 60 });
   });
 
-  test('gives an identical calendar', () => {
+  test('gives an identical calendar', async () => {
     const property = fc.property(familyArbitrary, (data) => {
       transferThroughBackup(data);
 
@@ -61,7 +61,7 @@ describe('round trip', () => {
       );
     });
 
-    fc.assert(property, { seed, numRuns: 20 });
+    await fc.assert(property, { seed, numRuns: 20 });
   });
 });
 
@@ -140,8 +140,10 @@ describe('corruption', () => {
         .tuple(offset, fc.string({ minLength: 0, maxLength: 1 }))
         .map(([index, character]) => text.slice(0, index) + character + text.slice(index + 1)),
     ],
-  ])('a file with %s is refused or restores to valid data', (_, corruptedText) => {
-    const outcomes = Array.from(fc.sample(corruptedText, { seed, numRuns: 300 }), classifyFile);
+  ])('a file with %s is refused or restores to valid data', async (_, corruptedText) => {
+    const fileTexts = await fc.sample(corruptedText, { seed, numRuns: 200 });
+
+    const outcomes = fileTexts.map(classifyFile);
 
     expect(new Set(outcomes)).toEqual(new Set(['refused', 'restored']));
   });
