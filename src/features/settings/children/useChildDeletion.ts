@@ -1,0 +1,34 @@
+import { useConfirmation } from '../../../components/useConfirmation';
+import { countChildRecords, deleteChild } from '../../../database/repositories/childRepository';
+import { listPlanSiblingNames } from '../../../domain/family/planSharing';
+import type { Child } from '../../../domain/family/types';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { useDatabase } from '../../../state/databaseContext';
+import { useFamily } from '../../../state/useFamily';
+import { useWrite } from '../../../state/useWrite';
+
+/** Deletes a child after a confirmation that names what goes with it. Resolves to true when deleted. */
+export function useChildDeletion(): (child: Child) => Promise<boolean> {
+  const { t, formatList } = useLocalization();
+  const { children } = useFamily();
+  const database = useDatabase();
+  const write = useWrite();
+  const requestConfirmation = useConfirmation();
+
+  return async (child) => {
+    const { noteCount, deviationCount } = countChildRecords(database, child.id);
+    const items = [child.name];
+    if (noteCount > 0) items.push(t('common.notes', { count: noteCount }));
+    if (deviationCount > 0) items.push(t('common.deviations', { count: deviationCount }));
+    const siblingNames = listPlanSiblingNames(children, child);
+
+    const isConfirmed = await requestConfirmation({
+      title: t('settings.children.deleteTitle', { items: formatList(items) }),
+      message:
+        siblingNames.length === 0
+          ? t('settings.children.deleteWithPlan')
+          : t('settings.children.deleteWithoutPlan', { names: formatList(siblingNames) }),
+    });
+    return isConfirmed && write(() => deleteChild(database, child.id));
+  };
+}
