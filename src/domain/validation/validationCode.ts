@@ -29,6 +29,7 @@ export const VALIDATION_CODES = [
   'daytimeHolidayWithNights',
   'deviationOverlap',
   'swapRangesOverlap',
+  'nightsRequired',
   'childRequired',
   'commentTooLong',
   'titleTooLong',

@@ -28,6 +28,7 @@ export const validation: Record<ValidationCode, string> = {
   daytimeHolidayWithNights: 'A daytime holiday can’t be split or have its own dates for one year',
   deviationOverlap: 'Dates overlap an existing deviation',
   swapRangesOverlap: 'The nights given and the nights received overlap',
+  nightsRequired: 'Choose at least one night',
   childRequired: 'Choose at least one child',
   commentTooLong: 'Use 500 characters or fewer',
   titleTooLong: 'Use 80 characters or fewer',

@@ -28,6 +28,7 @@ export const validation: typeof english = {
   daytimeHolidayWithNights: 'En merkedag på dagtid kan ikke deles eller ha egne datoer for ett år',
   deviationOverlap: 'Datoene overlapper et annet avvik',
   swapRangesOverlap: 'Nettene som gis og nettene som fås, overlapper',
+  nightsRequired: 'Velg minst én natt',
   childRequired: 'Velg minst ett barn',
   commentTooLong: 'Bruk høyst 500 tegn',
   titleTooLong: 'Bruk høyst 80 tegn',
