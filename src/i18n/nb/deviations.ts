@@ -1,3 +1,65 @@
 import type { deviations as english } from '../en/deviations';
 
-export const deviations: typeof english = {};
+export const deviations: typeof english = {
+  add: 'Registrer et avvik',
+  statistics: 'Statistikk',
+  balance: {
+    extraDays_one: 'ekstra dag',
+    extraDays_other: 'ekstra dager',
+    lead_one: '{{name}} har {{count}} dag mer',
+    lead_other: '{{name}} har {{count}} dager mer',
+    even: 'Det går opp i opp',
+    net: 'Netto {{net}}',
+  },
+  list: {
+    withParent: 'Hos {{name}}',
+    partlyCounted: '{{countedCount}} av {{days}}',
+    partlyCountedFootnote: 'Dager som følger planen eller ligger utenfor perioden, telles ikke.',
+    emptyTitle: 'Ingen avvik registrert',
+    emptyMessage: 'Når en natt ikke går som planlagt, registrerer du hvor {{name}} faktisk var.',
+    emptyPeriodTitle: 'Ingen avvik i denne perioden',
+    emptyPeriodMessage: 'Ingenting er registrert for {{period}}.',
+    showAll: 'Vis alle avvik',
+  },
+  form: {
+    newTitle: 'Nytt avvik',
+    editTitle: 'Rediger avvik',
+    nights: 'Netter',
+    actualParent: 'Faktisk hos',
+    reason: 'Årsak',
+    noReason: 'Ingen',
+    comment: 'Kommentar',
+    delete: 'Slett avviket',
+    deleteTitle: 'Slette avviket for {{names}}?',
+    deleteMessage: '{{dates}} følger planen igjen. Dette kan ikke angres.',
+  },
+  planned: {
+    title: 'Planlagt hos',
+    noPlan: 'Ingen plan',
+    notCounted: 'Telles ikke',
+    showAll: 'Vis alle {{count}} opphold',
+    uncounted_one: '{{count}} dag er allerede planlagt hos {{name}} og telles ikke.',
+    uncounted_other: '{{count}} dager er allerede planlagt hos {{name}} og telles ikke.',
+  },
+  children: {
+    title: 'Gjelder for',
+    editFootnote:
+      'Disse barna har det samme avviket. Lagring og sletting gjelder bare dem du krysser av.',
+  },
+  overlap: {
+    existing: '{{child}} er allerede registrert hos {{parent}} {{dates}}.',
+    chooseOtherNights: 'Velg andre netter, eller rediger det avviket i stedet.',
+    untickChildren: 'Velg andre netter, eller fjern krysset for {{names}} nedenfor.',
+  },
+  swap: {
+    title: 'Bytt netter',
+    givingParent: 'Hvem gir fra seg netter?',
+    givenRange: '{{name}} gir',
+    receivedRange: '{{name}} får igjen',
+    effect: 'Etter byttet: {{name}}, {{years}}',
+    effectHint: 'Velg nettene for å se hvordan byttet endrer balansen.',
+    before: 'Før byttet: {{balance}}',
+    unchanged: 'Byttet endrer ikke balansen.',
+    footnote: 'Et bytte lagres som to avvik. Hvert av dem kan redigeres senere.',
+  },
+};

@@ -1,0 +1,29 @@
+import { type } from 'arktype';
+import { hasOverlap } from '../dates/dateRange';
+import { checkStayRange, localDateSchema, parentSlotSchema } from './fieldSchemas';
+import { commentSchema, deviationSchema } from './recordSchemas';
+import { rejectValue } from './validationCode';
+
+const childIdsSchema = type('string[]').narrow(
+  (childIds, traversal) => childIds.length > 0 || rejectValue(traversal, 'childRequired'),
+);
+
+export const deviationFormSchema = deviationSchema.and({ childIds: childIdsSchema });
+
+const swapRangeSchema = type({ startDate: localDateSchema, endDate: localDateSchema })
+  .or('null')
+  .narrow((range, traversal) =>
+    range ? checkStayRange(range, traversal) : rejectValue(traversal, 'nightsRequired', 'endDate'),
+  );
+
+/** Every error of a range is at its `endDate`. */
+export const swapFormSchema = type({
+  givingParent: parentSlotSchema,
+  givenRange: swapRangeSchema,
+  receivedRange: swapRangeSchema,
+  comment: commentSchema,
+  childIds: childIdsSchema,
+}).narrow(({ givenRange, receivedRange }, traversal) => {
+  const isOverlapping = givenRange && receivedRange && hasOverlap(givenRange, receivedRange);
+  return !isOverlapping || rejectValue(traversal, 'swapRangesOverlap', 'receivedRange', 'endDate');
+});

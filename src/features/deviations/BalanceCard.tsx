@@ -1,0 +1,77 @@
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement, ReactNode } from 'react';
+import { useParentLabels } from '../../components/ParentsProvider';
+import { PARENT_SLOTS, type ParentSlot } from '../../domain/family/parentSlot';
+import type { DeviationDayCounts } from '../../domain/totals/countDeviationDays';
+import { useLocalization } from '../../i18n/useLocalization';
+import { Box } from '../../ui/Box';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { joinLabels } from '../../ui/RowContent';
+import { Text } from '../../ui/Text';
+import { getParentToken } from '../../ui/theme';
+import { useBalanceText } from './useBalanceText';
+
+function formatSignedNumber(value: number): string {
+  if (value === 0) return '0';
+  return value > 0 ? `+${value}` : `−${-value}`;
+}
+
+function ParentTotal({ slot, dayCount }: { slot: ParentSlot; dayCount: number }): ReactElement {
+  const { t } = useLocalization();
+  const { names } = useParentLabels();
+  const unit = t('deviations.balance.extraDays', { count: dayCount });
+  return (
+    <Box
+      accessible
+      role="group"
+      aria-label={joinLabels(names[slot], `${dayCount} ${unit}`)}
+      flex={1}
+      justifyContent="space-between"
+      padding="m"
+      paddingBottom="s"
+      borderRadius="field"
+      backgroundColor={getParentToken(slot)}
+    >
+      <Text variant="control" color="onParent" numberOfLines={2}>
+        {names[slot]}
+      </Text>
+      <Row alignItems="baseline" flexWrap="wrap" columnGap="xs" rowGap="none">
+        <Text variant="figure" color="onParent" maxFontSizeMultiplier={1.4}>
+          {dayCount}
+        </Text>
+        <Text variant="secondary" color="onParent">
+          {unit}
+        </Text>
+      </Row>
+    </Box>
+  );
+}
+
+type BalanceCardProps = { counts: DeviationDayCounts; children?: ReactNode };
+
+/** Both parents' deviation days and the net difference. */
+export function BalanceCard({ counts, children }: BalanceCardProps): ReactElement {
+  const { t } = useLocalization();
+  const getBalanceText = useBalanceText();
+  return (
+    <Card>
+      <Row alignItems="stretch">
+        {PARENT_SLOTS.map((slot) => (
+          <ParentTotal key={slot} slot={slot} dayCount={counts[slot]} />
+        ))}
+      </Row>
+      <Row>
+        <Icon icon={Scale} />
+        <Box flex={1}>
+          <Text variant="row">{getBalanceText(counts.net)}</Text>
+        </Box>
+        <Text variant="secondary">
+          {t('deviations.balance.net', { net: formatSignedNumber(counts.net) })}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import type { DeviationReason } from '../../../domain/schedule/types';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { Section } from '../../../ui/Section';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+
+const REASONS: DeviationReason[] = ['agreed', 'swap', 'missed'];
+
+type ReasonFieldProps = {
+  value: DeviationReason | null;
+  onChange: (reason: DeviationReason | null) => void;
+};
+
+export function ReasonField({ value, onChange }: ReasonFieldProps): ReactElement {
+  const { t } = useLocalization();
+  const label = t('deviations.form.reason');
+  const options = [
+    { value: null, label: t('deviations.form.noReason') },
+    ...REASONS.map((reason) => ({ value: reason, label: t(`common.reasons.${reason}`) })),
+  ];
+  return (
+    <Section title={label}>
+      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+    </Section>
+  );
+}

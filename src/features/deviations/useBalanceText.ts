@@ -1,0 +1,15 @@
+import { useParentLabels } from '../../components/ParentsProvider';
+import { useLocalization } from '../../i18n/useLocalization';
+
+/** Describes a net difference (A minus B) as "Sam has 1 day more". */
+export function useBalanceText(): (net: number) => string {
+  const { t } = useLocalization();
+  const { names } = useParentLabels();
+  return (net) => {
+    if (net === 0) return t('deviations.balance.even');
+    return t('deviations.balance.lead', {
+      name: net > 0 ? names.A : names.B,
+      count: Math.abs(net),
+    });
+  };
+}
