@@ -22,6 +22,7 @@ function getStay(plan, date, time, deviations = []) {
 test('names the parent and the next handover on an ordinary day', () => {
   expect(getStay(buildWeeklyPlan('16:00'), '2027-01-08', '09:00')).toEqual({
     parent: 'A',
+    nightParent: 'A',
     isHandoverTimeUnknown: false,
     activeVisit: null,
     nextHandover: { date: '2027-01-11', time: '16:00', toParent: 'B' },

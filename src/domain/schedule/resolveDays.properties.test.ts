@@ -127,11 +127,11 @@ function resolveSample({ plan, deviations, startDate, dayCount }) {
 }
 
 function assertProperty(predicate) {
-  fc.assert(fc.property(sample, predicate), OPTIONS);
+  return fc.assert(fc.property(sample, predicate), OPTIONS);
 }
 
-test('resolving a range equals resolving its parts', () => {
-  assertProperty((input) => {
+test('resolving a range equals resolving its parts', async () => {
+  await assertProperty((input) => {
     const headCount = Math.floor(input.dayCount / 2);
     const head = resolveSample({ ...input, dayCount: headCount });
     const tail = resolveSample({
@@ -143,8 +143,8 @@ test('resolving a range equals resolving its parts', () => {
   });
 });
 
-test('the nights of both parents add up to the range', () => {
-  assertProperty((input) => {
+test('the nights of both parents add up to the range', async () => {
+  await assertProperty((input) => {
     const { planned, effective } = countNights(resolveSample(input));
     expect([planned.A + planned.B, effective.A + effective.B]).toEqual([
       input.dayCount,
@@ -153,15 +153,15 @@ test('the nights of both parents add up to the range', () => {
   });
 });
 
-test('the stays add up to the range', () => {
-  assertProperty((input) => {
+test('the stays add up to the range', async () => {
+  await assertProperty((input) => {
     const stays = listStays(resolveSample(input));
     expect(stays.reduce((sum, stay) => sum + stay.nightCount, 0)).toBe(input.dayCount);
   });
 });
 
-test('the net deviation days are the effective minus the planned nights of A', () => {
-  assertProperty((input) => {
+test('the net deviation days are the effective minus the planned nights of A', async () => {
+  await assertProperty((input) => {
     const days = resolveSample(input);
     const { planned, effective } = countNights(days);
     expect(countDeviationDays(days).net).toBe(effective.A - planned.A);

@@ -1,3 +1,53 @@
 import type { calendar as english } from '../en/calendar';
 
-export const calendar: typeof english = {};
+export const calendar: typeof english = {
+  showYear: 'Årsoversikt',
+  showMonth: 'Månedsvisning',
+  export: 'Eksporter',
+  goToMonth: 'Gå til måned',
+  goToYear: 'Gå til år',
+  noRotation: {
+    title: 'Sett opp en samværsordning for å se planen',
+    message: 'Velg hvem som har hvilke netter, så fylles kalenderen ut for alle år.',
+    action: 'Sett opp samværsordning',
+  },
+  holidayHint: {
+    title: 'Legg til ferier',
+    message: 'Velg hvem som har jul, sommer og skoleferier.',
+    dismiss: 'Skjul tipset om ferier',
+  },
+  today: {
+    withParent: '{{child}} er hos {{parent}}',
+    withParentTonight: '{{child}} er hos {{parent}} i natt',
+    visiting: '{{child}} har dagsamvær med {{parent}}',
+    visitEnd: 'Til kl. {{time}} · hos {{parent}} i natt',
+    handoverToday: 'Kommer fra {{parent}} i dag',
+    nextHandover: 'Til {{parent}} {{day}}',
+    nextHandoverAt: 'Til {{parent}} {{day}} kl. {{time}}',
+    today: 'i dag',
+    tomorrow: 'i morgen',
+    onDay: '{{day}}',
+    inDays: 'om {{count}} dager',
+    noHandover: 'Ingen overlevering de neste to årene',
+  },
+  legend: {
+    deviation: 'Avvik',
+    note: 'Notat',
+    visit: 'Dagsamvær',
+    holiday: 'Ferie',
+  },
+  day: {
+    actual: 'Faktisk opphold',
+    sameAsPlanned: 'Som planlagt denne datoen, og telles ikke',
+    planned: 'Planlagt',
+    noPlan: 'Ingen plan for denne datoen',
+    handover: 'Overlevering',
+    handoverParents: 'Fra {{from}} til {{to}}',
+    visit: 'Dagsamvær',
+    daytimeHoliday: 'Merkedag',
+    notes: 'Notater',
+    register: 'Registrer faktisk opphold',
+    edit: 'Endre faktisk opphold',
+    addNote: 'Legg til notat',
+  },
+};

@@ -1,0 +1,66 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useLocalization } from '../../i18n/useLocalization';
+import { Box } from '../../ui/Box';
+import { Button } from '../../ui/Button';
+import { FONT_FAMILIES } from '../../ui/fonts';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+/** Below this window width the longest month name needs a smaller title to stay on one line. */
+const NARROW_WINDOW_WIDTH = 385;
+
+type HeaderAction = { label: string; onPress: () => void; isDisabled?: boolean };
+
+type CalendarHeaderProps = {
+  title: string;
+  /** Follows `title` in a lighter weight. */
+  titleSuffix?: string;
+  titleAction: HeaderAction;
+  previous: HeaderAction;
+  next: HeaderAction;
+  onTodayPress: () => void;
+};
+
+export function CalendarHeader({
+  title,
+  titleSuffix,
+  titleAction,
+  previous,
+  next,
+  onTodayPress,
+}: CalendarHeaderProps): ReactElement {
+  const { t } = useLocalization();
+  const fontSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 20 : 24;
+  const titleProps = { variant: 'title', fontSize, maxFontSizeMultiplier: 1.3 } as const;
+  return (
+    <Row flexWrap="wrap" gap="none" justifyContent="flex-end">
+      <Box flexGrow={1} alignItems="flex-start">
+        <Touchable {...titleAction}>
+          <Row gap="xxs">
+            <Text {...titleProps}>
+              {title}
+              {titleSuffix !== undefined && (
+                <Text {...titleProps} color="textMuted" fontFamily={FONT_FAMILIES.regular}>
+                  {` ${titleSuffix}`}
+                </Text>
+              )}
+            </Text>
+            <Icon icon={ChevronDown} size={16} color="textMuted" />
+          </Row>
+        </Touchable>
+      </Box>
+      <Row gap="none" style={{ marginRight: -12 }}>
+        <Button label={t('common.today')} variant="outlined" isCompact onPress={onTodayPress} />
+        <IconButton icon={ChevronLeft} {...previous} />
+        <IconButton icon={ChevronRight} {...next} />
+      </Row>
+    </Row>
+  );
+}

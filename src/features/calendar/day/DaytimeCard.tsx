@@ -1,0 +1,50 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactElement } from 'react';
+import { ParentAvatar } from '../../../components/ParentAvatar';
+import { useParentLabels } from '../../../components/ParentsProvider';
+import { getOtherParent } from '../../../domain/family/parentSlot';
+import type { ResolvedDay } from '../../../domain/schedule/types';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { IconTile } from '../../../ui/IconTile';
+import { ListCard } from '../../../ui/ListCard';
+import { ListRow } from '../../../ui/ListRow';
+
+/** What happens during the day: the handover, daytime holidays and visits. */
+export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null {
+  const { t, formatTime, formatTimeRange, getHolidayName } = useLocalization();
+  const { names } = useParentLabels();
+  if (!day.isHandover && day.daytimeHolidays.length + day.visits.length === 0) return null;
+  return (
+    <ListCard>
+      {day.isHandover && day.effectiveParent && (
+        <ListRow
+          leading={<IconTile icon={ArrowRight} />}
+          overline={t('calendar.day.handover')}
+          title={t('calendar.day.handoverParents', {
+            from: names[getOtherParent(day.effectiveParent)],
+            to: names[day.effectiveParent],
+          })}
+          subtitle={day.handoverTime === null ? undefined : formatTime(day.handoverTime)}
+        />
+      )}
+      {day.daytimeHolidays.map((holiday, index) => (
+        <ListRow
+          key={index}
+          leading={<IconTile icon={Sun} />}
+          overline={t('calendar.day.daytimeHoliday')}
+          title={getHolidayName(holiday)}
+        />
+      ))}
+      {day.visits.map((visit, index) => (
+        <ListRow
+          key={index}
+          leading={<ParentAvatar slot={visit.parent} />}
+          overline={t('calendar.day.visit')}
+          title={names[visit.parent]}
+          subtitle={formatTimeRange(visit)}
+        />
+      ))}
+    </ListCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { PeriodFields } from '../../../components/pickers/PeriodFields';
+import type { DateRange } from '../../../domain/dates/types';
+import { findPreset, getPresetRange, PERIOD_PRESETS } from '../../../domain/totals/periodPresets';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { useToday } from '../../../state/useClock';
+import { Box } from '../../../ui/Box';
+import { ChipGroup } from '../../../ui/ChipGroup';
+
+const PERIOD_CHOICES = [...PERIOD_PRESETS, 'custom'] as const;
+
+type PeriodChoice = (typeof PERIOD_CHOICES)[number];
+
+const LABEL_KEYS = {
+  thisYear: 'common.period.thisYear',
+  lastYear: 'common.period.lastYear',
+  last12Months: 'statistics.last12Months',
+  last24Months: 'statistics.last24Months',
+  custom: 'common.period.custom',
+} as const;
+
+type PeriodSelectorProps = {
+  range: DateRange;
+  error: string | undefined;
+  onChange: (range: DateRange) => void;
+};
+
+export function PeriodSelector({ range, error, onChange }: PeriodSelectorProps): ReactElement {
+  const { t } = useLocalization();
+  const today = useToday();
+  const [choice, setChoice] = useState<PeriodChoice>(findPreset(range, today) ?? 'custom');
+
+  function selectChoice(nextChoice: PeriodChoice): void {
+    setChoice(nextChoice);
+    if (nextChoice !== 'custom') onChange(getPresetRange(nextChoice, today));
+  }
+
+  return (
+    <Box gap="s">
+      <ChipGroup
+        label={t('common.period.label')}
+        options={PERIOD_CHOICES.map((value) => ({ value, label: t(LABEL_KEYS[value]) }))}
+        value={choice}
+        onChange={selectChoice}
+      />
+      {choice === 'custom' && <PeriodFields value={range} error={error} onChange={onChange} />}
+    </Box>
+  );
+}
