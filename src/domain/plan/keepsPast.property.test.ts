@@ -75,8 +75,8 @@ describe.each([
   ['rotation', rotationChange],
   ['visit rule', visitChange],
 ])('a %s change from a date', (_, change) => {
-  test('leaves every earlier day as it was', () => {
-    fc.assert(
+  test('leaves every earlier day as it was', async () => {
+    await fc.assert(
       fc.property(change, ({ oldPlan, newPlan, appliesFrom }) => {
         expect(listDaysBefore(newPlan, appliesFrom)).toEqual(listDaysBefore(oldPlan, appliesFrom));
       }),
@@ -84,8 +84,8 @@ describe.each([
     );
   });
 
-  test('gives a valid plan', () => {
-    fc.assert(
+  test('gives a valid plan', async () => {
+    await fc.assert(
       fc.property(change, ({ newPlan }) => {
         expect(planSchema.allows(newPlan)).toBe(true);
       }),

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { MIN_DATE } from '../dates/localDate';
 import type { LocalDate } from '../dates/types';
 import { createStored, updateStored } from '../family/stored';
 import type { WriteContext } from '../family/types';
@@ -7,10 +8,10 @@ import type { Rotation } from '../schedule/types';
 import { RuleViolationError, type ValidationCode } from '../validation/validationCode';
 import { getStoredFields } from './getStoredFields';
 import {
+  findVersionOn,
   getRotationVersion,
   getVersionStatus,
   isEditedInPlaceByDefault,
-  listRotationVersions,
 } from './rotationVersions';
 
 export type RotationEdit = {
@@ -21,11 +22,14 @@ export type RotationEdit = {
   appliesFrom: LocalDate | null;
 };
 
-function withRotations(plan: StoredPlan, rotations: StoredRotation[]): StoredPlan {
-  const sortedRotations = [...rotations].sort((first, second) =>
+function sortRotations<Row extends Rotation>(rotations: Row[]): Row[] {
+  return [...rotations].sort((first, second) =>
     (first.validFrom ?? '') < (second.validFrom ?? '') ? -1 : 1,
   );
-  return { ...plan, rotations: sortedRotations };
+}
+
+function withRotations(plan: StoredPlan, rotations: StoredRotation[]): StoredPlan {
+  return { ...plan, rotations: sortRotations(rotations) };
 }
 
 /** Null means in place. `startDate` is the start date in the form. */
@@ -60,9 +64,7 @@ export function findRotationEditViolation(
 /** The version that `edit` updates or divides. Undefined for a plan with no rotation. */
 function findOpenedRotation(plan: StoredPlan, edit: RotationEdit): StoredRotation | undefined {
   if (edit.rotationId !== null) return getRotationVersion(plan, edit.rotationId).rotation;
-  const validFrom = edit.appliesFrom ?? edit.rotation.validFrom ?? '';
-  return listRotationVersions(plan).find(({ endDate }) => endDate === null || endDate >= validFrom)
-    ?.rotation;
+  return findVersionOn(plan, edit.appliesFrom ?? edit.rotation.validFrom ?? MIN_DATE)?.rotation;
 }
 
 /** Returns `plan` itself when the edit changes nothing. */
@@ -103,4 +105,14 @@ export function removeRotation(
   if (first.validFrom === null) return { ...plan, rotations: [first, ...later] };
   const extended = updateStored(first, { ...first, validFrom: null }, context);
   return { ...plan, rotations: [extended, ...later] };
+}
+
+/** The versions that `edit` would give, for a preview. `edit` may break a cross-row rule. */
+export function previewRotationEdit(plan: StoredPlan, edit: RotationEdit): Rotation[] {
+  const validFrom = edit.appliesFrom ?? edit.rotation.validFrom;
+  const replacedId = edit.appliesFrom === null ? edit.rotationId : null;
+  const keptRotations = plan.rotations.filter(
+    (other) => other.id !== replacedId && other.validFrom !== validFrom,
+  );
+  return sortRotations([...keptRotations, { ...edit.rotation, validFrom }]);
 }

@@ -24,9 +24,9 @@ export function getRotationVersion(plan: StoredPlan, rotationId: string): Rotati
   return version;
 }
 
-export function getVersionStatus(range: OpenDateRange, today: LocalDate): VersionStatus {
-  if (range.startDate !== null && range.startDate > today) return 'future';
-  if (range.endDate !== null && range.endDate < today) return 'past';
+export function getVersionStatus(range: OpenDateRange, date: LocalDate): VersionStatus {
+  if (range.startDate !== null && range.startDate > date) return 'future';
+  if (range.endDate !== null && range.endDate < date) return 'past';
   return 'current';
 }
 
@@ -38,4 +38,17 @@ export function isEditedInPlaceByDefault(
 ): boolean {
   const isCreatedToday = rows.some((row) => getTimestampDate(row.createdAt) === today);
   return isCreatedToday || getVersionStatus(range, today) !== 'current';
+}
+
+/** The date in `range` that is nearest to `date`. */
+export function clampDate(date: LocalDate, { startDate, endDate }: OpenDateRange): LocalDate {
+  if (startDate !== null && date < startDate) return startDate;
+  return endDate !== null && date > endDate ? endDate : date;
+}
+
+/** Undefined only for a plan with no rotation. */
+export function findVersionOn(plan: StoredPlan, date: LocalDate): RotationVersion | undefined {
+  return listRotationVersions(plan).find(
+    (version) => getVersionStatus(version, date) === 'current',
+  );
 }

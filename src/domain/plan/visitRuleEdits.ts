@@ -33,7 +33,7 @@ function replaceVisitRule(
 }
 
 /** The first date on or after `date` in the series of `visitRule`, or null when it has ended. */
-export function findNextVisitDate(visitRule: VisitRule, date: LocalDate): LocalDate | null {
+function findNextVisitDate(visitRule: VisitRule, date: LocalDate): LocalDate | null {
   const intervalDays = visitRule.intervalWeeks * 7;
   const elapsedDays = Math.max(0, countDaysBetween(visitRule.startDate, date));
   const visitDate = addDays(
@@ -75,6 +75,7 @@ function keepBefore(
   context: WriteContext,
 ): StoredVisitRule[] {
   if (visitRule.startDate >= date) return [];
+  if (visitRule.endDate !== null && visitRule.endDate < date) return [visitRule];
   return [updateStored(visitRule, { ...visitRule, endDate: addDays(date, -1) }, context)];
 }
 
@@ -113,7 +114,7 @@ export function applyVisitRuleEdit(
   ]);
 }
 
-/** Keeps the visits before `date`. The rule must not have ended before `date`. */
+/** Keeps the visits before `date`. */
 export function stopVisitRule(
   plan: StoredPlan,
   visitRuleId: string,

@@ -1,3 +1,4 @@
+import { type } from 'arktype';
 import { toEpochDay } from '../dates/epochDay';
 import type { LocalDate, LocalTime } from '../dates/types';
 import { getWeekday, getWeekStart, MONDAY } from '../dates/weeks';
@@ -5,7 +6,8 @@ import type { ParentSlot } from '../family/parentSlot';
 import { listCycleParents } from '../schedule/listCycleParents';
 import type { StoredRotation } from '../schedule/storedTypes';
 import type { Rotation, RotationCycle } from '../schedule/types';
-import { cycleLengthSchema } from '../validation/rotationSchema';
+import { cycleLengthSchema, rotationCycleSchema } from '../validation/rotationSchema';
+import { toValidationCode, type ValidationCode } from '../validation/validationCode';
 import { getCyclePattern, getFirstParent, swapParents } from './cycleOperations';
 import { createTemplateCycle, getCycleName, type CycleName, type TemplateId } from './templates';
 
@@ -23,6 +25,8 @@ export type RotationDraft = {
     removedNights: ParentSlot[];
   } | null;
 };
+
+const draftSchema = type({ cycle: rotationCycleSchema, cycleLength: cycleLengthSchema.or('null') });
 
 function createCustomGrid(cycle: RotationCycle): RotationDraft['customGrid'] {
   return { cycleLength: getCyclePattern(cycle).length, removedNights: [] };
@@ -111,4 +115,18 @@ export function setCycleLength(draft: RotationDraft, cycleLength: number): Rotat
     cycle: { ...cycle, pattern },
     customGrid: { cycleLength, removedNights: nights.slice(cycleLength) },
   };
+}
+
+export function findDraftViolation({ cycle, customGrid }: RotationDraft): ValidationCode | null {
+  const result = draftSchema({ cycle, cycleLength: customGrid?.cycleLength ?? null });
+  if (!(result instanceof type.errors)) return null;
+  const [firstError] = result;
+  return toValidationCode(firstError?.message);
+}
+
+/** True when a field under "More options" differs from its default. */
+export function hasRareOptions({ cycle, handoverTime }: RotationDraft): boolean {
+  if (handoverTime !== null) return true;
+  if (cycle.type === 'monthly_weekends') return cycle.weekendBasis !== 'friday';
+  return 'startParent' in cycle && cycle.handoverWeekday !== getWeekday(cycle.startDate);
 }

@@ -12,8 +12,7 @@ export const MAX_CYCLE_LENGTH = 56;
 
 const checkCycleLength = checkIntegerBetween(1, MAX_CYCLE_LENGTH, 'cycleLengthOutOfRange');
 
-/** An empty number field holds NaN. */
-export const cycleLengthSchema = type('number | number.NaN').narrow(checkCycleLength);
+export const cycleLengthSchema = type('number').narrow(checkCycleLength);
 
 const twoWeekPatternSchema = parentSlotSchema.array().exactlyLength(14);
 

@@ -1,6 +1,5 @@
 export const setup = {
   progress: '{{step}} of {{stepCount}}',
-  progressLabel: 'Step {{step}} of {{stepCount}}',
   continue: 'Continue',
   parents: {
     title: 'Who are the parents?',
@@ -11,11 +10,11 @@ export const setup = {
   child: {
     title: 'Who is the plan for?',
     subtitle: 'You can add brothers and sisters later.',
-    birthDateHint: 'With a birth date, you can add the birthday to the plan in one tap.',
   },
   rotation: {
     title: 'How are regular weeks shared?',
     subtitle: 'You can change this and add holidays later.',
+    tonight: '{{child}} is with {{name}} tonight',
     finish: 'Show my calendar',
   },
 };

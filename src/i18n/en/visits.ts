@@ -1,7 +1,7 @@
 export const visits = {
   title: 'Daytime visits',
   add: 'Add a visit',
-  footer: 'Visits show on the calendar and never count as nights. They pause during holidays.',
+  footer: 'Visits show on the calendar and never count as nights.',
   empty: {
     title: 'No daytime visits',
     message: 'Add regular time with a parent that has no overnight stay, such as Wednesday dinner.',
@@ -21,10 +21,11 @@ export const visits = {
     endDate: 'Last day',
     nextVisits: 'Next visits',
     noVisits: 'No visit falls in the next 12 weeks.',
-    skipped: 'Not needed: already with {{name}}',
-    stop: 'Stop from today',
+    footnote:
+      'A visit is left out during holidays, and when the child already stays with that parent.',
+    stop: 'Stop from {{date}}',
     stopTitle: 'Stop these visits?',
-    stopMessage: 'Visits before today stay on the calendar.',
+    stopMessage: 'Visits before {{date}} stay on the calendar.',
     stopConfirm: 'Stop visits',
     remove: 'Delete from all dates',
     removeTitle: 'Delete these visits?',

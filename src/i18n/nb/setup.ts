@@ -2,7 +2,6 @@ import type { setup as english } from '../en/setup';
 
 export const setup: typeof english = {
   progress: '{{step}} av {{stepCount}}',
-  progressLabel: 'Trinn {{step}} av {{stepCount}}',
   continue: 'Fortsett',
   parents: {
     title: 'Hvem er foreldrene?',
@@ -13,11 +12,11 @@ export const setup: typeof english = {
   child: {
     title: 'Hvem gjelder planen?',
     subtitle: 'Du kan legge til søsken senere.',
-    birthDateHint: 'Med fødselsdato kan du legge bursdagen inn i planen med ett trykk.',
   },
   rotation: {
     title: 'Hvordan deles vanlige uker?',
     subtitle: 'Du kan endre dette og legge til ferier senere.',
+    tonight: '{{child}} er hos {{name}} i natt',
     finish: 'Vis kalenderen',
   },
 };

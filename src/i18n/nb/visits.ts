@@ -3,7 +3,7 @@ import type { visits as english } from '../en/visits';
 export const visits: typeof english = {
   title: 'Dagsamvær',
   add: 'Legg til dagsamvær',
-  footer: 'Dagsamvær vises i kalenderen og teller aldri som netter. Det utgår i ferier.',
+  footer: 'Dagsamvær vises i kalenderen og teller aldri som netter.',
   empty: {
     title: 'Ingen dagsamvær',
     message: 'Legg til fast samvær uten overnatting, for eksempel middag hver onsdag.',
@@ -23,10 +23,10 @@ export const visits: typeof english = {
     endDate: 'Siste dag',
     nextVisits: 'Neste samvær',
     noVisits: 'Ingen samvær de neste 12 ukene.',
-    skipped: 'Utgår: allerede hos {{name}}',
-    stop: 'Avslutt fra i dag',
+    footnote: 'Samværet utgår i ferier, og når barnet allerede bor hos den forelderen.',
+    stop: 'Avslutt fra {{date}}',
     stopTitle: 'Avslutte dette samværet?',
-    stopMessage: 'Samvær før i dag blir stående i kalenderen.',
+    stopMessage: 'Samvær før {{date}} blir stående i kalenderen.',
     stopConfirm: 'Avslutt',
     remove: 'Slett fra alle datoer',
     removeTitle: 'Slette dette samværet?',

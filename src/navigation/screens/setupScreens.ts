@@ -1,1 +1,5 @@
-export const setupScreens = {};
+import { SetupScreen } from '../../features/setup/SetupScreen';
+
+export const setupScreens = {
+  Setup: { screen: SetupScreen, options: { headerShown: false } },
+};

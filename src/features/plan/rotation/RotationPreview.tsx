@@ -1,0 +1,62 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { MonthGrid } from '../../../components/monthGrid/MonthGrid';
+import { StepHeader } from '../../../components/pickers/StepHeader';
+import { buildMonthLayout } from '../../../domain/calendar/buildMonthLayout';
+import { addMonths, MAX_MONTH, MIN_MONTH } from '../../../domain/dates/months';
+import type { YearMonth } from '../../../domain/dates/types';
+import { resolveDays } from '../../../domain/schedule/resolveDays';
+import type { Rotation, RotationCycle } from '../../../domain/schedule/types';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { useToday } from '../../../state/useClock';
+import { Box } from '../../../ui/Box';
+import { Card } from '../../../ui/Card';
+import { Section } from '../../../ui/Section';
+import { ShareLegend } from './ShareLegend';
+
+type RotationPreviewProps = {
+  rotations: Rotation[];
+  cycle: RotationCycle;
+  initialMonth: YearMonth;
+};
+
+/** The nights that `rotations` give, without holidays, and the shares of the edited `cycle`. */
+export function RotationPreview({
+  rotations,
+  cycle,
+  initialMonth,
+}: RotationPreviewProps): ReactElement {
+  const { t, firstWeekday, formatMonth } = useLocalization();
+  const today = useToday();
+  const [month, setMonth] = useState(initialMonth);
+  const layout = useMemo(
+    () =>
+      buildMonthLayout(month, firstWeekday, (range) =>
+        resolveDays({ rotations, holidays: [], visitRules: [] }, [], range),
+      ),
+    [month, firstWeekday, rotations],
+  );
+
+  return (
+    <Section title={t('rotation.preview')}>
+      <Card paddingHorizontal="s" paddingTop="xs" paddingBottom="m" gap="xs">
+        <StepHeader
+          title={formatMonth(month)}
+          previous={{
+            label: t('common.picker.previousMonth'),
+            isDisabled: month <= MIN_MONTH,
+            onPress: () => setMonth(addMonths(month, -1)),
+          }}
+          next={{
+            label: t('common.picker.nextMonth'),
+            isDisabled: month >= MAX_MONTH,
+            onPress: () => setMonth(addMonths(month, 1)),
+          }}
+        />
+        <MonthGrid layout={layout} today={today} backdrop="surface" isCompact />
+        <Box paddingHorizontal="s" paddingTop="s">
+          <ShareLegend cycle={cycle} />
+        </Box>
+      </Card>
+    </Section>
+  );
+}

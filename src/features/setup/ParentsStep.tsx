@@ -1,0 +1,30 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { ParentFields } from '../../components/ParentFields';
+import type { ParentProfiles } from '../../components/ParentsProvider';
+import { useLocalization } from '../../i18n/useLocalization';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { SetupStep } from './SetupStep';
+
+type ParentsStepProps = { form: UseFormReturn<ParentProfiles>; onContinue: () => void };
+
+export function ParentsStep({ form, onContinue }: ParentsStepProps): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <SetupStep
+      step={1}
+      title={t('setup.parents.title')}
+      subtitle={t('setup.parents.subtitle')}
+      primaryAction={{ label: t('setup.continue'), onPress: onContinue }}
+    >
+      <ParentFields form={form} />
+      <Row justifyContent="center">
+        <Icon icon={Lock} size={16} color="textMuted" />
+        <Text variant="secondary">{t('setup.parents.privacy')}</Text>
+      </Row>
+    </SetupStep>
+  );
+}

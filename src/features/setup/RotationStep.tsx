@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useParentLabels } from '../../components/ParentsProvider';
+import { getDayRange } from '../../domain/dates/dateRange';
+import { findDraftViolation, toRotation } from '../../domain/rotation/rotationDraft';
+import { resolveDays } from '../../domain/schedule/resolveDays';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useToday } from '../../state/useClock';
+import { Box } from '../../ui/Box';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { getParentToken } from '../../ui/theme';
+import type { DraftProps } from '../plan/rotation/draftProps';
+import { RotationEditor } from '../plan/rotation/RotationEditor';
+import { SetupStep } from './SetupStep';
+
+type RotationStepProps = DraftProps & {
+  childName: string;
+  onBack: () => void;
+  onFinish: () => void;
+};
+
+export function RotationStep({
+  draft,
+  onChange,
+  childName,
+  onBack,
+  onFinish,
+}: RotationStepProps): ReactElement {
+  const { t } = useLocalization();
+  const { names } = useParentLabels();
+  const today = useToday();
+  const rotations = [toRotation(draft, null)];
+  const [tonight] = resolveDays(
+    { rotations, holidays: [], visitRules: [] },
+    [],
+    getDayRange(today),
+  );
+  const parent = tonight?.plannedParent;
+
+  const summary = findDraftViolation(draft) ? (
+    <Text variant="secondary" color="danger" textAlign="center" paddingBottom="s">
+      {t('common.checkFields')}
+    </Text>
+  ) : (
+    parent && (
+      <Row justifyContent="center" paddingBottom="s">
+        <Box width={14} height={14} borderRadius="small" backgroundColor={getParentToken(parent)} />
+        <Text variant="secondary" color="text" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {t('setup.rotation.tonight', { child: childName, name: names[parent] })}
+        </Text>
+      </Row>
+    )
+  );
+
+  return (
+    <SetupStep
+      step={3}
+      title={t('setup.rotation.title')}
+      subtitle={t('setup.rotation.subtitle')}
+      summary={summary}
+      primaryAction={{ label: t('setup.rotation.finish'), onPress: onFinish }}
+      onBack={onBack}
+    >
+      <RotationEditor
+        draft={draft}
+        onChange={onChange}
+        previewRotations={rotations}
+        previewDate={draft.chosenDate > today ? draft.chosenDate : today}
+      />
+    </SetupStep>
+  );
+}
