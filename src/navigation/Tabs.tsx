@@ -8,6 +8,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WriteErrorProvider } from '../components/WriteErrorProvider';
+import { useNoteDraftRecovery } from '../features/notes/useNoteDraftRecovery';
 import { useLocalization } from '../i18n/useLocalization';
 import { FONT_FAMILIES } from '../ui/fonts';
 import { Icon, type IconGlyph } from '../ui/Icon';
@@ -38,6 +39,7 @@ export const Tabs = createBottomTabNavigator({
   const { t } = useLocalization();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useNoteDraftRecovery();
 
   function getTabOptions(routeName: keyof typeof TABS): BottomTabNavigationOptions {
     const { icon, labelKey } = TABS[routeName];
