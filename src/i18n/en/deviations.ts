@@ -11,7 +11,7 @@ export const deviations = {
   },
   list: {
     withParent: 'With {{name}}',
-    partlyCounted: '{{countedCount}} of {{days}}',
+    partlyCounted: '{{countedDayCount}} of {{days}}',
     partlyCountedFootnote: 'Days that match the plan or fall outside the period are not counted.',
     emptyTitle: 'No deviations registered',
     emptyMessage: 'When a night doesn’t go as planned, register where {{name}} actually stayed.',

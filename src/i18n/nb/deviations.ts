@@ -13,7 +13,7 @@ export const deviations: typeof english = {
   },
   list: {
     withParent: 'Hos {{name}}',
-    partlyCounted: '{{countedCount}} av {{days}}',
+    partlyCounted: '{{countedDayCount}} av {{days}}',
     partlyCountedFootnote: 'Dager som følger planen eller ligger utenfor perioden, telles ikke.',
     emptyTitle: 'Ingen avvik registrert',
     emptyMessage: 'Når en natt ikke går som planlagt, registrerer du hvor {{name}} faktisk var.',

@@ -6,6 +6,5 @@ export const deviationScreens = {
   DeviationForm: { screen: DeviationFormScreen, options: FORM_OPTIONS },
   SwapForm: { screen: SwapFormScreen, options: FORM_OPTIONS },
 };
-export function DeviationsTab(): null {
-  return null;
-}
+
+export { DeviationsTab } from '../../features/deviations/tab/DeviationsTab';
