@@ -1,0 +1,26 @@
+import {
+  buildCustomCycle,
+  buildCyclePlan,
+  buildPlan,
+  resolveRange,
+} from '../../../test/support/scheduleBuilders';
+import { suggestActualParent } from './suggestActualParent';
+
+test.each([
+  ['AAAA', 'B'],
+  ['BBBB', 'A'],
+  ['ABBB', 'A'],
+  ['BAAA', 'B'],
+  ['AABB', 'B'],
+  ['BBAA', 'A'],
+])('suggests for the planned nights %s parent %s', (pattern, expectedParent) => {
+  const days = resolveRange(buildCyclePlan(buildCustomCycle(pattern)), '2027-01-04', '2027-01-07');
+
+  expect(suggestActualParent(days)).toBe(expectedParent);
+});
+
+test('suggests A for days with no plan', () => {
+  const days = resolveRange(buildPlan({ rotations: [] }), '2027-01-04', '2027-01-04');
+
+  expect(suggestActualParent(days)).toBe('A');
+});

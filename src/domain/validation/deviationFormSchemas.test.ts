@@ -1,0 +1,63 @@
+import { type } from 'arktype';
+import { buildDeviation } from '../../../test/support/scheduleBuilders';
+import { deviationFormSchema, swapFormSchema } from './deviationFormSchemas';
+
+function listErrors(result: unknown) {
+  if (!(result instanceof type.errors)) return [];
+  return [...result].map(({ path, message }) => `${path.join('.')}: ${message}`);
+}
+
+describe('deviationFormSchema', () => {
+  const values = { ...buildDeviation('2027-01-01', '2027-01-01'), childIds: ['emma'] };
+
+  test.each([
+    ['366 nights', { endDate: '2028-01-01' }],
+    ['a comment of 500 characters', { comment: 'a'.repeat(500) }],
+    ['a comment of 500 emoji', { comment: '🦄'.repeat(500) }],
+    ['a comment of 500 characters after trimming', { comment: ` ${'a'.repeat(500)}\n` }],
+  ])('accepts %s', (_, fields) => {
+    expect(listErrors(deviationFormSchema({ ...values, ...fields }))).toEqual([]);
+  });
+
+  test.each([
+    ['367 nights', { endDate: '2028-01-02' }, 'endDate: rangeTooLong'],
+    ['a reversed range', { endDate: '2026-12-31' }, 'endDate: endBeforeStart'],
+    ['a comment of 501 characters', { comment: 'a'.repeat(501) }, 'comment: commentTooLong'],
+    ['no child', { childIds: [] }, 'childIds: childRequired'],
+  ])('rejects %s', (_, fields, expectedError) => {
+    expect(listErrors(deviationFormSchema({ ...values, ...fields }))).toEqual([expectedError]);
+  });
+});
+
+describe('swapFormSchema', () => {
+  const values = {
+    givingParent: 'A',
+    givenRange: { startDate: '2027-03-06', endDate: '2027-03-07' },
+    receivedRange: { startDate: '2027-03-08', endDate: '2027-03-09' },
+    comment: '',
+    childIds: ['emma'],
+  };
+
+  test('accepts adjacent ranges', () => {
+    expect(listErrors(swapFormSchema(values))).toEqual([]);
+  });
+
+  test.each([
+    ['no given nights', { givenRange: null }, 'givenRange.endDate: nightsRequired'],
+    ['no received nights', { receivedRange: null }, 'receivedRange.endDate: nightsRequired'],
+    [
+      'ranges that share one night',
+      { receivedRange: { startDate: '2027-03-07', endDate: '2027-03-09' } },
+      'receivedRange.endDate: swapRangesOverlap',
+    ],
+    [
+      '367 received nights',
+      { receivedRange: { startDate: '2028-01-01', endDate: '2029-01-01' } },
+      'receivedRange.endDate: rangeTooLong',
+    ],
+    ['a comment of 501 characters', { comment: 'a'.repeat(501) }, 'comment: commentTooLong'],
+    ['no child', { childIds: [] }, 'childIds: childRequired'],
+  ])('rejects %s', (_, fields, expectedError) => {
+    expect(listErrors(swapFormSchema({ ...values, ...fields }))).toEqual([expectedError]);
+  });
+});
