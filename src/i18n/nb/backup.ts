@@ -1,3 +1,108 @@
 import type { backup as english } from '../en/backup';
 
-export const backup: typeof english = {};
+export const backup: typeof english = {
+  title: 'Sikkerhetskopi',
+  dateAndTime: '{{date}} kl. {{time}}',
+  status: {
+    label: 'Siste sikkerhetskopi laget',
+    never: 'Ingen sikkerhetskopi ennå',
+    neverMessage:
+      'Alt du har ført, finnes bare på denne telefonen. Med en sikkerhetskopi har du det selv om du mister den.',
+    changed: 'Du har gjort endringer siden da.',
+    unchanged: 'Ingenting er endret siden da.',
+  },
+  create: {
+    action: 'Lag sikkerhetskopi',
+    busy: 'Lager sikkerhetskopi …',
+    failed: 'Kunne ikke lage sikkerhetskopien, prøv igjen',
+    tooLarge:
+      'Dataene er over 50 MB, som er det meste en sikkerhetskopi rommer. Ingen fil ble laget.',
+    fileName: 'Samværsplan sikkerhetskopi {{date}}.json',
+    privacy:
+      'Filen inneholder de private notatene dine og er ikke kryptert. Lagre den utenfor telefonen, et sted bare du har tilgang til.',
+  },
+  restore: {
+    title: 'Gjenopprett',
+    action: 'Gjenopprett fra sikkerhetskopi',
+    actionHint: 'Erstatt det som ligger på telefonen',
+    introMessage:
+      'Velg en sikkerhetskopi fra denne appen. Du får se hva den inneholder, før noe endres.',
+    choose: 'Velg sikkerhetskopi',
+    chooseAnother: 'Velg en annen fil',
+    reading: 'Kontrollerer filen …',
+    fileHeading: 'I sikkerhetskopien fra {{date}}',
+    currentHeading: 'Erstatter det som ligger på telefonen',
+    undoHint: 'En kopi av dette beholdes på telefonen, så du kan angre.',
+    start: 'Gjenopprett denne',
+    busy: 'Gjenoppretter …',
+    confirmTitle: 'Erstatte det som ligger på telefonen?',
+    confirmMessage:
+      'Planene, {{deviations}} og {{notes}} på telefonen erstattes av sikkerhetskopien. Du kan angre etterpå.',
+    confirm: 'Erstatt',
+    doneTitle: 'Sikkerhetskopien er gjenopprettet',
+    doneMessage: 'Telefonen har nå sikkerhetskopien fra {{date}}.',
+    openCalendar: 'Vis kalenderen',
+    doneUndoHint: 'Feil fil? Du kan angre under Sikkerhetskopi i Innstillinger.',
+  },
+  recovery: {
+    confirmMessage:
+      'Appen starter på nytt fra sikkerhetskopien, uten det du har lagt inn etter at den ble laget. Dataene som ikke kan lastes, legges til side på telefonen, men appen kan ikke gå tilbake til dem.',
+    failed: 'Kunne ikke gjenopprette. Ingenting er slettet. Frigjør litt plass og prøv igjen.',
+  },
+  problems: {
+    unreadable: 'Kunne ikke åpne filen. Ligger den i skyen, må du laste den ned og prøve igjen.',
+    empty: 'Filen er tom. Last den ned eller kopier den på nytt.',
+    notBackup:
+      'Filen er ikke en sikkerhetskopi fra denne appen. Velg en sikkerhetskopi, som slutter på .json.',
+    truncated:
+      'Sikkerhetskopien er ufullstendig eller skadet. Last den ned eller kopier den på nytt.',
+    newerVersion:
+      'Sikkerhetskopien er laget av en nyere versjon av appen. Oppdater appen for å gjenopprette den.',
+    tooLarge: 'Filen er over 50 MB, og det er for stort til å være en sikkerhetskopi.',
+    brokenRule:
+      'Sikkerhetskopien har en feil i {{record}}: «{{rule}}». Velg en annen sikkerhetskopi.',
+  },
+  records: {
+    file: 'datoen eller oppbygningen',
+    parents: 'foreldrene',
+    child: 'barn',
+    plan: 'plan',
+    rotation: 'samværsordning',
+    holiday: 'ferie',
+    visit: 'dagsamvær',
+    deviation: 'avvik',
+    note: 'notat',
+    preferences: 'innstillingene',
+  },
+  rules: {
+    duplicateId: 'Oppføringen finnes flere ganger',
+    unknownChild: 'Barnet mangler i filen',
+    unknownPlan: 'Planen mangler i filen',
+    unusedPlan: 'Ingen barn bruker planen',
+  },
+  snapshot: {
+    restore: 'Før gjenopprettingen {{date}}',
+    undo: 'Før du angret {{date}}',
+    footnote: 'Ligger bare på denne telefonen og er ikke med i sikkerhetskopier.',
+    undoAction: 'Angre gjenoppretting',
+    bringBackAction: 'Hent tilbake',
+    busy: 'Henter tilbake …',
+    confirmTitle: 'Hente tilbake de tidligere dataene?',
+    confirmMessage:
+      'Telefonen blir slik den var {{date}}, men notater du har slettet, forblir slettet. Det som ligger på telefonen nå, beholdes som en kopi.',
+    done: 'De tidligere dataene er tilbake. Det de erstattet, ligger nedenfor.',
+    delete: 'Slett denne kopien',
+    deleteTitle: 'Slette denne kopien?',
+    deleteMessage:
+      'Kopien fra {{date}}, med {{deviations}} og {{notes}}, slettes for godt. Kalenderen du bruker nå, påvirkes ikke.',
+  },
+  erase: {
+    action: 'Slett alle data',
+    busy: 'Sletter …',
+    confirmTitle: 'Slette alle data?',
+    confirmMessage:
+      'Begge foreldrene, alle barn og planer, {{deviations}} og {{notes}} slettes fra telefonen, sammen med kopiene for angring. Dette kan ikke angres. Filer du har lagret andre steder, påvirkes ikke.',
+    confirm: 'Slett alt',
+    failed: 'Kunne ikke slette de lagrede filene. Dataene er her fortsatt. Prøv igjen.',
+  },
+};

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ParentAvatar } from '../../components/ParentAvatar';
+import { ParentsProvider } from '../../components/ParentsProvider';
+import type { FamilySummary } from '../../domain/backup/summarizeFamilyData';
+import { useLocalization } from '../../i18n/useLocalization';
+import { Box } from '../../ui/Box';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+
+function CountTile({ count, label }: { count: number; label: string }): ReactElement {
+  const { formatNumber } = useLocalization();
+  return (
+    <Box
+      accessible
+      flex={1}
+      backgroundColor="surfaceMuted"
+      borderRadius="field"
+      paddingHorizontal="m"
+      paddingVertical="s"
+    >
+      <Text variant="heading" isTabular>
+        {formatNumber(count)}
+      </Text>
+      <Text variant="secondary">{label}</Text>
+    </Box>
+  );
+}
+
+type FamilySummaryCardProps = {
+  summary: FamilySummary;
+  /** Actions, shown below the counts. */
+  children?: ReactNode;
+};
+
+/** Whose data a backup, a snapshot or the phone holds, and how much of it. */
+export function FamilySummaryCard({ summary, children }: FamilySummaryCardProps): ReactElement {
+  const { t, formatList } = useLocalization();
+  const { parents, childNames, deviationCount, noteCount } = summary;
+  return (
+    <Card>
+      <Row gap="m">
+        <ParentsProvider parents={parents}>
+          <Row gap="xs">
+            <ParentAvatar slot="A" size={32} />
+            <ParentAvatar slot="B" size={32} />
+          </Row>
+        </ParentsProvider>
+        <Box flex={1}>
+          <Text variant="row">{formatList(childNames) || t('common.child.noneTitle')}</Text>
+          <Text variant="secondary">{formatList([parents.A.name, parents.B.name])}</Text>
+        </Box>
+      </Row>
+      <Row alignItems="stretch">
+        <CountTile count={deviationCount} label={t('common.tabs.deviations')} />
+        <CountTile count={noteCount} label={t('common.tabs.notes')} />
+      </Row>
+      {children}
+    </Card>
+  );
+}

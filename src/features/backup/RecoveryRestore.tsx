@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useConfirmation } from '../../components/useConfirmation';
+import { useTask } from '../../components/useTask';
+import type { Backup } from '../../database/backup/backupFormat';
+import { restoreBackup } from '../../database/backup/restoreBackup';
+import { prepareDatabase } from '../../database/prepareDatabase';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useServices } from '../../services';
+import { Banner } from '../../ui/Banner';
+import { Box } from '../../ui/Box';
+import { BackupPreview } from './BackupPreview';
+import { RestoreActions } from './RestoreActions';
+import { useBackupPicker } from './useBackupPicker';
+
+/**
+ * Restores a backup in place of a database that cannot be read. It needs no navigation and no open
+ * database. The caller reopens the database in `onRestored`.
+ */
+export function RecoveryRestore({ onRestored }: { onRestored: () => void }): ReactElement {
+  const { t } = useLocalization();
+  const { databaseFile, getTimestamp } = useServices();
+  const requestConfirmation = useConfirmation();
+  const picker = useBackupPicker();
+  const { isBusy, failure, runTask } = useTask();
+
+  function confirmReplacement(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('backup.restore.confirmTitle'),
+      message: t('backup.recovery.confirmMessage'),
+      confirmLabel: t('backup.restore.confirm'),
+    });
+  }
+
+  async function replaceDatabase(backup: Backup): Promise<void> {
+    await databaseFile.moveAside();
+    const database = databaseFile.open();
+    prepareDatabase(database);
+    restoreBackup(database, backup, getTimestamp());
+    onRestored();
+  }
+
+  return (
+    <>
+      {picker.backup && (
+        <Box marginVertical="s">
+          <BackupPreview backup={picker.backup} />
+        </Box>
+      )}
+      {failure && <Banner tone="error" message={t('backup.recovery.failed')} />}
+      <RestoreActions
+        picker={picker}
+        initialButton={{ label: t('backup.restore.action'), variant: 'plain' }}
+        isRestoring={isBusy}
+        onRestore={(backup) => void runTask(() => replaceDatabase(backup), confirmReplacement)}
+      />
+    </>
+  );
+}

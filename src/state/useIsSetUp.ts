@@ -1,0 +1,5 @@
+import { useFamily } from './useFamily';
+
+export function useIsSetUp(): boolean {
+  return useFamily().parents !== null;
+}
