@@ -5,7 +5,7 @@ const LIGHT_BACKGROUND = '#FAF8F5';
 const DARK_BACKGROUND = '#141316';
 const ICON_BACKGROUND = '#1D1B20';
 
-/** Only a development build has network access, which it needs to reach Metro. */
+/** A development build needs the network to reach Metro. */
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
 /** Expo's Android template adds these, and `permissions: []` removes none of them. */
@@ -37,6 +37,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: isDevelopmentBuild,
+      },
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
