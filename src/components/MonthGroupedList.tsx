@@ -65,7 +65,10 @@ export function MonthGroupedList<Item extends { id: string }>({
   const { formatMonth } = useLocalization();
   const styles = useStyles();
   const entries = useMemo(() => groupByMonth(items, getDate), [items, getDate]);
-  const extraData = useMemo(() => [renderRow, formatMonth, styles], [renderRow, formatMonth, styles]);
+  const extraData = useMemo(
+    () => [renderRow, formatMonth, styles],
+    [renderRow, formatMonth, styles],
+  );
 
   function renderEntry({ item: entry }: LegendListRenderItemProps<MonthEntry<Item>>): ReactElement {
     return (
@@ -75,7 +78,9 @@ export function MonthGroupedList<Item extends { id: string }>({
             <SectionTitle title={formatMonth(entry.month)} />
           </View>
         )}
-        <View style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}>
+        <View
+          style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}
+        >
           {renderRow(entry.item)}
         </View>
       </View>

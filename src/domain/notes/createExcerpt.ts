@@ -4,7 +4,6 @@ const CONTEXT_WORD_COUNT = 3;
 /** More than the three lines of a list row can show. */
 const MAX_WORD_COUNT = 40;
 
-
 export type MarkedWord = { text: string; isMatch: boolean };
 
 /** Splits `text` at whitespace and marks each word that contains one of the folded `searchWords`. */
@@ -13,7 +12,10 @@ export function markMatches(text: string, searchWords: string[]): MarkedWord[] {
   if (searchWords.length === 0) return words.map((word) => ({ text: word, isMatch: false }));
   return words.map((word) => {
     const foldedWord = foldSearchText(word);
-    return { text: word, isMatch: searchWords.some((searchWord) => foldedWord.includes(searchWord)) };
+    return {
+      text: word,
+      isMatch: searchWords.some((searchWord) => foldedWord.includes(searchWord)),
+    };
   });
 }
 

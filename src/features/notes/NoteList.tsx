@@ -67,7 +67,11 @@ export function NoteList({ child }: { child: Child }): ReactElement {
     <>
       <NoteSearchField value={typedText} onChange={setTypedText} />
       {notes.length === 0 ? (
-        <NoResultsState name={child.name} searchText={searchText} onClear={() => setTypedText('')} />
+        <NoResultsState
+          name={child.name}
+          searchText={searchText}
+          onClear={() => setTypedText('')}
+        />
       ) : (
         <MonthGroupedList
           // A new key starts another result at its top.

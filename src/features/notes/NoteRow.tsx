@@ -52,10 +52,19 @@ function DateTile({ date, isToday }: { date: LocalDate; isToday: boolean }): Rea
       borderRadius="field"
       backgroundColor={isToday ? 'text' : 'surfaceMuted'}
     >
-      <Text variant="caption" color={isToday ? 'textInverse' : 'textMuted'} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        color={isToday ? 'textInverse' : 'textMuted'}
+        maxFontSizeMultiplier={1.3}
+      >
         {capitalizeText(formatWeekday(getWeekday(date), 'short'))}
       </Text>
-      <Text variant="heading" lineHeight={21} color={isToday ? 'textInverse' : 'text'} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="heading"
+        lineHeight={21}
+        color={isToday ? 'textInverse' : 'text'}
+        maxFontSizeMultiplier={1.3}
+      >
         {getDateParts(date).day}
       </Text>
     </Box>

@@ -5,6 +5,10 @@ export const settings = {
     data: 'Documents and backup',
     app: 'App',
   },
+  export: {
+    title: 'Export',
+    summary: 'PDF, report, calendar file or spreadsheet',
+  },
   parents: {
     title: 'Parents',
     footnote: 'Names and colours change everywhere: on the calendar and in new documents.',
@@ -64,7 +68,7 @@ export const settings = {
     },
     credits: {
       title: 'Credits',
-      font: 'Typeface by Erik Kennedy. SIL Open Font License 1.1.',
+      font: 'Typeface by the Figtree Project Authors. SIL Open Font License 1.1.',
       icons: 'Icons by the Lucide contributors. ISC License.',
     },
   },

@@ -7,6 +7,10 @@ export const settings: typeof english = {
     data: 'Dokumenter og sikkerhetskopi',
     app: 'App',
   },
+  export: {
+    title: 'Eksporter',
+    summary: 'PDF, rapport, kalenderfil eller regneark',
+  },
   parents: {
     title: 'Foreldre',
     footnote: 'Navn og farger endres overalt: i kalenderen og i nye dokumenter.',
@@ -66,7 +70,7 @@ export const settings: typeof english = {
     },
     credits: {
       title: 'Lisenser',
-      font: 'Skrift av Erik Kennedy. SIL Open Font License 1.1.',
+      font: 'Skrift av The Figtree Project Authors. SIL Open Font License 1.1.',
       icons: 'Ikoner av bidragsyterne til Lucide. ISC-lisens.',
     },
   },

@@ -1,9 +1,7 @@
 import { NoteFormScreen } from '../../features/notes/NoteFormScreen';
 import { FORM_OPTIONS } from '../screenOptions';
 
-export function NotesTab(): null {
-  return null;
-}
+export { NotesTab } from '../../features/notes/NotesTab';
 
 export const noteScreens = {
   NoteForm: { screen: NoteFormScreen, options: FORM_OPTIONS },
