@@ -13,9 +13,11 @@ import {
   createWeeksRule,
   EASTER_BREAK_RULE,
   LAST_ORDINAL,
+  WEEK_START_OFFSETS,
+  type WeeksRule,
 } from './dateRules';
 
-export type OffsetDateRule = Extract<HolidayDateRule, { endOffsetDays: number }>;
+type OffsetDateRule = Extract<HolidayDateRule, { endOffsetDays: number }>;
 
 export function getMonthDay(date: LocalDate): MonthDay {
   return date.slice(5);
@@ -42,7 +44,7 @@ function findNearestReferenceDay(dateRule: OffsetDateRule, epochDay: EpochDay): 
 }
 
 /** The ISO weeks that hold most of `range`: a weekend at either end belongs to its neighbor. */
-function fitWeeks(range: DateRange): HolidayDateRule {
+export function fitWeeks(range: DateRange): WeeksRule {
   const { startDay, endDay } = toEpochRange(range);
   const startWeek = getIsoWeek(Math.min(startDay + THURSDAY - MONDAY, endDay)).week;
   const endWeek = getIsoWeek(Math.max(endDay - 1, startDay)).week;
@@ -77,4 +79,17 @@ export function fitDateRule(dateRule: HolidayDateRule, range: DateRange): Holida
     startOffsetDays: startDay - referenceDay,
     endOffsetDays: endDay - referenceDay,
   };
+}
+
+/** The weeks of `year` whose nights are exactly `range`, or null when there are none. */
+export function findExactWeeks(range: DateRange, year: number): WeeksRule | null {
+  const candidates = WEEK_START_OFFSETS.map((startOffsetDays) => ({
+    ...fitWeeks(range),
+    startOffsetDays,
+  }));
+  const exactWeeks = candidates.find((weeks) => {
+    const { startDate, endDate } = getExampleRange(weeks, year);
+    return startDate === range.startDate && endDate === range.endDate;
+  });
+  return exactWeeks ?? null;
 }

@@ -23,3 +23,13 @@ export function createAssignment(
       return `alternate_even_${year % 2 === 0 ? parent : getOtherParent(parent)}`;
   }
 }
+
+/** The first parent in `year`. Alternation follows the parity of `year`. */
+export function getAssignedParent(
+  assignment: Exclude<HolidayAssignment, 'previous_night'>,
+  year: number,
+): ParentSlot {
+  if (assignment === 'A' || assignment === 'B') return assignment;
+  const evenYearParent = assignment === 'alternate_even_A' ? 'A' : 'B';
+  return year % 2 === 0 ? evenYearParent : getOtherParent(evenYearParent);
+}

@@ -23,11 +23,6 @@ function getFollowingRange(range: DateRange): DateRange {
   };
 }
 
-/** The first night of the second half of `range`, as a `half` split counts it. */
-export function getMiddleDate(range: DateRange): LocalDate {
-  return addDays(range.startDate, Math.ceil(countDates(range) / 2));
-}
-
 function getUsualTerms(holiday: Holiday, today: LocalDate): HolidayTerms {
   const lastRule = holiday.rules.at(-1);
   return lastRule ? getHolidayTerms(lastRule) : getDefaultTerms(holiday.kind, today);

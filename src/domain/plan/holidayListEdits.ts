@@ -40,3 +40,9 @@ export function reorderHolidays(plan: StoredPlan, holidayIds: string[]): StoredP
   );
   return isEqual(holidays, plan.holidays) ? plan : { ...plan, holidays };
 }
+
+export function getChristmas(plan: StoredPlan): StoredHoliday {
+  const christmas = plan.holidays.find(({ kind }) => kind === 'christmas');
+  if (!christmas) throw new Error(`plan ${plan.id} has no holiday of kind christmas`);
+  return christmas;
+}

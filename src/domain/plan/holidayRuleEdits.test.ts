@@ -243,7 +243,7 @@ describe('an edit under the default first year', () => {
       'switches off',
       (plan, _rule, today) => switchHolidayOff(plan, 'winter', createWriteContext(today)),
     ],
-  ])('leaves every past day as it was when it %s', (_description, applyEdit) => {
+  ])('leaves every past day as it was when it %s', async (_description, applyEdit) => {
     const property = fc.property(
       fc.array(rules, { minLength: 1, maxLength: 3 }),
       rules,
@@ -255,10 +255,10 @@ describe('an edit under the default first year', () => {
         );
       },
     );
-    fc.assert(property, { seed: 2027, numRuns: 300 });
+    await fc.assert(property, { seed: 2027, numRuns: 300 });
   });
 
-  test('leaves every past day as it was when it switches on', () => {
+  test('leaves every past day as it was when it switches on', async () => {
     const property = fc.property(
       rules,
       fc.integer({ min: 2024, max: 2028 }),
@@ -269,6 +269,6 @@ describe('an edit under the default first year', () => {
         expect(listPastDays(switchedOn, today)).toBe(listPastDays(plan, today));
       },
     );
-    fc.assert(property, { seed: 2027, numRuns: 300 });
+    await fc.assert(property, { seed: 2027, numRuns: 300 });
   });
 });

@@ -2,6 +2,7 @@ import { type, type Traversal } from 'arktype';
 import { countDaysBetween, isLocalDate, MAX_YEAR, MIN_YEAR } from '../dates/localDate';
 import type { MonthDay } from '../dates/types';
 import { getModulo } from '../dates/weeks';
+import { WEEK_START_OFFSETS, WEEKDAY_ORDINALS } from '../holidays/dateRules';
 import { checkIntegerBetween, localTimeSchema, weekdaySchema } from './fieldSchemas';
 import { rejectValue } from './validationCode';
 
@@ -42,11 +43,11 @@ function countMaxNights(startMonthDay: MonthDay, endMonthDay: MonthDay): number 
   return getModulo(dayCount, LEAP_YEAR_DAY_COUNT) + 1;
 }
 
-const isoWeeksSchema = type({
+export const isoWeeksSchema = type({
   type: "'iso_weeks'",
   startWeek: weekSchema,
   endWeek: weekSchema,
-  startOffsetDays: '0 | -2 | -3',
+  startOffsetDays: type.enumerated(...WEEK_START_OFFSETS),
 }).narrow(
   ({ startWeek, endWeek }, traversal) =>
     startWeek <= endWeek || rejectValue(traversal, 'endWeekBeforeStartWeek', 'endWeek'),
@@ -72,7 +73,7 @@ const nthWeekdaySchema = type({
   type: "'nth_weekday'",
   month: '1 <= number.integer <= 12',
   weekday: weekdaySchema,
-  ordinal: '1 | 2 | 3 | 4 | -1',
+  ordinal: type.enumerated(...WEEKDAY_ORDINALS),
   startOffsetDays: offsetSchema,
   endOffsetDays: offsetSchema,
 }).narrow(checkOffsetOrder);
@@ -87,20 +88,22 @@ const visitTimesSchema = type({ startTime: localTimeSchema, endTime: localTimeSc
     startTime < endTime || rejectValue(traversal, 'endTimeNotAfterStart', 'endTime'),
 );
 
-export const holidayRuleSchema = type({
-  firstYear: yearSchema.or('null'),
-  lastYear: yearSchema.or('null'),
+export const holidayTermsSchema = type({
   dateRule: isoWeeksSchema.or(easterSchema).or(fixedDatesSchema).or(nthWeekdaySchema),
   assignment: "'A' | 'B' | 'alternate_even_A' | 'alternate_even_B' | 'previous_night'",
   split: splitSchema.or('null'),
   visitTimes: visitTimesSchema.or('null'),
-}).narrow(({ firstYear, lastYear, split, visitTimes }, traversal) => {
-  if (firstYear !== null && lastYear !== null && firstYear > lastYear) {
-    return rejectValue(traversal, 'lastYearBeforeFirstYear', 'lastYear');
-  }
-  return (
+}).narrow(
+  ({ split, visitTimes }, traversal) =>
     visitTimes === null ||
     split === null ||
-    rejectValue(traversal, 'daytimeHolidayWithNights', 'split')
+    rejectValue(traversal, 'daytimeHolidayWithNights', 'split'),
+);
+
+export const holidayRuleSchema = holidayTermsSchema
+  .and({ firstYear: yearSchema.or('null'), lastYear: yearSchema.or('null') })
+  .narrow(
+    ({ firstYear, lastYear }, traversal) =>
+      (firstYear ?? MIN_YEAR) <= (lastYear ?? MAX_YEAR) ||
+      rejectValue(traversal, 'lastYearBeforeFirstYear', 'lastYear'),
   );
-});

@@ -8,20 +8,21 @@ import { rejectValue, type ValidationCode } from './validationCode';
 
 const BUILT_IN_KIND_COUNT = 5;
 
-function findPeriodViolation(
+/** The rule that `period` breaks in a holiday that also has `otherPeriods`, or null. */
+export function findPeriodViolation(
   kind: HolidayKind,
   period: HolidayPeriod,
-  earlierPeriods: HolidayPeriod[],
+  otherPeriods: HolidayPeriod[],
 ): ValidationCode | null {
   const { year, startDate } = period;
   if (kind === 'christmas') {
     const startRange = { startDate: `${year}-11-01`, endDate: `${year + 1}-01-31` };
     if (!containsDate(startRange, startDate)) return 'christmasStartOutOfRange';
-    if (earlierPeriods.some((other) => other.year === year)) return 'christmasYearTaken';
+    if (otherPeriods.some((other) => other.year === year)) return 'christmasYearTaken';
   } else if (!hasOverlap(period, getYearRange(year))) {
     return 'periodOutsideYear';
   }
-  return earlierPeriods.some((other) => hasOverlap(other, period)) ? 'periodOverlap' : null;
+  return otherPeriods.some((other) => hasOverlap(other, period)) ? 'periodOverlap' : null;
 }
 
 /** Of two periods that conflict, the one with the higher index is rejected. */

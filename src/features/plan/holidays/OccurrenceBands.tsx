@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useParentLabels } from '../../../components/ParentsProvider';
+import type { ParentSlot } from '../../../domain/family/parentSlot';
+import type { HolidayOccurrence } from '../../../domain/schedule/listHolidayOccurrences';
+import type { Localization } from '../../../i18n/createLocalization';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { Box } from '../../../ui/Box';
+import { Text } from '../../../ui/Text';
+import { getParentToken } from '../../../ui/theme';
+import { joinDetails } from './describeRule';
+
+type Band = { key: string; parent: ParentSlot; dates: string };
+
+/** One band for each stay or daytime visit of `occurrences`. */
+export function listBands(occurrences: HolidayOccurrence[], localization: Localization): Band[] {
+  const { formatDateRange, formatTimeRange } = localization;
+  return occurrences.flatMap(({ parts, visitTimes }, index) =>
+    parts.map((part) => ({
+      key: `${index}-${part.startDate}`,
+      parent: part.parent,
+      dates: joinDetails(
+        formatDateRange(part, 'dayMonthShort'),
+        visitTimes && formatTimeRange(visitTimes),
+      ),
+    })),
+  );
+}
+
+/** Who has which dates, in the parents' colors. */
+export function OccurrenceBands({
+  occurrences,
+}: {
+  occurrences: HolidayOccurrence[];
+}): ReactElement {
+  const { names } = useParentLabels();
+  const bands = listBands(occurrences, useLocalization());
+  return (
+    <Box flexDirection="row" flexWrap="wrap" gap="xs">
+      {bands.map(({ key, parent, dates }) => (
+        <Box
+          key={key}
+          flexGrow={1}
+          flexBasis="40%"
+          minWidth={0}
+          paddingHorizontal="s"
+          paddingVertical="xs"
+          borderRadius="field"
+          backgroundColor={getParentToken(parent)}
+        >
+          <Text variant="control" color="onParent" numberOfLines={1}>
+            {names[parent]}
+          </Text>
+          <Text variant="caption" color="onParent">
+            {dates}
+          </Text>
+        </Box>
+      ))}
+    </Box>
+  );
+}

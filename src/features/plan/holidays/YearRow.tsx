@@ -1,0 +1,69 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useParentLabels } from '../../../components/ParentsProvider';
+import type { HolidayOccurrence } from '../../../domain/schedule/listHolidayOccurrences';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { Box } from '../../../ui/Box';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { joinLabels } from '../../../ui/RowContent';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+import { listBands, OccurrenceBands } from './OccurrenceBands';
+
+type YearRowProps = {
+  year: number;
+  occurrences: HolidayOccurrence[];
+  /** Shown when `occurrences` is empty. */
+  emptyText: string;
+  onPress?: () => void;
+};
+
+/** A year with its real dates and parents, labeled "2027, Sam 22–28 Feb". */
+export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps): ReactElement {
+  const localization = useLocalization();
+  const { names } = useParentLabels();
+  const isEmpty = occurrences.length === 0;
+  const hasOwnDates = occurrences.some(({ origin }) => origin.type === 'period');
+  const ownDatesText = hasOwnDates ? localization.t('holidays.detail.ownDates') : undefined;
+  const stays = listBands(occurrences, localization).map(
+    ({ parent, dates }) => `${names[parent]} ${dates}`,
+  );
+  const label = joinLabels(String(year), ...(isEmpty ? [emptyText] : stays), ownDatesText);
+
+  const content = (
+    <Row minHeight={60} paddingLeft="l" paddingRight="m" paddingVertical="s">
+      <Box minWidth={44}>
+        <Text variant="row" isTabular>
+          {year}
+        </Text>
+      </Box>
+      <Box flex={1} gap="xxs">
+        {isEmpty ? (
+          <Text variant="secondary">{emptyText}</Text>
+        ) : (
+          <OccurrenceBands occurrences={occurrences} />
+        )}
+        {hasOwnDates && (
+          <Text variant="caption" paddingLeft="s">
+            {ownDatesText}
+          </Text>
+        )}
+      </Box>
+      {onPress && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+    </Row>
+  );
+
+  if (!onPress) {
+    return (
+      <Box accessible role="group" aria-label={label}>
+        {content}
+      </Box>
+    );
+  }
+  return (
+    <Touchable label={label} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { PickerField } from '../../../../components/pickers/PickerField';
+import { Sheet } from '../../../../components/Sheet';
+import { listWeekdays } from '../../../../domain/dates/weeks';
+import type { NthWeekdayRule } from '../../../../domain/holidays/dateRules';
+import { capitalizeText } from '../../../../i18n/createFormatter';
+import { useLocalization } from '../../../../i18n/useLocalization';
+import { Button } from '../../../../ui/Button';
+import { ChipGroup, type ChoiceOption } from '../../../../ui/ChipGroup';
+import { Section } from '../../../../ui/Section';
+import { describeNthWeekday, ORDINALS } from '../describeRule';
+
+const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+
+type NthWeekdayFieldProps = {
+  value: NthWeekdayRule;
+  hint: string | undefined;
+  onChange: (rule: NthWeekdayRule) => void;
+};
+
+/** "Fourth Thursday of November", chosen in one sheet. */
+export function NthWeekdayField({ value, hint, onChange }: NthWeekdayFieldProps): ReactElement {
+  const localization = useLocalization();
+  const { t, firstWeekday, formatWeekday, formatMonthName } = localization;
+  const valueText = describeNthWeekday(value, localization);
+
+  function renderChoice(
+    key: 'ordinal' | 'weekday' | 'month',
+    options: ChoiceOption<number>[],
+  ): ReactElement {
+    const label = t(`holidays.form.${key}`);
+    return (
+      <Section title={label}>
+        <ChipGroup
+          label={label}
+          options={options}
+          value={value[key]}
+          onChange={(selected) => onChange({ ...value, [key]: selected })}
+        />
+      </Section>
+    );
+  }
+
+  function renderSheet(closeSheet: () => void): ReactElement {
+    const ordinals = ORDINALS.map((ordinal) => ({
+      value: ordinal.value,
+      label: t(`holidays.ordinals.${ordinal.key}`),
+    }));
+    const weekdays = listWeekdays(firstWeekday).map((weekday) => ({
+      value: weekday,
+      label: capitalizeText(formatWeekday(weekday, 'long')),
+    }));
+    const months = MONTHS.map((month) => ({
+      value: month,
+      label: capitalizeText(formatMonthName(month, 'long')),
+    }));
+    return (
+      <Sheet
+        title={valueText}
+        onClose={closeSheet}
+        footer={<Button label={t('common.done')} onPress={closeSheet} />}
+      >
+        {renderChoice('ordinal', ordinals)}
+        {renderChoice('weekday', weekdays)}
+        {renderChoice('month', months)}
+      </Sheet>
+    );
+  }
+
+  return (
+    <PickerField
+      label={t('holidays.form.day')}
+      hint={hint}
+      valueText={valueText}
+      renderSheet={renderSheet}
+    />
+  );
+}
