@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -13,12 +14,17 @@ type ParentsStepProps = { form: UseFormReturn<ParentProfiles>; onContinue: () =>
 
 export function ParentsStep({ form, onContinue }: ParentsStepProps): ReactElement {
   const { t } = useLocalization();
+  const navigation = useNavigation();
   return (
     <SetupStep
       step={1}
       title={t('setup.parents.title')}
       subtitle={t('setup.parents.subtitle')}
       primaryAction={{ label: t('setup.continue'), onPress: onContinue }}
+      secondaryAction={{
+        label: t('setup.parents.restore'),
+        onPress: () => navigation.navigate('Restore'),
+      }}
     >
       <ParentFields form={form} />
       <Row justifyContent="center">

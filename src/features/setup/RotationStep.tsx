@@ -5,10 +5,9 @@ import { findDraftViolation, toRotation } from '../../domain/rotation/rotationDr
 import { resolveDays } from '../../domain/schedule/resolveDays';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useToday } from '../../state/useClock';
-import { Box } from '../../ui/Box';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { getParentToken } from '../../ui/theme';
+import { ParentSwatch } from '../plan/ParentSwatch';
 import type { DraftProps } from '../plan/rotation/draftProps';
 import { RotationEditor } from '../plan/rotation/RotationEditor';
 import { SetupStep } from './SetupStep';
@@ -44,7 +43,7 @@ export function RotationStep({
   ) : (
     parent && (
       <Row justifyContent="center" paddingBottom="s">
-        <Box width={14} height={14} borderRadius="small" backgroundColor={getParentToken(parent)} />
+        <ParentSwatch slot={parent} />
         <Text variant="secondary" color="text" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {t('setup.rotation.tonight', { child: childName, name: names[parent] })}
         </Text>

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WriteErrorBanner } from '../../components/WriteErrorBanner';
@@ -44,9 +45,11 @@ export function SetupStep({
   children,
 }: SetupStepProps): ReactElement {
   const { t } = useLocalization();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const progress = { step, stepCount: STEPS.length };
   const heightBehindKeyboard = insets.bottom + (secondaryAction ? MIN_TOUCH_SIZE : 0);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   useAnnouncement(title);
   useHardwareBack(onBack);
 
@@ -82,6 +85,8 @@ export function SetupStep({
           backgroundColor="background"
           paddingHorizontal="l"
           paddingVertical="s"
+          borderColor="border"
+          borderTopWidth={summary ? 1 : 0}
           style={{ marginBottom: insets.bottom }}
         >
           {summary}

@@ -5,12 +5,11 @@ import type { StoredPlan } from '../../../domain/schedule/storedTypes';
 import type { VisitRule } from '../../../domain/schedule/types';
 import { capitalizeText } from '../../../i18n/createFormatter';
 import { useLocalization } from '../../../i18n/useLocalization';
-import { Box } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { getParentToken } from '../../../ui/theme';
+import { ParentSwatch } from '../ParentSwatch';
 
 const SHOWN_VISIT_COUNT = 4;
 
@@ -26,12 +25,7 @@ export function VisitPreview({ plan, visitRule, fromDate }: VisitPreviewProps): 
         {dates.length === 0 && <Text color="textMuted">{t('visits.form.noVisits')}</Text>}
         {dates.map((date) => (
           <Row key={date} gap="m">
-            <Box
-              width={14}
-              height={14}
-              borderRadius="small"
-              backgroundColor={getParentToken(visitRule.parent)}
-            />
+            <ParentSwatch slot={visitRule.parent} />
             <Row flex={1} flexWrap="wrap" justifyContent="space-between" rowGap="none">
               <Text variant="control">{capitalizeText(formatDate(date, 'weekdayDayMonth'))}</Text>
               <Text variant="secondary" isTabular>
