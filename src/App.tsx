@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ParentsProvider } from './components/ParentsProvider';
 import { PreferencesProvider } from './components/PreferencesProvider';
 import { DEFAULT_PREFERENCES } from './domain/family/types';
+import { RecoveryRestore } from './features/backup/RecoveryRestore';
 import { FailureScreen } from './features/startup/FailureScreen';
 import { Navigation } from './navigation/Navigation';
 import { ServicesContext, useServices, type Services } from './services';
@@ -43,7 +44,11 @@ function DatabaseScreens(): ReactElement {
 function FailureFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <PreferencesProvider preferences={DEFAULT_PREFERENCES}>
-      <FailureScreen error={error} onRetry={() => resetErrorBoundary()} />
+      <FailureScreen
+        error={error}
+        onRetry={() => resetErrorBoundary()}
+        recoveryAction={<RecoveryRestore onRestored={() => resetErrorBoundary()} />}
+      />
     </PreferencesProvider>
   );
 }

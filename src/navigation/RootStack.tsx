@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { WriteErrorProvider } from '../components/WriteErrorProvider';
-import { useFamily } from '../state/useFamily';
+import { useIsSetUp } from '../state/useIsSetUp';
 import { FONT_FAMILIES } from '../ui/fonts';
 import { backupScreens } from './screens/backupScreens';
 import { calendarScreens } from './screens/calendarScreens';
@@ -12,10 +12,6 @@ import { rotationScreens } from './screens/rotationScreens';
 import { settingsScreens } from './screens/settingsScreens';
 import { setupScreens } from './screens/setupScreens';
 import { Tabs } from './Tabs';
-
-function useIsSetUp(): boolean {
-  return useFamily().parents !== null;
-}
 
 function useNeedsSetup(): boolean {
   return !useIsSetUp();

@@ -43,10 +43,18 @@ type EmptyStateProps = {
   message?: string;
   /** The buttons that lead on. */
   children?: ReactNode;
+  /** Gives `children` the full width, which a card among them needs. */
+  hasWideActions?: boolean;
 };
 
 /** Centers itself in the free height. Inside a scrolling screen or list, use this one. */
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+  hasWideActions = false,
+}: EmptyStateProps): ReactElement {
   return (
     <Box flexGrow={1} alignItems="center" justifyContent="center" padding="xl" gap="s">
       <TileIllustration icon={icon} />
@@ -65,7 +73,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           {message}
         </Text>
       ) : null}
-      <Box marginTop="m" gap="s" minWidth={180} maxWidth="100%">
+      <Box
+        marginTop="m"
+        gap="s"
+        minWidth={180}
+        maxWidth="100%"
+        width={hasWideActions ? '100%' : undefined}
+      >
         {children}
       </Box>
     </Box>

@@ -54,6 +54,7 @@ export function FailureScreen({
       <ScrollingEmptyState
         icon={FAILURE_ICONS[kind]}
         title={title}
+        hasWideActions
         message={t(`common.${kind}.message`)}
       >
         <Button
