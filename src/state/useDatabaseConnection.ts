@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Database } from '../database/Database';
 import { prepareDatabase } from '../database/prepareDatabase';
 import { useServices, type DatabaseFile } from '../services';
-import { DataReadError } from './useDatabaseQuery';
+import { runRead } from './useDatabaseQuery';
 
 type DatabaseConnection = { database: Database; queryClient: QueryClient };
 
@@ -17,21 +17,14 @@ const QUERY_OPTIONS = {
 } as const;
 
 function openConnection(databaseFile: DatabaseFile): DatabaseConnection {
-  try {
-    const database = databaseFile.open();
-    prepareDatabase(database);
-    return {
-      database,
-      queryClient: new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS } }),
-    };
-  } catch (cause) {
-    throw new DataReadError('open', cause);
-  }
+  const database = databaseFile.open();
+  prepareDatabase(database);
+  return { database, queryClient: new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS } }) };
 }
 
 /** Opens and migrates the database once for each mount. A failure throws `DataReadError`. */
 export function useDatabaseConnection(): DatabaseConnection {
   const { databaseFile } = useServices();
-  const [connection] = useState(() => openConnection(databaseFile));
+  const [connection] = useState(() => runRead('open', () => openConnection(databaseFile)));
   return connection;
 }

@@ -12,6 +12,15 @@ export class DataReadError extends Error {
   }
 }
 
+/** Runs `read`, and rethrows its failure as a `DataReadError`, which shows the load error screen. */
+export function runRead<Data>(operationName: string, read: () => Data): Data {
+  try {
+    return read();
+  } catch (cause) {
+    throw new DataReadError(operationName, cause);
+  }
+}
+
 /**
  * The driver is synchronous, so the first render already has the data. `read` runs again after a
  * write and never returns undefined. A failure reaches the app's error boundary.
@@ -23,11 +32,7 @@ export function useDatabaseQuery<Data extends object | number | string | boolean
   const database = useDatabase();
 
   function readData(): { value: Data } {
-    try {
-      return { value: read(database) };
-    } catch (cause) {
-      throw new DataReadError(queryKey[0], cause);
-    }
+    return { value: runRead(queryKey[0], () => read(database)) };
   }
 
   return useQuery({ queryKey, queryFn: readData, initialData: readData }).data.value;
