@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import appVersion from './src/domain/appVersion.json';
 
 const APPLICATION_ID = 'app.custodyscheduleplanner';
 const LIGHT_BACKGROUND = '#FAF8F5';
@@ -28,7 +29,7 @@ const ACCESSED_API_REASONS = {
 const config: ExpoConfig = {
   name: 'Custody Schedule Planner',
   slug: 'custody-schedule-planner',
-  version: '1.0.0',
+  version: appVersion.version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -129,6 +129,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression:matches([callee.object.name=/^(fc|fireEvent)$/], [callee.name=fireEvent])',
+          message: 'This call returns a promise. Without await, the test passes before it ends.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {

@@ -16,6 +16,20 @@ body {
   display: flex;
 }
 
+body:has(> iframe) {
+  display: grid;
+  place-items: center;
+  background: #e4e0d9;
+}
+
+iframe {
+  width: 390px;
+  height: min(844px, 100vh - 32px);
+  border: 0;
+  border-radius: 24px;
+  box-shadow: 0 8px 40px rgb(20 19 22 / 18%);
+}
+
 /* A phone draws no focus ring around a text field. */
 input:focus,
 textarea:focus {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useLocalization } from '../../src/i18n/useLocalization';
 import type { TimePickerProps } from '../../src/services';
-import { createElement, showDialog } from './showDialog';
+import { createElement } from './createElement';
+import { showDialog } from './showDialog';
 
 export function PreviewTimePicker(props: TimePickerProps): ReactNode {
   const { label, value, onChange, renderTrigger } = props;

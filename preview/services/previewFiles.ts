@@ -1,6 +1,6 @@
 import type { FileService, PickedFile } from '../../src/services';
 import { applyShareFaults } from './faults';
-import { createElement } from './showDialog';
+import { createElement } from './createElement';
 import { hasUrlFault } from './urlParameters';
 
 async function downloadText(fileName: string, text: string): Promise<void> {

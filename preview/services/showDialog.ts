@@ -1,11 +1,5 @@
 import type { ConfirmationRequest } from '../../src/services';
-
-export function createElement<TagName extends keyof HTMLElementTagNameMap>(
-  tagName: TagName,
-  properties: Partial<HTMLElementTagNameMap[TagName]>,
-): HTMLElementTagNameMap[TagName] {
-  return Object.assign(document.createElement(tagName), properties);
-}
+import { createElement } from './createElement';
 
 /** Stands in for a native dialog. `body` replaces the message. Resolves to true on confirm. */
 export function showDialog(

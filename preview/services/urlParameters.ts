@@ -1,5 +1,8 @@
 import type { Fault } from './faults';
 
+/** The window with the address bar. The app may run in a frame inside it. */
+const { location, history } = window.top ?? window;
+
 export function getUrlParameter(name: string): string | null {
   return new URLSearchParams(location.search).get(name);
 }
