@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
@@ -15,6 +15,9 @@ import { Touchable } from '../../ui/Touchable';
 
 /** Below this window width the longest month name needs a smaller title to stay on one line. */
 const NARROW_WINDOW_WIDTH = 385;
+
+// The negative margin aligns the last chevron, not its touch target, with the gutter.
+const styles = StyleSheet.create({ controls: { marginRight: -12 } });
 
 type HeaderAction = { label: string; onPress: () => void; isDisabled?: boolean };
 
@@ -56,7 +59,7 @@ export function CalendarHeader({
           </Row>
         </Touchable>
       </Box>
-      <Row gap="none" style={{ marginRight: -12 }}>
+      <Row gap="none" style={styles.controls}>
         <Button label={t('common.today')} variant="outlined" isCompact onPress={onTodayPress} />
         <IconButton icon={ChevronLeft} {...previous} />
         <IconButton icon={ChevronRight} {...next} />

@@ -29,7 +29,7 @@ function NoRotationState(): ReactElement {
     >
       <Button
         label={t('calendar.noRotation.action')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+        onPress={() => navigation.navigate('Rotation')}
       />
     </ScrollingEmptyState>
   );

@@ -25,7 +25,7 @@ export function DayNotes({
           <ListRow
             key={note.id}
             title={note.title || t('calendar.legend.note')}
-            subtitle={note.body.slice(0, 200)}
+            subtitle={note.body}
             subtitleLineCount={2}
             onPress={() => navigation.navigate('NoteForm', { noteId: note.id })}
           />

@@ -25,7 +25,7 @@ export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null 
             from: names[getOtherParent(day.effectiveParent)],
             to: names[day.effectiveParent],
           })}
-          subtitle={day.handoverTime === null ? undefined : formatTime(day.handoverTime)}
+          value={day.handoverTime === null ? undefined : formatTime(day.handoverTime)}
         />
       )}
       {day.daytimeHolidays.map((holiday, index) => (

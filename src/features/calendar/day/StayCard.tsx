@@ -28,9 +28,9 @@ function describeDeviation(
     formatDateRange(deviation, 'dayMonth'),
     !day.isDeviation && t('calendar.day.sameAsPlanned'),
     deviation.reason && t(`common.reasons.${deviation.reason}`),
-    deviation.comment,
   ];
-  return parts.filter(Boolean).join(' · ');
+  const summary = parts.filter(Boolean).join(' · ');
+  return deviation.comment ? `${summary}\n${deviation.comment}` : summary;
 }
 
 /** Who has the night: the registered stay, if any, above the plan. */
@@ -46,7 +46,7 @@ export function StayCard({ day, deviation, onDeviationPress }: StayCardProps): R
           overline={t('calendar.day.actual')}
           title={names[deviation.actualParent]}
           subtitle={describeDeviation(localization, deviation, day)}
-          subtitleLineCount={3}
+          subtitleLineCount={4}
           onPress={onDeviationPress}
         />
       )}

@@ -10,6 +10,7 @@ import { Box } from '../../../ui/Box';
 import { ScrollBody } from '../../../ui/ScrollBody';
 import { CalendarHeader } from '../CalendarHeader';
 import type { CalendarView } from '../useCalendarView';
+import { HolidayHint } from './HolidayHint';
 import { MonthLegend } from './MonthLegend';
 import { MonthPager } from './MonthPager';
 import { TodayCard } from './TodayCard';
@@ -29,6 +30,7 @@ export function MonthView({ child, view }: { child: Child; view: CalendarView })
     <ScrollBody>
       <Box gap="s">
         <TodayCard child={child} />
+        <HolidayHint planId={child.planId} />
         <CalendarHeader
           title={capitalizeText(formatMonthName(monthNumber, 'long'))}
           titleSuffix={String(year)}

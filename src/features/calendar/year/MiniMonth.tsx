@@ -15,8 +15,8 @@ const COLUMN_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
 const useStyles = createStylesHook(({ colors }) =>
   StyleSheet.create({
-    month: { width: '31%' },
-    pressed: { width: '31%', opacity: 0.6 },
+    month: { width: '30.5%' },
+    pressed: { width: '30.5%', opacity: 0.6 },
     title: {
       marginBottom: 2,
       fontFamily: FONT_FAMILIES.semibold,
