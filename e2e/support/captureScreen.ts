@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { listAccessibilityViolations } from './listAccessibilityViolations';
 
 export type CaptureOptions = {
   /** Makes the viewport tall enough for the screen's scrolling content. */
@@ -7,9 +7,7 @@ export type CaptureOptions = {
 };
 
 const MAX_FULL_HEIGHT = 4000;
-const BLOCKING_IMPACTS = ['serious', 'critical'];
-/** This rule is about a desktop keyboard's focus order, which a phone's scroll view lacks. */
-const DESKTOP_ONLY_RULES = ['scrollable-region-focusable'];
+const MAX_FRAME_COUNT = 6;
 
 /** Runs in the page: the text and controls that the left or right edge of the screen cuts. */
 function listOverflowingElements(): string[] {
@@ -43,26 +41,12 @@ function measureHiddenHeight(): number {
 
 /** Some animations are driven from JavaScript, so only equal frames show that they have ended. */
 async function waitForStableFrame(page: Page) {
-  const MAX_FRAME_COUNT = 6;
   let previousFrame: Buffer = Buffer.alloc(0);
   for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
     const frame = await page.screenshot({ animations: 'disabled', type: 'jpeg', scale: 'css' });
     if (frame.equals(previousFrame)) return;
     previousFrame = frame;
   }
-}
-
-async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .disableRules(DESKTOP_ONLY_RULES)
-    .analyze();
-  return violations
-    .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact ?? ''))
-    .map(
-      ({ id, nodes }) => `${id} (${nodes.length}): ${nodes[0]?.failureSummary} ${nodes[0]?.html}`,
-    );
 }
 
 export async function captureScreen(page: Page, name: string, options: CaptureOptions = {}) {

@@ -19,8 +19,13 @@ type Fixtures = {
 };
 
 const SHORT_NAMES = { A: 'Alex', B: 'Sam', children: ['Emma', 'Noah', 'Olivia', 'Lucas'] };
-/** React logs these when a fault or the `newerDatabase` scenario reaches the error boundary. */
-const EXPECTED_ERROR_PATTERN = /Injected \w+ fault|DataReadError: Database operation "open"/;
+const EXPECTED_ERROR_PATTERNS = [
+  // React logs these when a fault or the `newerDatabase` scenario reaches the error boundary.
+  /Injected \w+ fault/,
+  /DataReadError: Database operation "open"/,
+  // LegendList's web build passes a phone's keyboard props on to a DOM element.
+  /React does not recognize .* keyboard(ShouldPersistTaps|DismissMode) /,
+];
 
 export const test = baseTest.extend<VariantOptions & Fixtures>({
   localeTag: [DEFAULT_LOCALE_TAG, { option: true }],
@@ -39,7 +44,9 @@ export const test = baseTest.extend<VariantOptions & Fixtures>({
 
     await provide(new PreviewApp(page, { baseURL, localeTag, hasLongNames, localization }));
 
-    const unexpectedErrors = errors.filter((error) => !EXPECTED_ERROR_PATTERN.test(error));
+    const unexpectedErrors = errors.filter(
+      (error) => !EXPECTED_ERROR_PATTERNS.some((pattern) => pattern.test(error)),
+    );
     expect(unexpectedErrors, 'console errors').toEqual([]);
   },
 });

@@ -67,6 +67,11 @@ export async function enterText(label: string | RegExp, text: string) {
   await fireEvent.changeText(getLast(fields, `field labeled "${label}"`), text);
 }
 
+export async function setSwitch(name: string | RegExp, value: boolean) {
+  const switches = await screen.findAllByRole('switch', { name });
+  await fireEvent(getLast(switches, `switch ${name}`), 'valueChange', value);
+}
+
 export async function openTab(name: string) {
   await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
