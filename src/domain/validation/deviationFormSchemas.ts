@@ -11,10 +11,8 @@ const childIdsSchema = type('string[]').narrow(
 export const deviationFormSchema = deviationSchema.and({ childIds: childIdsSchema });
 
 const swapRangeSchema = type({ startDate: localDateSchema, endDate: localDateSchema })
-  .or('null')
-  .narrow((range, traversal) =>
-    range ? checkStayRange(range, traversal) : rejectValue(traversal, 'nightsRequired', 'endDate'),
-  );
+  .narrow(checkStayRange)
+  .or('null');
 
 /** Every error of a range is at its `endDate`. */
 export const swapFormSchema = type({
@@ -24,6 +22,11 @@ export const swapFormSchema = type({
   comment: commentSchema,
   childIds: childIdsSchema,
 }).narrow(({ givenRange, receivedRange }, traversal) => {
-  const isOverlapping = givenRange && receivedRange && hasOverlap(givenRange, receivedRange);
-  return !isOverlapping || rejectValue(traversal, 'swapRangesOverlap', 'receivedRange', 'endDate');
+  if (!givenRange) rejectValue(traversal, 'nightsRequired', 'givenRange', 'endDate');
+  if (!receivedRange) rejectValue(traversal, 'nightsRequired', 'receivedRange', 'endDate');
+  if (!givenRange || !receivedRange) return false;
+  return (
+    !hasOverlap(givenRange, receivedRange) ||
+    rejectValue(traversal, 'swapRangesOverlap', 'receivedRange', 'endDate')
+  );
 });
