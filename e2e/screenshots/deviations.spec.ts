@@ -89,7 +89,7 @@ test('deviation that overlaps for a sibling only', async ({ app, t }) => {
 test('edit a deviation', async ({ app, t }) => {
   await app.launch('typical');
   await app.openTab('deviations');
-  await app.pressButton(/Alex away for work$/);
+  await app.pressButton(/Alex away for work/);
   await app.capture('deviation-form-edit', FULL_HEIGHT);
 
   await app.pressButton(t('deviations.form.delete'));

@@ -11,8 +11,8 @@ export const deviations = {
   },
   list: {
     withParent: 'With {{name}}',
-    partlyCounted: '{{countedDayCount}} of {{days}}',
-    partlyCountedFootnote: 'Days that match the plan or fall outside the period are not counted.',
+    partlyCounted_one: 'Not counted',
+    partlyCounted_other: '{{countedDayCount}} of {{count}} days counted',
     emptyTitle: 'No deviations registered',
     emptyMessage: 'When a night doesn’t go as planned, register where {{name}} actually stayed.',
     emptyPeriodTitle: 'No deviations in this period',

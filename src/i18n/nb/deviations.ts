@@ -13,8 +13,8 @@ export const deviations: typeof english = {
   },
   list: {
     withParent: 'Hos {{name}}',
-    partlyCounted: '{{countedDayCount}} av {{days}}',
-    partlyCountedFootnote: 'Dager som følger planen eller ligger utenfor perioden, telles ikke.',
+    partlyCounted_one: 'Telles ikke',
+    partlyCounted_other: '{{countedDayCount}} av {{count}} dager telles',
     emptyTitle: 'Ingen avvik registrert',
     emptyMessage: 'Når en natt ikke går som planlagt, registrerer du hvor {{name}} faktisk var.',
     emptyPeriodTitle: 'Ingen avvik i denne perioden',

@@ -22,7 +22,7 @@ export function DeviationListHeader({ period, counts }: DeviationListHeaderProps
   const { t } = useLocalization();
   const navigation = useNavigation();
   return (
-    <Box paddingHorizontal="l" paddingTop="xs" gap="m">
+    <Box paddingTop="xs" gap="m">
       <SegmentedControl
         label={t('common.period.label')}
         options={PERIOD_TYPES.map((type) => ({ value: type, label: t(`common.period.${type}`) }))}
@@ -54,7 +54,7 @@ export function DeviationListHeader({ period, counts }: DeviationListHeaderProps
                 isCompact
                 icon={ChartColumn}
                 label={t('deviations.statistics')}
-                onPress={() => navigation.navigate('Statistics')}
+                onPress={() => navigation.navigate('Statistics', { range: period.range })}
               />
             </Box>
           </Row>

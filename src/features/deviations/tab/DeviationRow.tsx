@@ -23,21 +23,23 @@ export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
   const dates = formatDateRange(deviation, isWithinOneYear ? 'dayMonth' : 'dateShort');
   const parentText = t('deviations.list.withParent', { name: names[actualParent] });
   const reasonText = reason ? t(`common.reasons.${reason}`) : undefined;
+  const subtitle = [reasonText, comment || parentText].filter(Boolean).join(' · ');
   const dayCount = countDates(deviation);
-  const days = t('common.days', { count: dayCount });
-  const countText =
-    countedDayCount === dayCount
-      ? days
-      : t('deviations.list.partlyCounted', { countedDayCount, days });
+  const countText = t('common.days', { count: countedDayCount });
+  const countRemark =
+    countedDayCount < dayCount
+      ? t('deviations.list.partlyCounted', { countedDayCount, count: dayCount })
+      : undefined;
 
   return (
     <ListRow
       leading={<ParentAvatar slot={actualParent} />}
+      overline={countRemark}
       title={dates}
-      subtitle={[reasonText, comment || parentText].filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       subtitleLineCount={2}
       value={countText}
-      label={joinLabels(dates, parentText, countText, reasonText, comment)}
+      label={joinLabels(countRemark, dates, subtitle, countText, comment && parentText)}
       onPress={() => navigation.navigate('DeviationForm', { deviationId: id })}
     />
   );

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
-import { getYearRange } from '../../../domain/dates/dateRange';
-import { getYear } from '../../../domain/dates/localDate';
 import type { DateRange } from '../../../domain/dates/types';
+import { getPresetRange } from '../../../domain/totals/periodPresets';
 import { useToday } from '../../../state/useClock';
 
 export const PERIOD_TYPES = ['thisYear', 'lastYear', 'custom'] as const;
@@ -18,13 +17,13 @@ export type Period = {
 
 /** The period of the totals and the list. The custom range starts as the current year. */
 export function usePeriod(): Period {
-  const year = getYear(useToday());
+  const today = useToday();
   const [type, selectType] = useState<PeriodType>('thisYear');
-  const [customRange, setCustomRange] = useState(getYearRange(year));
-  const range = useMemo(() => {
-    if (type === 'custom') return customRange;
-    return getYearRange(type === 'thisYear' ? year : year - 1);
-  }, [type, customRange, year]);
+  const [customRange, setCustomRange] = useState(getPresetRange('thisYear', today));
+  const range = useMemo(
+    () => (type === 'custom' ? customRange : getPresetRange(type, today)),
+    [type, customRange, today],
+  );
 
   function selectCustomRange(selectedRange: DateRange): void {
     selectType('custom');
