@@ -1,5 +1,6 @@
 import { inArray, type SQL } from 'drizzle-orm';
 import type { Database } from './Database';
+import { rewriteNoteTables } from './rewriteNoteTables';
 import { snapshotDraftsTable, snapshotNotesTable } from './schema/backupTables';
 import { notesTable } from './schema/recordTables';
 
@@ -13,4 +14,5 @@ export function deleteNotes(transaction: Database, condition: SQL): void {
     transaction.delete(table).where(inArray(table.noteId, noteIds)).run();
   }
   transaction.delete(notesTable).where(condition).run();
+  rewriteNoteTables(transaction);
 }

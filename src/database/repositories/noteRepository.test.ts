@@ -118,6 +118,12 @@ describe('drafts', () => {
     expect(listDraftNoteIds()).toEqual([null]);
   });
 
+  test("deleting a note keeps the other notes' drafts", () => {
+    deleteNote(database, 'cafe');
+
+    expect(listDraftNoteIds()).toEqual([null, 'ear']);
+  });
+
   test('deleting a note deletes its draft', () => {
     deleteNote(database, 'ear');
 

@@ -6,6 +6,7 @@ import type { Database } from '../Database';
 import { insertRows } from '../insertRows';
 import { readAllData } from '../readAllData';
 import { replaceAllData } from '../replaceAllData';
+import { rewriteNoteTables } from '../rewriteNoteTables';
 import { snapshotDraftsTable, snapshotNotesTable, snapshotsTable } from '../schema/backupTables';
 import { noteDraftsTable } from '../schema/recordTables';
 import { getBackupStatus, updateBackupStatus } from './backupStatusRepository';
@@ -89,7 +90,7 @@ export function restoreSnapshot(
       .all()
       .map((row) => row.draft);
 
-    deleteSnapshot(transaction, snapshotId);
+    transaction.delete(snapshotsTable).where(eq(snapshotsTable.id, snapshotId)).run();
     insertSnapshot(transaction, snapshot.reason === 'restore' ? 'undo' : 'restore', timestamp);
     replaceAllData(transaction, { ...data, notes });
     insertRows(transaction, noteDraftsTable, drafts);
@@ -98,5 +99,8 @@ export function restoreSnapshot(
 }
 
 export function deleteSnapshot(database: Database, snapshotId: number): void {
-  database.delete(snapshotsTable).where(eq(snapshotsTable.id, snapshotId)).run();
+  database.transaction((transaction) => {
+    transaction.delete(snapshotsTable).where(eq(snapshotsTable.id, snapshotId)).run();
+    rewriteNoteTables(transaction);
+  });
 }
