@@ -9,7 +9,7 @@ import type { DatabaseQueryKey } from './useDatabaseQuery';
 
 export type WriteError = ValidationCode | 'saveFailed';
 
-type WriteErrorState = [WriteError | null, (error: WriteError | null) => void];
+export type WriteErrorState = [WriteError | null, (error: WriteError | null) => void];
 
 /** The outcome of the screen's last write. Each screen has its own, and its frame shows it. */
 export const WriteErrorContext = createContext<WriteErrorState | null>(null);
