@@ -8,6 +8,7 @@ type TaskRunner = {
   failure: { error: unknown } | null;
   /** `confirm` runs first, and cancels the task by resolving to false. */
   runTask: (task: () => void | Promise<void>, confirm?: () => Promise<boolean>) => Promise<void>;
+  clearFailure: () => void;
 };
 
 /** Runs slow work after its spinner has been drawn. A call during a run does nothing. */
@@ -35,5 +36,5 @@ export function useTask(): TaskRunner {
     }
   };
 
-  return { isBusy, failure, runTask };
+  return { isBusy, failure, runTask, clearFailure: () => setFailure(null) };
 }

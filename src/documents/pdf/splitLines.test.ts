@@ -10,10 +10,10 @@ test.each([
   expect(splitLines(text, 50, 10)).toEqual(expectedLines);
 });
 
-test('loses no character', () => {
+test('loses no character', async () => {
   const texts = fc.string({ unit: fc.constantFrom('a', 'W', ' ', '\n', '\r', '\t', 'ø', '🦄') });
 
-  fc.assert(
+  await fc.assert(
     fc.property(texts, (text) => splitLines(text, 30, 10).join('') === text),
     { seed: 1 },
   );

@@ -1,31 +1,25 @@
 import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { PeriodFields } from '../../components/pickers/PeriodFields';
-import { getYearRange } from '../../domain/dates/dateRange';
-import { getYear } from '../../domain/dates/localDate';
 import type { DateRange, LocalDate } from '../../domain/dates/types';
+import { getPresetRange } from '../../domain/totals/periodPresets';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useToday } from '../../state/useClock';
 import { Box } from '../../ui/Box';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { getNextTwelveMonths } from './exportSettings';
 
-const PRESETS = {
-  thisYear: {
-    labelKey: 'common.period.thisYear',
-    getRange: (today) => getYearRange(getYear(today)),
-  },
-  lastYear: {
-    labelKey: 'common.period.lastYear',
-    getRange: (today) => getYearRange(getYear(today) - 1),
-  },
-  nextTwelveMonths: { labelKey: 'exporting.nextTwelveMonths', getRange: getNextTwelveMonths },
-} as const satisfies Record<
-  string,
-  { labelKey: string; getRange: (today: LocalDate) => DateRange }
->;
+type PresetName = 'thisYear' | 'lastYear' | 'nextTwelveMonths';
 
-type PresetName = keyof typeof PRESETS;
+const LABEL_KEYS = {
+  thisYear: 'common.period.thisYear',
+  lastYear: 'common.period.lastYear',
+  nextTwelveMonths: 'exporting.nextTwelveMonths',
+} as const;
+
+function getRange(name: PresetName, today: LocalDate): DateRange {
+  return name === 'nextTwelveMonths' ? getNextTwelveMonths(today) : getPresetRange(name, today);
+}
 
 type DateRangeFieldsProps = {
   presets: PresetName[];
@@ -43,14 +37,14 @@ export function DateRangeFields({
 }: DateRangeFieldsProps): ReactElement {
   const { t } = useLocalization();
   const today = useToday();
-  const selectedPreset = presets.find((name) => isEqual(PRESETS[name].getRange(today), value));
+  const selectedPreset = presets.find((name) => isEqual(getRange(name, today), value));
   return (
     <Box gap="xs">
       <ChipGroup
         label={t('common.period.label')}
-        options={presets.map((name) => ({ value: name, label: t(PRESETS[name].labelKey) }))}
+        options={presets.map((name) => ({ value: name, label: t(LABEL_KEYS[name]) }))}
         value={selectedPreset}
-        onChange={(name) => name && onChange(PRESETS[name].getRange(today))}
+        onChange={(name) => name && onChange(getRange(name, today))}
       />
       <PeriodFields value={value} error={error} onChange={onChange} />
     </Box>

@@ -32,7 +32,7 @@ function ParentChoice({ settings, onChange }: ExportFieldsProps): ReactElement {
   const { names } = useParentLabels();
   return (
     <SelectField<ExportSettings['parent']>
-      label={t('exporting.daysWith')}
+      label={t('exporting.timeWith')}
       options={[
         { value: 'both', label: t('exporting.bothParents') },
         ...PARENT_SLOTS.map((slot) => ({ value: slot, label: names[slot] })),

@@ -35,7 +35,7 @@ export const exporting = {
   creating: 'Creating…',
   year: 'Year',
   nextTwelveMonths: '12 months ahead',
-  daysWith: 'Days with',
+  timeWith: 'Time with',
   bothParents: 'Both parents',
   includeLegend: 'Include legend',
   includeDeviations: 'Include deviations',

@@ -34,7 +34,7 @@ export const exporting: typeof english = {
   creating: 'Lager …',
   year: 'År',
   nextTwelveMonths: '12 måneder fram',
-  daysWith: 'Dager hos',
+  timeWith: 'Samvær med',
   bothParents: 'Begge foreldre',
   includeLegend: 'Ta med fargeforklaring',
   includeDeviations: 'Ta med avvik',
