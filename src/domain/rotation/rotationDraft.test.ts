@@ -63,6 +63,14 @@ test('choosing a template after weekends of the month keeps the parent with the 
   );
 });
 
+test.each(['twoWeeks', 'evenOddWeeks'] as const)(
+  'choosing %s keeps the handover weekday',
+  (templateId) => {
+    const fridayDraft = { ...draft, cycle: { ...ONE_WEEK_ROTATION, handoverWeekday: 5 } };
+    expect(selectTemplate(fridayDraft, templateId).cycle).toMatchObject({ handoverWeekday: 5 });
+  },
+);
+
 test('the custom grid opens with the nights of the current cycle', () => {
   expect(getNights(customDraft)).toBe('AAAAAAABBBBBBB');
 });

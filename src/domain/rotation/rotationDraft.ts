@@ -64,11 +64,20 @@ function isLedByParentA(cycle: RotationCycle): boolean {
   return getFirstParent(cycle) === (cycle.type === 'monthly_weekends' ? 'B' : 'A');
 }
 
-/** The cycle that choosing `templateId` gives: it keeps the draft's date and leading parent. */
+/** True when the user set a handover weekday other than that of the start date. */
+function hasOwnHandoverWeekday(cycle: RotationCycle): boolean {
+  return 'startParent' in cycle && cycle.handoverWeekday !== getWeekday(cycle.startDate);
+}
+
+/** The cycle that choosing `templateId` gives: it keeps the date, leading parent and handover day. */
 export function getTemplateCycle(draft: RotationDraft, templateId: TemplateId): RotationCycle {
   if (getDraftName(draft) === templateId) return draft.cycle;
-  const cycle = createTemplateCycle(templateId, draft.chosenDate);
-  return isLedByParentA(draft.cycle) ? cycle : swapParents(cycle);
+  const template = createTemplateCycle(templateId, draft.chosenDate);
+  const cycle = isLedByParentA(draft.cycle) ? template : swapParents(template);
+  if (!('handoverWeekday' in cycle && 'handoverWeekday' in draft.cycle)) return cycle;
+
+  const followsStartDate = cycle.type !== 'week_parity' && !hasOwnHandoverWeekday(draft.cycle);
+  return followsStartDate ? cycle : { ...cycle, handoverWeekday: draft.cycle.handoverWeekday };
 }
 
 export function selectTemplate(draft: RotationDraft, templateId: TemplateId): RotationDraft {
@@ -95,8 +104,7 @@ export function setStartDate(draft: RotationDraft, date: LocalDate): RotationDra
   }
   if (!('startParent' in cycle)) return { ...draft, chosenDate: date };
 
-  const followsStartDate = cycle.handoverWeekday === getWeekday(cycle.startDate);
-  const handoverWeekday = followsStartDate ? getWeekday(date) : cycle.handoverWeekday;
+  const handoverWeekday = hasOwnHandoverWeekday(cycle) ? cycle.handoverWeekday : getWeekday(date);
   return { ...draft, chosenDate: date, cycle: { ...cycle, startDate: date, handoverWeekday } };
 }
 
@@ -128,5 +136,5 @@ export function findDraftViolation({ cycle, customGrid }: RotationDraft): Valida
 export function hasRareOptions({ cycle, handoverTime }: RotationDraft): boolean {
   if (handoverTime !== null) return true;
   if (cycle.type === 'monthly_weekends') return cycle.weekendBasis !== 'friday';
-  return 'startParent' in cycle && cycle.handoverWeekday !== getWeekday(cycle.startDate);
+  return hasOwnHandoverWeekday(cycle);
 }

@@ -62,7 +62,11 @@ export function createTemplateCycle(templateId: TemplateId, date: LocalDate): Ro
     case 'twoWeeks':
       return { type: 'two_week', startDate: date, startParent: 'A', handoverWeekday };
     case 'evenOddWeeks':
-      return { type: 'week_parity', handoverWeekday, pattern: parsePattern('AAAAAAA BBBBBBB') };
+      return {
+        type: 'week_parity',
+        handoverWeekday: MONDAY,
+        pattern: parsePattern('AAAAAAA BBBBBBB'),
+      };
     case 'oddWeekends':
     case 'evenWeekends':
       return {

@@ -1,0 +1,69 @@
+import { enterText, openTab, pickDate, pickTime, pressButton, pressControl } from './userSteps';
+
+type SetupNames = { A?: string; B?: string; child?: string };
+
+type VisitInput = {
+  parentName: string;
+  firstDate: string;
+  startTime: string;
+  endTime: string;
+  isFortnightly?: boolean;
+};
+
+/** Completes the first two setup steps, and leaves the rotation editor open. */
+export async function enterFamily({ A = 'Alex', B = 'Sam', child = 'Emma' }: SetupNames = {}) {
+  await enterText('Parent A', A);
+  await enterText('Parent B', B);
+  await pressButton('Continue');
+  await enterText('Child’s name', child);
+  await pressButton('Continue');
+}
+
+export async function finishSetup() {
+  await pressButton('Show my calendar');
+}
+
+/** `name` is the template's title, such as `2-2-5-5`. */
+export async function chooseTemplate(name: string) {
+  await pressButton('More patterns');
+  await pressControl('radio', new RegExp(`^${name}, `));
+}
+
+/** Each name starts a night's label: `Day 3`, or `Even weeks, Wednesday`. */
+export async function toggleNights(...nightNames: string[]) {
+  for (const nightName of nightNames) await pressButton(new RegExp(`^${nightName}, `));
+}
+
+export async function openRotation() {
+  await openTab('Settings');
+  await pressButton(/^Rotation/);
+}
+
+/** On the Rotation screen. `name` is the version's title. */
+export async function openRotationVersion(name: string) {
+  await pressButton(new RegExp(`^${name}, `));
+}
+
+/** On the Rotation screen. */
+export async function addRotationVersion(appliesFrom: string, templateName: string) {
+  await pressButton('Plan a change from a date');
+  await pickDate('Applies from', appliesFrom);
+  await chooseTemplate(templateName);
+  await pressButton('Save');
+}
+
+export async function openVisits() {
+  await openTab('Settings');
+  await pressButton(/^Daytime visits/);
+}
+
+/** On the Daytime visits screen. */
+export async function addVisit(visit: VisitInput) {
+  await pressButton('Add a visit');
+  await pressControl('radio', visit.parentName);
+  await pickDate('First visit', visit.firstDate);
+  await pressControl('radio', visit.isFortnightly ? 'Every other week' : 'Every week');
+  await pickTime('From', visit.startTime);
+  await pickTime('Until', visit.endTime);
+  await pressButton('Save');
+}
