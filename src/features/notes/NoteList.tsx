@@ -8,12 +8,12 @@ import type { Child, Note } from '../../domain/family/types';
 import { listSearchWords } from '../../domain/notes/foldSearchText';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useToday } from '../../state/useClock';
+import { useNotePages } from '../../state/useNotePages';
 import { Button } from '../../ui/Button';
 import { ScrollingEmptyState } from '../../ui/EmptyState';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { NoteRow } from './NoteRow';
 import { NoteSearchField } from './NoteSearchField';
-import { useNotePages } from './useNotePages';
 
 function getNoteDate(note: Note): LocalDate {
   return note.date;

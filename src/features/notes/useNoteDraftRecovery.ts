@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { listNoteDrafts } from '../../database/repositories/noteDraftRepository';
 import { useDatabase } from '../../state/databaseContext';
+import { runRead } from '../../state/useDatabaseQuery';
 
 /** At launch, reopens the note that was being written when the app was killed. */
 export function useNoteDraftRecovery(): void {
@@ -9,7 +10,7 @@ export function useNoteDraftRecovery(): void {
   const navigation = useNavigation();
 
   useEffect(() => {
-    const [draft] = listNoteDrafts(database);
+    const [draft] = runRead('noteDrafts', () => listNoteDrafts(database));
     if (draft) navigation.navigate('NoteForm', { noteId: draft.noteId ?? undefined });
   }, [database, navigation]);
 }

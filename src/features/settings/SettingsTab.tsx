@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Baby from 'lucide-react-native/icons/baby';
 import Info from 'lucide-react-native/icons/info';
-import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -16,6 +15,8 @@ import { ListCard } from '../../ui/ListCard';
 import { Row } from '../../ui/Row';
 import { ScrollBody } from '../../ui/ScrollBody';
 import { Section } from '../../ui/Section';
+import { DataSection } from './DataSection';
+import { PlanSection } from './PlanSection';
 import { SettingsRow } from './SettingsRow';
 import { usePreferenceSummary } from './usePreferenceOptions';
 
@@ -53,25 +54,6 @@ function FamilySection(): ReactElement {
   );
 }
 
-function DataSection({ hasChild }: { hasChild: boolean }): ReactElement {
-  const { t } = useLocalization();
-  const navigation = useNavigation();
-  return (
-    <Section title={t('settings.sections.data')}>
-      <ListCard>
-        {hasChild && (
-          <SettingsRow
-            icon={Share}
-            title={t('settings.export.title')}
-            summary={t('settings.export.summary')}
-            onPress={() => navigation.navigate('Export')}
-          />
-        )}
-      </ListCard>
-    </Section>
-  );
-}
-
 function AppSection(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
@@ -103,6 +85,7 @@ export function SettingsTab(): ReactElement {
     <TabScreen title={t('common.tabs.settings')} actions={<ChildPicker />}>
       <ScrollBody>
         <FamilySection />
+        {child && <PlanSection planId={child.planId} />}
         <DataSection hasChild={child !== null} />
         <AppSection />
       </ScrollBody>

@@ -5,9 +5,15 @@ export const settings = {
     data: 'Documents and backup',
     app: 'App',
   },
-  export: {
-    title: 'Export',
-    summary: 'PDF, report, calendar file or spreadsheet',
+  exportSummary: 'PDF, report, calendar or spreadsheet',
+  visits: {
+    none: 'None',
+    count_one: '{{count}} regular visit',
+    count_other: '{{count}} regular visits',
+  },
+  backup: {
+    lastCreated: 'Last created {{date}}',
+    reminder: 'Time for a backup. Your latest changes exist only on this phone.',
   },
   parents: {
     title: 'Parents',

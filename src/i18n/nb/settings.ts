@@ -7,9 +7,15 @@ export const settings: typeof english = {
     data: 'Dokumenter og sikkerhetskopi',
     app: 'App',
   },
-  export: {
-    title: 'Eksporter',
-    summary: 'PDF, rapport, kalenderfil eller regneark',
+  exportSummary: 'PDF, rapport, kalender eller regneark',
+  visits: {
+    none: 'Ingen',
+    count_one: '{{count}} fast samvær',
+    count_other: '{{count}} faste samvær',
+  },
+  backup: {
+    lastCreated: 'Sist laget {{date}}',
+    reminder: 'På tide med en sikkerhetskopi. De siste endringene finnes bare på denne telefonen.',
   },
   parents: {
     title: 'Foreldre',

@@ -26,13 +26,13 @@ export function ChildFormScreen({
   const { t } = localization;
   const requestConfirmation = useConfirmation();
   const { addChild, editChild, moveChild } = useChildWrites();
-  const confirmDeletion = useChildDeletion();
   // The family as it was when the form opened: a save changes it while the form closes.
   const [{ children, plans }] = useState(useFamily());
   const [selectedChild] = useState(useSelectedChild());
   const [optionIndex, setOptionIndex] = useState(0);
 
   const child = children.find(({ id }) => id === route.params?.childId);
+  const confirmDeletion = useChildDeletion(child);
   const siblings = children.filter((sibling) => sibling !== child);
   const currentPlan = plans.find(({ id }) => id === (child ?? selectedChild)?.planId) ?? null;
   const options = listPlanOptions(currentPlan, plans, siblings, localization);
@@ -68,7 +68,9 @@ export function ChildFormScreen({
       onSave={saveChild}
       hasUnsavedInput={isPlanChanged}
       deleteAction={
-        child && { label: t('settings.children.delete'), onPress: () => confirmDeletion(child) }
+        confirmDeletion
+          ? { label: t('settings.children.delete'), onPress: confirmDeletion }
+          : undefined
       }
     >
       <ChildInputs control={form.control} />

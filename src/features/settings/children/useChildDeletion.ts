@@ -3,20 +3,23 @@ import { countChildRecords, deleteChild } from '../../../database/repositories/c
 import { listPlanSiblingNames } from '../../../domain/family/planSharing';
 import type { Child } from '../../../domain/family/types';
 import { useLocalization } from '../../../i18n/useLocalization';
-import { useDatabase } from '../../../state/databaseContext';
+import { useDatabaseQuery } from '../../../state/useDatabaseQuery';
 import { useFamily } from '../../../state/useFamily';
 import { useWrite } from '../../../state/useWrite';
 
-/** Deletes a child after a confirmation that names what goes with it. Resolves to true when deleted. */
-export function useChildDeletion(): (child: Child) => Promise<boolean> {
+/** Deletes a child after a confirmation that names what goes with it. Null for a new child. */
+export function useChildDeletion(child: Child | undefined): (() => Promise<boolean>) | null {
   const { t, formatList } = useLocalization();
   const { children } = useFamily();
-  const database = useDatabase();
   const write = useWrite();
   const requestConfirmation = useConfirmation();
+  const recordCounts = useDatabaseQuery(['childRecordCounts', child?.id], (database) =>
+    child ? countChildRecords(database, child.id) : null,
+  );
+  if (!child || !recordCounts) return null;
 
-  return async (child) => {
-    const { noteCount, deviationCount } = countChildRecords(database, child.id);
+  return async () => {
+    const { noteCount, deviationCount } = recordCounts;
     const items = [child.name];
     if (noteCount > 0) items.push(t('common.notes', { count: noteCount }));
     if (deviationCount > 0) items.push(t('common.deviations', { count: deviationCount }));
@@ -29,6 +32,6 @@ export function useChildDeletion(): (child: Child) => Promise<boolean> {
           ? t('settings.children.deleteWithPlan')
           : t('settings.children.deleteWithoutPlan', { names: formatList(siblingNames) }),
     });
-    return isConfirmed && write(() => deleteChild(database, child.id));
+    return isConfirmed && write((database) => deleteChild(database, child.id));
   };
 }

@@ -1,8 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { listNotes } from '../../database/repositories/noteRepository';
-import type { Note } from '../../domain/family/types';
-import { useDatabase } from '../../state/databaseContext';
+import { listNotes } from '../database/repositories/noteRepository';
+import type { Note } from '../domain/family/types';
+import { useDatabase } from './databaseContext';
+import { runRead } from './useDatabaseQuery';
 
 const PAGE_SIZE = 40;
 
@@ -13,7 +14,9 @@ export function useNotePages(childId: string, searchText: string): NotePages {
   const database = useDatabase();
 
   function readPage(offset: number): Note[] {
-    return listNotes(database, { childId, searchText, offset, limit: PAGE_SIZE });
+    return runRead('notePages', () =>
+      listNotes(database, { childId, searchText, offset, limit: PAGE_SIZE }),
+    );
   }
 
   const { data, fetchNextPage } = useInfiniteQuery({
