@@ -9,7 +9,8 @@ function splitCharacters(text: string): string[] {
   return text.match(CHARACTER_PATTERN) ?? [];
 }
 
-function truncateName(name: string, maxLength: number): string {
+/** `name` whole, else its first word, else its start with an ellipsis. */
+export function truncateName(name: string, maxLength: number): string {
   const characters = splitCharacters(name);
   if (characters.length <= maxLength) return name;
   const firstWord = splitCharacters(name.split(' ')[0] ?? '');
