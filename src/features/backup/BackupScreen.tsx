@@ -6,8 +6,10 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { IconTile } from '../../ui/IconTile';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
 import { CreateBackupCard } from './CreateBackupCard';
 import { EraseButton } from './EraseButton';
+import { FamilySummaryCard } from './FamilySummaryCard';
 import { SnapshotList } from './SnapshotList';
 import { useStoredSummary } from './useStoredSummary';
 
@@ -27,7 +29,13 @@ export function BackupScreen(): ReactElement {
         />
       </ListCard>
       <SnapshotList />
-      {summary && <EraseButton summary={summary} />}
+      {summary && (
+        <Section title={t('backup.currentData')}>
+          <FamilySummaryCard summary={summary}>
+            <EraseButton summary={summary} />
+          </FamilySummaryCard>
+        </Section>
+      )}
     </StackScreen>
   );
 }

@@ -8,7 +8,6 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services';
 import { useWrite } from '../../state/useWrite';
 import { Banner } from '../../ui/Banner';
-import { Box } from '../../ui/Box';
 import { formatRecordCounts } from './backupText';
 import { TaskButton } from './TaskButton';
 
@@ -36,16 +35,17 @@ export function EraseButton({ summary }: { summary: FamilySummary }): ReactEleme
   }
 
   return (
-    <Box flexGrow={1} justifyContent="flex-end" gap="s" paddingTop="l">
+    <>
       {failure && <Banner tone="error" message={t('backup.erase.failed')} />}
       <TaskButton
         label={t('backup.erase.action')}
         busyLabel={t('backup.erase.busy')}
         icon={Trash}
         variant="danger"
+        isCompact
         isBusy={isBusy}
         onPress={() => void runTask(eraseFilesAndRows, confirmErasure)}
       />
-    </Box>
+    </>
   );
 }

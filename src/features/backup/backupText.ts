@@ -1,5 +1,6 @@
 import { BackupError, type BackupRecord, type RuleCode } from '../../database/backup/BackupError';
 import type { FamilySummary } from '../../domain/backup/summarizeFamilyData';
+import { isLocalDate } from '../../domain/dates/localDate';
 import { getTimestampDate, getTimestampTime } from '../../domain/dates/timestamp';
 import type { Timestamp } from '../../domain/dates/types';
 import type { Localization } from '../../i18n/createLocalization';
@@ -35,13 +36,20 @@ export function describeReadError(localization: Localization, error: unknown): s
   });
 }
 
-/** "deviation 3 (2027-01-05)" */
-function describeRecord({ t }: Localization, { type, number, label }: BackupRecord): string {
-  return [t(`backup.records.${type}`), number, label && `(${label})`].filter(Boolean).join(' ');
+/** "deviation 3 (5 Jan 2027)" */
+function describeRecord(
+  { t, formatDate }: Localization,
+  { type, number, label }: BackupRecord,
+): string {
+  const labelText = label !== null && isLocalDate(label) ? formatDate(label, 'dateShort') : label;
+  return [t(`backup.records.${type}`), number, labelText && `(${labelText})`]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function describeRule({ t }: Localization, code: RuleCode): string {
   switch (code) {
+    case 'invalidValue':
     case 'duplicateId':
     case 'unknownChild':
     case 'unknownPlan':

@@ -1,6 +1,7 @@
 export const backup = {
   title: 'Backup and restore',
   dateAndTime: '{{date}} at {{time}}',
+  currentData: 'On this phone now',
   status: {
     label: 'Last backup file created',
     never: 'No backup yet',
@@ -70,6 +71,7 @@ export const backup = {
     preferences: 'the preferences',
   },
   rules: {
+    invalidValue: 'A value is missing or not valid',
     duplicateId: 'It appears more than once',
     unknownChild: 'Its child is missing from the file',
     unknownPlan: 'Its plan is missing from the file',

@@ -3,6 +3,7 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   title: 'Sikkerhetskopi',
   dateAndTime: '{{date}} kl. {{time}}',
+  currentData: 'På telefonen nå',
   status: {
     label: 'Siste sikkerhetskopi laget',
     never: 'Ingen sikkerhetskopi ennå',
@@ -75,6 +76,7 @@ export const backup: typeof english = {
     preferences: 'innstillingene',
   },
   rules: {
+    invalidValue: 'En verdi mangler eller er ugyldig',
     duplicateId: 'Oppføringen finnes flere ganger',
     unknownChild: 'Barnet mangler i filen',
     unknownPlan: 'Planen mangler i filen',
