@@ -23,7 +23,13 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid' as const,
   },
-  multiline: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
+  multiline: {
+    marginTop: 0,
+    paddingTop: spacing.xxs,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+    lineHeight: 22,
+  },
 }));
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
