@@ -11,7 +11,7 @@ import { Row } from '../../ui/Row';
 import { ShareBar } from '../../ui/ShareBar';
 import { Text } from '../../ui/Text';
 
-const MAX_NAME_LENGTH = 14;
+const MAX_NAME_LENGTH = 20;
 
 /** Each parent's effective share and nights, with the planned nights where they differ. */
 export function NightShareCard({ nights }: { nights: NightCounts }): ReactElement {
@@ -28,19 +28,19 @@ export function NightShareCard({ nights }: { nights: NightCounts }): ReactElemen
   return (
     <Card gap="s" paddingVertical="m">
       <Row alignItems="flex-start">
-        {PARENT_SLOTS.map((slot) => {
-          const textAlign = slot === 'A' ? 'left' : 'right';
-          return (
-            <Box key={slot} accessible flex={1}>
-              <Text variant="heading" textAlign={textAlign}>
-                {names[slot]} {formatPercent(percentages[slot])}
-              </Text>
-              <Text variant="caption" textAlign={textAlign}>
-                {describeNights(slot)}
-              </Text>
-            </Box>
-          );
-        })}
+        {PARENT_SLOTS.map((slot) => (
+          <Box key={slot} accessible flex={1} alignItems={slot === 'A' ? 'flex-start' : 'flex-end'}>
+            <Text variant="section" color="text" numberOfLines={1}>
+              {names[slot]}
+            </Text>
+            <Text variant="title" fontSize={22} lineHeight={26}>
+              {formatPercent(percentages[slot])}
+            </Text>
+            <Text variant="caption" textAlign={slot === 'A' ? 'left' : 'right'}>
+              {describeNights(slot)}
+            </Text>
+          </Box>
+        ))}
       </Row>
       <Box marginBottom="xs">
         <ShareBar counts={nights.effective} />

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { containsDate, getDayRange } from '../../../domain/dates/dateRange';
@@ -28,12 +28,20 @@ function DayHeader({ date, childName }: { date: LocalDate; childName: string }):
   const navigation = useNavigation();
   const isCurrentYear = getYear(date) === getYear(useToday());
   const { week } = getIsoWeek(toEpochDay(date));
+  const title = capitalizeText(formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'weekdayDate'));
+
+  // The sheet has no native header, but the route's title names it for assistive technology.
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
   return (
     <Row alignItems="flex-start">
       <Box flex={1}>
-        <Text variant="secondary">{`${t('common.week', { week })} · ${childName}`}</Text>
+        <Text
+          variant="secondary"
+          numberOfLines={1}
+        >{`${t('common.week', { week })} · ${childName}`}</Text>
         <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
-          {capitalizeText(formatDate(date, isCurrentYear ? 'weekdayDayMonth' : 'weekdayDate'))}
+          {title}
         </Text>
       </Box>
       <IconButton

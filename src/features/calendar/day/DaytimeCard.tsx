@@ -3,6 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { ParentAvatar } from '../../../components/ParentAvatar';
 import { useParentLabels } from '../../../components/ParentsProvider';
+import { abbreviateNames } from '../../../domain/family/abbreviateNames';
 import { getOtherParent } from '../../../domain/family/parentSlot';
 import type { ResolvedDay } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
@@ -10,10 +11,13 @@ import { IconTile } from '../../../ui/IconTile';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 
+const MAX_HANDOVER_NAME_LENGTH = 20;
+
 /** What happens during the day: the handover, daytime holidays and visits. */
 export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null {
   const { t, formatTime, formatTimeRange, getHolidayName } = useLocalization();
   const { names } = useParentLabels();
+  const shortNames = abbreviateNames(names, MAX_HANDOVER_NAME_LENGTH);
   if (!day.isHandover && day.daytimeHolidays.length + day.visits.length === 0) return null;
   return (
     <ListCard>
@@ -22,8 +26,8 @@ export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null 
           leading={<IconTile icon={ArrowRight} />}
           overline={t('calendar.day.handover')}
           title={t('calendar.day.handoverParents', {
-            from: names[getOtherParent(day.effectiveParent)],
-            to: names[day.effectiveParent],
+            from: shortNames[getOtherParent(day.effectiveParent)],
+            to: shortNames[day.effectiveParent],
           })}
           value={day.handoverTime === null ? undefined : formatTime(day.handoverTime)}
         />

@@ -18,17 +18,14 @@ import { LegendItem } from '../LegendItem';
 import { StatisticsLink } from '../StatisticsLink';
 
 const MAX_NAME_LENGTH = 10;
+/** Keeps both parents' totals on one line. */
+const MAX_FONT_SCALE = 1.3;
 
 function ParentTotal({ slot, nightCount }: { slot: ParentSlot; nightCount: number }): ReactElement {
   const { t } = useLocalization();
   const names = abbreviateNames(useParentLabels().names, MAX_NAME_LENGTH);
   return (
-    <Row
-      flex={1}
-      flexWrap="wrap"
-      rowGap="none"
-      flexDirection={slot === 'A' ? 'row' : 'row-reverse'}
-    >
+    <Row flex={1} flexDirection={slot === 'A' ? 'row' : 'row-reverse'}>
       <Box
         testID={`legend-${slot}`}
         width={14}
@@ -36,10 +33,14 @@ function ParentTotal({ slot, nightCount }: { slot: ParentSlot; nightCount: numbe
         borderRadius="small"
         backgroundColor={getParentToken(slot)}
       />
-      <Text variant="control">{names[slot]}</Text>
-      <Text variant="secondary" isTabular>
-        {t('common.nights', { count: nightCount })}
+      <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {names[slot]}
       </Text>
+      <Box>
+        <Text variant="secondary" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('common.nights', { count: nightCount })}
+        </Text>
+      </Box>
     </Row>
   );
 }

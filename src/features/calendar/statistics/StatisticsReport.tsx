@@ -41,7 +41,7 @@ export function StatisticsReport({
   return (
     <>
       <Section
-        title={`${child.name} · ${formatDateRange(range, 'date')}`}
+        title={`${formatDateRange(range, 'date')} · ${child.name}`}
         footnote={range.endDate > today ? t('statistics.includesFuture') : undefined}
       >
         <NightShareCard nights={statistics.nights} />

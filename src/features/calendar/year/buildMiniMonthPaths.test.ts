@@ -1,0 +1,30 @@
+import {
+  buildCustomCycle,
+  buildCyclePlan,
+  buildHoliday,
+  buildPeriod,
+} from '../../../../test/support/scheduleBuilders';
+import { buildMonthLayout } from '../../../domain/calendar/buildMonthLayout';
+import { resolveDays } from '../../../domain/schedule/resolveDays';
+import { buildMiniMonthPaths } from './buildMiniMonthPaths';
+
+/** January 2027 starts on a Friday, in column 4. B has the holiday, 30 December to 2 January. */
+const plan = {
+  ...buildCyclePlan(buildCustomCycle('A')),
+  holidays: [buildHoliday({ periods: [buildPeriod('2026-12-30', '2027-01-02')] })],
+};
+const paths = buildMiniMonthPaths(
+  buildMonthLayout('2027-01', 1, (range) => resolveDays(plan, [], range)),
+);
+
+test('starts one band for each run of a parent in a row', () => {
+  expect(paths.A.match(/M[\d. ]+/g)).toEqual(['M104 1', 'M8 19', 'M8 37', 'M8 55', 'M8 73']);
+});
+
+test('clips a band to the month', () => {
+  expect(paths.B).toMatch(/^M66 1h28a/);
+});
+
+test('underlines only the holiday dates of the month', () => {
+  expect(paths.holidays).toBe('M67 15h26');
+});
