@@ -2,6 +2,7 @@ import { parsePattern } from '../../src/domain/rotation/templates';
 import type { HolidayDateRule, Rotation } from '../../src/domain/schedule/types';
 import {
   createCustomHoliday,
+  createFixedDates,
   createHoliday,
   createHolidayRule,
   createRotation,
@@ -20,10 +21,6 @@ function createCycle(letters: string, validFrom: string | null = null): Rotation
     { type: 'custom', startDate, pattern: parsePattern(letters) },
     { validFrom },
   );
-}
-
-function createFixedDates(startMonthDay: string, endMonthDay: string): HolidayDateRule {
-  return { type: 'fixed_dates', startMonthDay, endMonthDay };
 }
 
 function createNthWeekday(

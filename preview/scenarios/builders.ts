@@ -81,6 +81,10 @@ export function createHolidayRule(
   return { dateRule, assignment, ...defaults, ...overrides };
 }
 
+export function createFixedDates(startMonthDay: string, endMonthDay: string): HolidayDateRule {
+  return { type: 'fixed_dates', startMonthDay, endMonthDay };
+}
+
 export function createWeekRule(
   startWeek: number,
   endWeek: number,

@@ -11,7 +11,7 @@ import { toFixedTimestamp } from '../services/toFixedTimestamp';
 import { SCENARIO_TODAY, type Scenario } from './builders';
 
 /** The listed holidays keep their order, and the missing built-in ones follow them. */
-function toStoredPlan(plan: Partial<Plan>, context: WriteContext): StoredPlan {
+export function toStoredPlan(plan: Partial<Plan>, context: WriteContext): StoredPlan {
   const { rotations = [], holidays = [], visitRules = [] } = plan;
   const emptyPlan = createPlan(null, context);
   const listedHolidays = holidays.map((holiday) => ({
