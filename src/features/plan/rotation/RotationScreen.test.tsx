@@ -1,0 +1,192 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createRotation,
+  createScenario,
+  type Scenario,
+} from '../../../../preview/scenarios/builders';
+import { ONE_WEEK_ROTATION } from '../../../../test/support/planFixtures';
+import {
+  addRotationVersion,
+  openRotation,
+  openRotationVersion,
+} from '../../../../test/support/planSteps';
+import { renderApp, type TestApp } from '../../../../test/support/renderApp';
+import { pickDate, pressButton, pressControl } from '../../../../test/support/userSteps';
+
+const FUTURE_ROTATION = createRotation(
+  { ...ONE_WEEK_ROTATION, type: 'two_week' },
+  { validFrom: '2027-09-01' },
+);
+const TWO_VERSIONS = { rotations: [ONE_WEEK_ROTATION, FUTURE_ROTATION] };
+
+async function renderRotation(overrides: Partial<Scenario> = {}) {
+  const app = await renderApp({ scenario: createScenario(overrides) });
+  await openRotation();
+  return app;
+}
+
+async function changeToTwoTwoThree() {
+  await openRotationVersion('One week each');
+  await pressControl('radio', /^2-2-3/);
+}
+
+function readRotations(app: TestApp) {
+  return app.readData()?.plans[0].rotations;
+}
+
+test('a change starts a version today and lists the earlier one', async () => {
+  await renderRotation();
+  await changeToTwoTwoThree();
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^2-2-3, From 10 Mar 2027/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^One week each, Until 9 Mar 2027/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a future start date becomes the first day of the change', async () => {
+  const app = await renderRotation();
+  await changeToTwoTwoThree();
+  await pickDate('Starts', '2027-04-07');
+
+  await pressButton('Save');
+
+  expect(readRotations(app)?.[1]).toMatchObject({
+    validFrom: '2027-04-07',
+    startDate: '2027-04-05',
+  });
+});
+
+test('a plan created today is changed in place', async () => {
+  const app = await renderRotation({ createdDate: '2027-03-10' });
+  await changeToTwoTwoThree();
+
+  await pressButton('Save');
+
+  expect(readRotations(app)).toMatchObject([{ type: 'custom', validFrom: null }]);
+});
+
+test('saving an unedited form changes nothing', async () => {
+  const app = await renderRotation();
+  const dataBefore = app.readData();
+  await openRotationVersion('One week each');
+
+  await pressButton('Save');
+
+  expect(app.readData()).toEqual(dataBefore);
+});
+
+test('a change of past days asks with the count and the children, and No stores nothing', async () => {
+  const app = await renderRotation({ children: [{ name: 'Emma' }, { name: 'Noah' }] });
+  await openRotationVersion('One week each');
+  await pressControl('radio', 'Sam');
+  await pickDate('First day', '2027-03-07');
+  await pressButton('Save');
+
+  const request = await app.answerConfirmation(false);
+
+  expect(request.title).toBe('Change the record for Emma and Noah?');
+  expect(request.message).toMatch(/^The plan changes for 3 days that have passed\./);
+  expect(readRotations(app)).toHaveLength(1);
+});
+
+test('a confirmed change for all dates corrects the version in place', async () => {
+  const app = await renderRotation();
+  await changeToTwoTwoThree();
+  await pressControl('radio', 'All dates');
+  await pressButton('Save');
+
+  await app.answerConfirmation(true);
+
+  expect(readRotations(app)).toMatchObject([{ type: 'custom', validFrom: null }]);
+});
+
+test('a planned change starts its template in the chosen week', async () => {
+  const app = await renderRotation();
+
+  await addRotationVersion('2027-04-05', 'Two weeks each');
+
+  expect(readRotations(app)?.[1]).toMatchObject({
+    type: 'two_week',
+    validFrom: '2027-04-05',
+    startDate: '2027-04-05',
+  });
+});
+
+test('a first day on which another version starts is refused', async () => {
+  const app = await renderRotation(TWO_VERSIONS);
+
+  await addRotationVersion('2027-09-01', '2-2-3');
+
+  expect(screen.getAllByText(/^Another rotation starts on this date/)).not.toHaveLength(0);
+  expect(readRotations(app)).toHaveLength(2);
+});
+
+test('a future version can be moved', async () => {
+  const app = await renderRotation(TWO_VERSIONS);
+  await openRotationVersion('Two weeks each');
+  await pickDate('This version begins', '2027-08-16');
+
+  await pressButton('Save');
+
+  expect(readRotations(app)).toMatchObject([{ validFrom: null }, { validFrom: '2027-08-16' }]);
+});
+
+test('removing a version extends the previous one', async () => {
+  const app = await renderRotation(TWO_VERSIONS);
+  await openRotationVersion('Two weeks each');
+  await pressButton('Remove this version');
+
+  await app.answerConfirmation(true);
+
+  expect(
+    await screen.findByRole('button', { name: /^One week each, All dates/ }),
+  ).toBeOnTheScreen();
+});
+
+test('the only version cannot be removed', async () => {
+  await renderRotation();
+
+  await openRotationVersion('One week each');
+
+  expect(screen.queryByRole('button', { name: 'Remove this version' })).toBeNull();
+});
+
+test('a plan with no rotation gets one for all dates', async () => {
+  const app = await renderRotation({ rotations: [], createdDate: '2027-03-10' });
+  await pressButton('Set up a rotation');
+
+  await pressButton('Save');
+
+  expect(readRotations(app)).toMatchObject([{ type: 'one_week', validFrom: null }]);
+});
+
+test('a failed write shows the error and keeps the input', async () => {
+  const app = await renderRotation();
+  await changeToTwoTwoThree();
+  app.device.faults = ['write'];
+
+  await pressButton('Save');
+
+  expect(await screen.findByText("Couldn't save, changes not stored")).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^2-2-3/ })).toBeChecked();
+});
+
+test('Cancel asks before discarding a changed pattern', async () => {
+  const app = await renderRotation();
+  await changeToTwoTwoThree();
+
+  await pressButton('Cancel');
+
+  expect((await app.answerConfirmation(false)).title).toBe('Discard changes?');
+});
+
+test('the screen names the children who share the plan', async () => {
+  await renderRotation({
+    children: [{ name: 'Emma' }, { name: 'Noah' }, { name: 'Lea', ownPlan: {} }],
+  });
+
+  expect(screen.getByText('Applies to Emma and Noah')).toBeOnTheScreen();
+});
