@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { TestApp } from './renderApp';
 import { pressButton, pressControl } from './userSteps';
 
@@ -6,10 +6,6 @@ import { pressButton, pressControl } from './userSteps';
 export async function openExport(documentName = 'Months') {
   await pressButton('Export');
   await pressControl('radio', documentName);
-}
-
-export async function setSwitch(name: string, value: boolean) {
-  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
 }
 
 async function receiveFile<File>(buttonName: string, sharedFiles: File[]): Promise<File> {

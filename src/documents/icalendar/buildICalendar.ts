@@ -1,4 +1,5 @@
 import {
+  escape as escapeText,
   ICalAlarmType,
   ICalCalendar,
   ICalEventTransparency,
@@ -152,8 +153,8 @@ export function buildICalendar(source: DocumentSource, options: ICalendarOptions
       product: 'Export',
       language: localization.language,
     },
-    // The `name` option is written without escaping; custom properties are escaped.
-    x: { 'X-WR-CALNAME': `${child.name} · ${title}` },
+    // Unlike the texts of an event, `name` is written without escaping.
+    name: escapeText(`${child.name} · ${title}`, false),
     events: listEvents(source, options).map((event) => ({
       ...event,
       id: `${event.id}-${encodeURIComponent(child.id)}`,

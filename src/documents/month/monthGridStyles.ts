@@ -36,7 +36,7 @@ export const MONTH_GRID_STYLES = renderHtml`
 .visit { height: ${VISIT_HEIGHT - 2}px; margin-top: 2px; padding: 2px 0 0 4px; border: 1px solid ${surface}; border-radius: 8px; color: ${text}; font-size: 9px; line-height: 11px; }
 .visit b { display: block; }
 .visit-times { font-size: 8.5px; letter-spacing: -0.2px; white-space: nowrap; }
-.holiday-slot { position: absolute; bottom: 5px; padding: 0 6px; }
-.holiday { padding: 0 7px; border-radius: 8px; background: ${surface}; font-size: 10px; font-weight: 600; line-height: 16px; }
+.holiday-slot { position: absolute; bottom: 5px; padding: 0 4px; }
+.holiday { padding: 0 5px; border-radius: 8px; background: ${surface}; font-size: 10px; font-weight: 600; line-height: 16px; }
 .visit-symbol { width: 16px; height: 11px; border: 1px solid ${textMuted}; border-radius: 4px; }
 `;

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { parse } from 'papaparse';
 import { createDeviation, createNote, createScenario } from '../../../preview/scenarios/builders';
-import {
-  createPdf,
-  createTextFile,
-  openExport,
-  setSwitch,
-} from '../../../test/support/exportSteps';
+import { createPdf, createTextFile, openExport } from '../../../test/support/exportSteps';
 import { getPrintedText, listTableRows } from '../../../test/support/readPdfHtml';
 import { renderApp } from '../../../test/support/renderApp';
 import {
@@ -15,6 +10,7 @@ import {
   pickOption,
   pressButton,
   pressControl,
+  setSwitch,
 } from '../../../test/support/userSteps';
 
 const siblings = createScenario({

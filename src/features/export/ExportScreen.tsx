@@ -13,6 +13,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ListCard } from '../../ui/ListCard';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { DocumentPicker } from './DocumentPicker';
 import { ExportContentFields } from './ExportContentFields';
@@ -73,7 +74,13 @@ export function ExportScreen({ route }: StaticScreenProps<ExportParams | undefin
   const footer = (
     <>
       {failure && <Banner tone="error" message={t(`exporting.formats.${format}.failed`)} />}
-      <PrivacyNotice settings={settings} />
+      {periodError === undefined ? (
+        <PrivacyNotice settings={settings} />
+      ) : (
+        <Text variant="caption" color="danger" textAlign="center" maxFontSizeMultiplier={1.4}>
+          {t('exporting.changePeriod')}
+        </Text>
+      )}
       <Button
         label={isBusy ? t('exporting.creating') : t(`exporting.formats.${format}.create`)}
         icon={Share}

@@ -33,6 +33,7 @@ export const exporting = {
     csv: { create: 'Create spreadsheet', failed: "Couldn't create spreadsheet, try again" },
   },
   creating: 'Creating…',
+  changePeriod: 'Change the dates above to continue',
   year: 'Year',
   nextTwelveMonths: '12 months ahead',
   timeWith: 'Time with',

@@ -32,6 +32,7 @@ export const exporting: typeof english = {
     csv: { create: 'Lag regneark', failed: 'Kunne ikke lage regnearket, prøv igjen' },
   },
   creating: 'Lager …',
+  changePeriod: 'Endre datoene over for å fortsette',
   year: 'År',
   nextTwelveMonths: '12 måneder fram',
   timeWith: 'Samvær med',
