@@ -47,7 +47,14 @@ export function StackScreen({
       ) : null}
       <ScrollBody bottomInset={footer ? 0 : insets.bottom}>{children}</ScrollBody>
       {footer ? (
-        <Box padding="l" paddingTop="s" gap="s" style={{ marginBottom: insets.bottom }}>
+        <Box
+          padding="l"
+          paddingTop="m"
+          gap="s"
+          borderTopWidth={1}
+          borderColor="border"
+          style={{ marginBottom: insets.bottom }}
+        >
           {footer}
         </Box>
       ) : null}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Switch } from 'react-native';
+import { LIGHT_COLORS } from './colors';
 import { RowContent } from './RowContent';
 import { useTheme } from './theme';
 
@@ -31,7 +32,7 @@ export function SwitchRow({
           onValueChange={onChange}
           disabled={isDisabled}
           trackColor={{ false: colors.outline, true: colors.text }}
-          thumbColor={colors.surface}
+          thumbColor={value ? colors.textInverse : LIGHT_COLORS.surface}
         />
       }
     />
