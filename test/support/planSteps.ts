@@ -62,7 +62,7 @@ export async function addVisit(visit: VisitInput) {
   await pressButton('Add a visit');
   await pressControl('radio', visit.parentName);
   await pickDate('First visit', visit.firstDate);
-  await pressControl('radio', visit.isFortnightly ? 'Every other week' : 'Every week');
+  await pressControl('radio', visit.isFortnightly ? 'Every 2 weeks' : 'Weekly');
   await pickTime('From', visit.startTime);
   await pickTime('Until', visit.endTime);
   await pressButton('Save');

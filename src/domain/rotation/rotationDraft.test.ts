@@ -3,6 +3,7 @@ import { getCyclePattern, swapParents } from './cycleOperations';
 import {
   createDefaultDraft,
   createDraft,
+  followAppliesFrom,
   selectCustomGrid,
   selectTemplate,
   setCycleLength,
@@ -70,6 +71,22 @@ test.each(['twoWeeks', 'evenOddWeeks'] as const)(
     expect(selectTemplate(fridayDraft, templateId).cycle).toMatchObject({ handoverWeekday: 5 });
   },
 );
+
+describe('followAppliesFrom', () => {
+  const storedDraft = createDraft(createPlanWithRows().rotations[0], '2027-03-10');
+
+  test.each([
+    ['keeps the start date of the stored rotation', storedDraft, '2027-01-04'],
+    [
+      'moves the start date of a chosen template',
+      selectTemplate(storedDraft, 'twoTwoThree'),
+      '2027-08-30',
+    ],
+    ['keeps a start date that the user set', setStartDate(storedDraft, '2027-04-05'), '2027-04-05'],
+  ])('%s', (_, editedDraft, startDate) => {
+    expect(followAppliesFrom(editedDraft, '2027-09-01').cycle).toMatchObject({ startDate });
+  });
+});
 
 test('the custom grid opens with the nights of the current cycle', () => {
   expect(getNights(customDraft)).toBe('AAAAAAABBBBBBB');

@@ -17,6 +17,8 @@ export type RotationDraft = {
   handoverTime: LocalTime | null;
   /** The date from which templates start. A `custom` one starts on the Monday on or before it. */
   chosenDate: LocalDate;
+  /** What set the cycle's start date. Only a template's start date follows Applies from. */
+  startDateOrigin: 'stored' | 'template' | 'user';
   /** Null unless the user chose Custom, whose grid has any length and starts on any weekday. */
   customGrid: {
     /** As typed: `cycle` keeps its last valid length while this is out of range. */
@@ -36,7 +38,7 @@ function createCustomGrid(cycle: RotationCycle): RotationDraft['customGrid'] {
 export function createDefaultDraft(today: LocalDate): RotationDraft {
   const chosenDate = getWeekStart(today, MONDAY);
   const cycle = createTemplateCycle('oneWeek', chosenDate);
-  return { cycle, handoverTime: null, chosenDate, customGrid: null };
+  return { cycle, handoverTime: null, chosenDate, startDateOrigin: 'template', customGrid: null };
 }
 
 export function createDraft(rotation: StoredRotation, today: LocalDate): RotationDraft {
@@ -47,6 +49,7 @@ export function createDraft(rotation: StoredRotation, today: LocalDate): Rotatio
     cycle,
     handoverTime,
     chosenDate: getWeekStart(firstDate, weekday),
+    startDateOrigin: 'stored',
     customGrid: getCycleName(cycle) === 'custom' ? createCustomGrid(cycle) : null,
   };
 }
@@ -81,7 +84,14 @@ export function getTemplateCycle(draft: RotationDraft, templateId: TemplateId): 
 }
 
 export function selectTemplate(draft: RotationDraft, templateId: TemplateId): RotationDraft {
-  return { ...draft, cycle: getTemplateCycle(draft, templateId), customGrid: null };
+  if (getDraftName(draft) === templateId) return draft;
+  const startDateOrigin = draft.startDateOrigin === 'user' ? 'user' : 'template';
+  return {
+    ...draft,
+    cycle: getTemplateCycle(draft, templateId),
+    startDateOrigin,
+    customGrid: null,
+  };
 }
 
 /** Copies the nights of the current cycle into a grid that the user can change freely. */
@@ -96,16 +106,24 @@ export function selectCustomGrid(draft: RotationDraft): RotationDraft {
 }
 
 /** The handover weekday follows the start date until the user sets a different one. */
-export function setStartDate(draft: RotationDraft, date: LocalDate): RotationDraft {
-  const { cycle } = draft;
+function moveCycle({ cycle, customGrid }: RotationDraft, date: LocalDate): RotationCycle {
   if (cycle.type === 'custom') {
-    const startDate = draft.customGrid ? date : getWeekStart(date, MONDAY);
-    return { ...draft, chosenDate: date, cycle: { ...cycle, startDate } };
+    return { ...cycle, startDate: customGrid ? date : getWeekStart(date, MONDAY) };
   }
-  if (!('startParent' in cycle)) return { ...draft, chosenDate: date };
-
+  if (!('startParent' in cycle)) return cycle;
   const handoverWeekday = hasOwnHandoverWeekday(cycle) ? cycle.handoverWeekday : getWeekday(date);
-  return { ...draft, chosenDate: date, cycle: { ...cycle, startDate: date, handoverWeekday } };
+  return { ...cycle, startDate: date, handoverWeekday };
+}
+
+export function setStartDate(draft: RotationDraft, date: LocalDate): RotationDraft {
+  return { ...draft, cycle: moveCycle(draft, date), chosenDate: date, startDateOrigin: 'user' };
+}
+
+/** Makes a template start on `appliesFrom`, whether the user chooses it before or after that date. */
+export function followAppliesFrom(draft: RotationDraft, appliesFrom: LocalDate): RotationDraft {
+  if (draft.startDateOrigin === 'user') return draft;
+  const cycle = draft.startDateOrigin === 'template' ? moveCycle(draft, appliesFrom) : draft.cycle;
+  return { ...draft, cycle, chosenDate: appliesFrom };
 }
 
 /** Added nights go to the parent of the last night. */

@@ -47,7 +47,7 @@ export const rotation = {
     shift: 'Shift by a week',
   },
   week53:
-    'Week 53 and week 1 are both odd, so the odd week comes twice in a row {{dates}}. If you always take turns, choose One week each.',
+    'Week 53 and week 1 are both odd, so two odd weeks follow each other. Next time: {{dates}}. If you always take turns, choose One week each.',
   weekends: {
     ordinalsLabel: 'Weekends of the month',
     ordinals: { first: '1st', second: '2nd', third: '3rd', fourth: '4th', fifth: '5th' },
@@ -56,6 +56,7 @@ export const rotation = {
     full_weekend: 'The first with both Saturday and Sunday in the month',
   },
   preview: 'On the calendar',
+  previewFootnote: 'Regular weeks only, without holidays or deviations.',
   versions: {
     current: 'Now',
     future: 'Coming up',
@@ -63,7 +64,7 @@ export const rotation = {
     allDates: 'All dates',
     from: 'From {{date}}',
     until: 'Until {{date}}',
-    handoverAt: 'Handover at {{time}}',
+    handover: 'Handover {{when}}',
     add: 'Plan a change from a date',
     footer: 'Days that have passed stay as they are unless you choose to change them.',
   },

@@ -49,7 +49,7 @@ export const rotation: typeof english = {
     shift: 'Flytt én uke',
   },
   week53:
-    'Både uke 53 og uke 1 er oddetallsuker, så det blir to på rad {{dates}}. Velg Annenhver uke hvis dere alltid bytter på.',
+    'Både uke 53 og uke 1 er oddetallsuker, så det blir to på rad. Neste gang: {{dates}}. Velg Annenhver uke hvis dere alltid bytter på.',
   weekends: {
     ordinalsLabel: 'Helger i måneden',
     ordinals: { first: '1.', second: '2.', third: '3.', fourth: '4.', fifth: '5.' },
@@ -58,6 +58,7 @@ export const rotation: typeof english = {
     full_weekend: 'Den første med både lørdag og søndag i måneden',
   },
   preview: 'I kalenderen',
+  previewFootnote: 'Bare vanlige uker, uten ferier og avvik.',
   versions: {
     current: 'Nå',
     future: 'Kommer',
@@ -65,7 +66,7 @@ export const rotation: typeof english = {
     allDates: 'Alle datoer',
     from: 'Fra {{date}}',
     until: 'Til og med {{date}}',
-    handoverAt: 'Bytte kl. {{time}}',
+    handover: 'Bytte {{when}}',
     add: 'Planlegg en endring fra en dato',
     footer: 'Dager som har vært, står som de er med mindre du velger å endre dem.',
   },

@@ -59,8 +59,11 @@ export function NightGrid({ cycle, previewDate, onChange }: NightGridProps): Rea
   }
 
   return (
-    <Section title={t('rotation.grid.title')} footnote={t('rotation.grid.hint')}>
+    <Section title={t('rotation.grid.title')}>
       <Card paddingHorizontal="s" paddingTop="m" paddingBottom="s" gap="s">
+        <Text variant="secondary" paddingHorizontal="xs">
+          {t('rotation.grid.hint')}
+        </Text>
         {rows.map(({ title, detail, nights }, rowIndex) => (
           <Box key={rowIndex} gap="xxs">
             <Row
@@ -82,7 +85,7 @@ export function NightGrid({ cycle, previewDate, onChange }: NightGridProps): Rea
                   onPress={() => pressNight(nightIndex)}
                   style={styles.target}
                 >
-                  <View style={[styles.cell, styles[parent]]}>
+                  <View aria-hidden style={[styles.cell, styles[parent]]}>
                     <NativeText maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={styles.weekday}>
                       {capitalizeText(formatWeekday(weekday, 'short')).replace('.', '')}
                     </NativeText>

@@ -18,6 +18,7 @@ import {
 import {
   createDefaultDraft,
   createDraft,
+  followAppliesFrom,
   toRotation,
 } from '../../../domain/rotation/rotationDraft';
 import { useLocalization } from '../../../i18n/useLocalization';
@@ -61,7 +62,7 @@ export function RotationFormScreen({
 
   function setAppliesFrom(date: LocalDate | null): void {
     setChoice({ appliesFrom: date });
-    if (date) onChange({ ...draft, chosenDate: date });
+    if (date !== null && date > today) onChange(followAppliesFrom(draft, date));
   }
 
   return (

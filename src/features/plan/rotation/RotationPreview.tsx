@@ -15,11 +15,12 @@ import { ShareLegend } from './ShareLegend';
 
 type RotationPreviewProps = {
   rotations: Rotation[];
-  cycle: RotationCycle;
+  /** The cycle whose shares stand below the month. */
+  cycle?: RotationCycle;
   initialMonth: YearMonth;
 };
 
-/** The nights that `rotations` give, without holidays, and the shares of the edited `cycle`. */
+/** The nights that `rotations` give, month by month. */
 export function RotationPreview({
   rotations,
   cycle,
@@ -37,7 +38,7 @@ export function RotationPreview({
   );
 
   return (
-    <Section title={t('rotation.preview')}>
+    <Section title={t('rotation.preview')} footnote={t('rotation.previewFootnote')}>
       <Card paddingHorizontal="s" paddingTop="xs" paddingBottom="m" gap="xs">
         <StepHeader
           title={formatMonth(month)}
@@ -53,9 +54,11 @@ export function RotationPreview({
           }}
         />
         <MonthGrid layout={layout} today={today} backdrop="surface" isCompact />
-        <Box paddingHorizontal="s" paddingTop="s">
-          <ShareLegend cycle={cycle} />
-        </Box>
+        {cycle && (
+          <Box paddingHorizontal="s" paddingTop="s">
+            <ShareLegend cycle={cycle} />
+          </Box>
+        )}
       </Card>
     </Section>
   );

@@ -3,8 +3,10 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { StackScreen } from '../../../components/StackScreen';
+import { getYearMonth } from '../../../domain/dates/months';
 import { listRotationVersions } from '../../../domain/plan/rotationVersions';
 import { useLocalization } from '../../../i18n/useLocalization';
+import { useToday } from '../../../state/useClock';
 import { usePlan } from '../../../state/useFamily';
 import { useRequiredChild } from '../../../state/useSelectedChild';
 import { Button } from '../../../ui/Button';
@@ -12,11 +14,13 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { Section } from '../../../ui/Section';
 import { AffectedChildren } from '../AffectedChildren';
 import { StatusSections } from '../StatusSections';
+import { RotationPreview } from './RotationPreview';
 import { VersionCard } from './VersionCard';
 
 export function RotationScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const today = useToday();
   const plan = usePlan(useRequiredChild().planId);
 
   function openForm(rotationId?: string): void {
@@ -56,6 +60,7 @@ export function RotationScreen(): ReactElement {
               onPress={() => openForm()}
             />
           </Section>
+          <RotationPreview rotations={plan.rotations} initialMonth={getYearMonth(today)} />
         </>
       )}
     </StackScreen>

@@ -18,13 +18,17 @@ import { useShareLabels } from './useShareLabels';
 type VersionCardProps = { version: RotationVersion; onPress: () => void };
 
 export function VersionCard({ version, onPress }: VersionCardProps): ReactElement {
-  const { t, formatTime } = useLocalization();
+  const { t, formatTime, formatWeekday } = useLocalization();
   const { rotation } = version;
   const shares = useShareLabels(rotation);
   const title = t(`rotation.names.${getCycleName(rotation)}`);
+  const handoverParts = [
+    'handoverWeekday' in rotation && formatWeekday(rotation.handoverWeekday, 'long'),
+    rotation.handoverTime && formatTime(rotation.handoverTime),
+  ].filter(Boolean);
   const details = [useRangeLabel(version)];
-  if (rotation.handoverTime) {
-    details.push(t('rotation.versions.handoverAt', { time: formatTime(rotation.handoverTime) }));
+  if (handoverParts.length > 0) {
+    details.push(t('rotation.versions.handover', { when: handoverParts.join(' ') }));
   }
 
   return (

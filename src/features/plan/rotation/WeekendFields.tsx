@@ -8,9 +8,8 @@ import { OptionRow } from '../../../ui/OptionRow';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import type { CycleProps } from './draftProps';
+import { WEEKEND_ORDINALS } from './weekendOrdinals';
 
-const ORDINALS = [1, 2, 3, 4, 5] as const;
-const ORDINAL_KEYS = { 1: 'first', 2: 'second', 3: 'third', 4: 'fourth', 5: 'fifth' } as const;
 const BASES = ['friday', 'full_weekend'] as const;
 
 type WeekendProps = CycleProps<Extract<RotationCycle, { type: 'monthly_weekends' }>>;
@@ -22,22 +21,21 @@ export function WeekendOrdinalsField({
 }: WeekendProps & { error?: string }): ReactElement {
   const { t } = useLocalization();
 
-  function toggleOrdinal(toggledOrdinal: number): void {
-    const weekendOrdinals = ORDINALS.filter((ordinal) => {
-      const isChosen = cycle.weekendOrdinals.includes(ordinal);
-      return ordinal === toggledOrdinal ? !isChosen : isChosen;
-    });
+  function toggleOrdinal(ordinal: number): void {
+    const weekendOrdinals = cycle.weekendOrdinals.includes(ordinal)
+      ? cycle.weekendOrdinals.filter((other) => other !== ordinal)
+      : [...cycle.weekendOrdinals, ordinal].sort((first, second) => first - second);
     onChange({ ...cycle, weekendOrdinals });
   }
 
   return (
     <FieldRow label={t('rotation.weekends.ordinalsLabel')} error={error}>
       <Row flexWrap="wrap" flexShrink={1} gap="xs" rowGap="none">
-        {ORDINALS.map((ordinal) => (
+        {WEEKEND_ORDINALS.map(({ ordinal, labelKey }) => (
           <Chip
             key={ordinal}
             role="checkbox"
-            text={t(`rotation.weekends.ordinals.${ORDINAL_KEYS[ordinal]}`)}
+            text={t(labelKey)}
             isChecked={cycle.weekendOrdinals.includes(ordinal)}
             onPress={() => toggleOrdinal(ordinal)}
           />
