@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ParentAvatar } from '../../components/ParentAvatar';
 import { ParentsProvider } from '../../components/ParentsProvider';
 import type { FamilySummary } from '../../domain/backup/summarizeFamilyData';
+import { PARENT_SLOTS } from '../../domain/family/parentSlot';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
@@ -39,18 +40,19 @@ export function FamilySummaryCard({ summary, children }: FamilySummaryCardProps)
   const { parents, childNames, deviationCount, noteCount } = summary;
   return (
     <Card>
-      <Row gap="m">
+      <Box gap="s">
+        <Text variant="row">{formatList(childNames) || t('common.child.noneTitle')}</Text>
         <ParentsProvider parents={parents}>
-          <Row gap="xs">
-            <ParentAvatar slot="A" size={32} />
-            <ParentAvatar slot="B" size={32} />
+          <Row flexWrap="wrap" columnGap="l">
+            {PARENT_SLOTS.map((slot) => (
+              <Row key={slot} maxWidth="100%">
+                <ParentAvatar slot={slot} size={26} />
+                <Text variant="secondary">{parents[slot].name}</Text>
+              </Row>
+            ))}
           </Row>
         </ParentsProvider>
-        <Box flex={1}>
-          <Text variant="row">{formatList(childNames) || t('common.child.noneTitle')}</Text>
-          <Text variant="secondary">{formatList([parents.A.name, parents.B.name])}</Text>
-        </Box>
-      </Row>
+      </Box>
       <Row alignItems="stretch">
         <CountTile count={deviationCount} label={t('common.tabs.deviations')} />
         <CountTile count={noteCount} label={t('common.tabs.notes')} />

@@ -25,7 +25,7 @@ export const backup: typeof english = {
   restore: {
     title: 'Gjenopprett',
     action: 'Gjenopprett fra sikkerhetskopi',
-    actionHint: 'Erstatt det som ligger på telefonen',
+    actionHint: 'Erstatt dataene på telefonen',
     introMessage:
       'Velg en sikkerhetskopi fra denne appen. Du får se hva den inneholder, før noe endres.',
     choose: 'Velg sikkerhetskopi',
