@@ -11,7 +11,7 @@ const ESTIMATED_ROW_HEIGHT = 84;
 
 const useStyles = createStylesHook(({ colors, spacing, borderRadii }) => ({
   list: { flex: 1 },
-  content: { paddingHorizontal: spacing.l, paddingBottom: spacing.xl },
+  content: { paddingLeft: spacing.l, paddingRight: spacing.l, paddingBottom: spacing.xl },
   heading: { paddingTop: spacing.l, paddingBottom: spacing.s },
   row: {
     backgroundColor: colors.surface,
@@ -94,6 +94,7 @@ export function MonthGroupedList<Item extends { id: string }>({
       keyExtractor={(entry) => entry.item.id}
       renderItem={renderEntry}
       recycleItems
+      showImmediately
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}

@@ -44,6 +44,7 @@ function DateTile({ date, isToday }: { date: LocalDate; isToday: boolean }): Rea
   const { formatWeekday } = useLocalization();
   return (
     <Box
+      aria-hidden
       width={46}
       minHeight={48}
       alignSelf="flex-start"
