@@ -125,6 +125,11 @@ describe('shareText', () => {
     expect(shareMock).toHaveBeenCalledWith(expect.any(String), { mimeType, UTI });
   });
 
+  test('writes UTF-8 and keeps a byte-order mark', async () => {
+    await createFileService().shareText({ ...CSV, text: '\uFEFFø' });
+    expect([...getSharedFile().bytesSync()]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xb8]);
+  });
+
   test('keeps URL syntax in a file name as text', async () => {
     await createFileService().shareText({ ...CSV, fileName: 'Åse #1 50%.csv' });
     expect(getSharedFile().name).toBe('Åse #1 50%.csv');

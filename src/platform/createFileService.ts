@@ -56,8 +56,9 @@ export function createFileService(): FileService {
   return {
     sharePdf: ({ fileName, html, paperSize }) =>
       shareFile(fileName, 'pdf', (file) => printToFile(html, paperSize, file)),
+    // As bytes, a CSV's byte-order mark does not depend on the native string conversion.
     shareText: ({ fileName, text, fileType }) =>
-      shareFile(fileName, fileType, (file) => file.write(text)),
+      shareFile(fileName, fileType, (file) => file.write(new TextEncoder().encode(text))),
     pickFile,
     deleteCachedFiles: async () => {
       for (const name of Object.values(CACHE_DIRECTORY_NAMES)) deleteCacheDirectory(name);
