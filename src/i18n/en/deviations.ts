@@ -16,7 +16,7 @@ export const deviations = {
     emptyTitle: 'No deviations registered',
     emptyMessage: 'When a night doesn’t go as planned, register where {{name}} actually stayed.',
     emptyPeriodTitle: 'No deviations in this period',
-    emptyPeriodMessage: 'Nothing is registered for {{period}}.',
+    emptyPeriodMessage: '{{name}} has deviations on other dates.',
     showAll: 'Show all deviations',
   },
   form: {
@@ -41,6 +41,7 @@ export const deviations = {
   },
   children: {
     title: 'Applies to',
+    single: 'Applies to {{name}} only.',
     editFootnote:
       'These children have the same deviation. Saving or deleting changes it only for those you tick.',
   },
@@ -58,6 +59,6 @@ export const deviations = {
     effectHint: 'Choose the nights to see how the swap changes the balance.',
     before: 'Before the swap: {{balance}}',
     unchanged: 'The swap does not change the balance.',
-    footnote: 'A swap is saved as two deviations. Each can be edited later.',
+    footnote: 'Saved as two deviations, which you can edit later.',
   },
 };

@@ -18,7 +18,7 @@ export const deviations: typeof english = {
     emptyTitle: 'Ingen avvik registrert',
     emptyMessage: 'Når en natt ikke går som planlagt, registrerer du hvor {{name}} faktisk var.',
     emptyPeriodTitle: 'Ingen avvik i denne perioden',
-    emptyPeriodMessage: 'Ingenting er registrert for {{period}}.',
+    emptyPeriodMessage: '{{name}} har avvik på andre datoer.',
     showAll: 'Vis alle avvik',
   },
   form: {
@@ -43,6 +43,7 @@ export const deviations: typeof english = {
   },
   children: {
     title: 'Gjelder for',
+    single: 'Gjelder bare {{name}}.',
     editFootnote:
       'Disse barna har det samme avviket. Lagring og sletting gjelder bare dem du krysser av.',
   },
@@ -60,6 +61,6 @@ export const deviations: typeof english = {
     effectHint: 'Velg nettene for å se hvordan byttet endrer balansen.',
     before: 'Før byttet: {{balance}}',
     unchanged: 'Byttet endrer ikke balansen.',
-    footnote: 'Et bytte lagres som to avvik. Hvert av dem kan redigeres senere.',
+    footnote: 'Lagres som to avvik, som du kan redigere senere.',
   },
 };

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Child } from '../../../domain/family/types';
 import { useLocalization } from '../../../i18n/useLocalization';
+import { useFamily } from '../../../state/useFamily';
+import { Banner } from '../../../ui/Banner';
 import { ErrorText } from '../../../ui/ErrorText';
 import { ListCard } from '../../../ui/ListCard';
 import { OptionRow } from '../../../ui/OptionRow';
@@ -15,7 +17,7 @@ type ChildrenFieldProps = {
   onChange: (childIds: string[]) => void;
 };
 
-/** A checkbox for each child. Renders nothing unless there are two or more `options`. */
+/** A checkbox for each child, or the name of a single option. Renders nothing for an only child. */
 export function ChildrenField({
   options,
   value,
@@ -24,7 +26,14 @@ export function ChildrenField({
   onChange,
 }: ChildrenFieldProps): ReactElement | null {
   const { t } = useLocalization();
-  if (options.length < 2) return null;
+  const familySize = useFamily().children.length;
+  const [firstOption] = options;
+  if (!firstOption || familySize === 1) return null;
+  if (options.length === 1) {
+    return (
+      <Banner tone="info" message={t('deviations.children.single', { name: firstOption.name })} />
+    );
+  }
 
   function toggleChild(childId: string): void {
     onChange(value.includes(childId) ? value.filter((id) => id !== childId) : [...value, childId]);

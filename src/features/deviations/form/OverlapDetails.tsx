@@ -25,7 +25,7 @@ export function OverlapDetails({ checkedChildren, overlaps }: OverlapDetailsProp
           {t('deviations.overlap.existing', {
             child: child.name,
             parent: names[deviation.actualParent],
-            dates: formatDateRange(deviation, 'date'),
+            dates: formatDateRange(deviation, 'dateShort'),
           })}
         </Text>
       ))}

@@ -1,5 +1,5 @@
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { computeSwapEffect, type Swap } from '../../../domain/deviations/swap';
 import type { Child } from '../../../domain/family/types';
 import { useLocalization } from '../../../i18n/useLocalization';
@@ -15,7 +15,9 @@ import { useBalanceText } from '../useBalanceText';
 export function SwapEffectSection({ child, swap }: { child: Child; swap: Swap }): ReactElement {
   const { t } = useLocalization();
   const getBalanceText = useBalanceText();
-  const effect = computeSwapEffect(usePlan(child.planId), useDeviations(child.id), swap);
+  // Read once: after Save, the stored deviations include `swap` while the form closes.
+  const [deviations] = useState(useDeviations(child.id));
+  const effect = computeSwapEffect(usePlan(child.planId), deviations, swap);
   if (!effect) return <Banner tone="info" icon={Scale} message={t('deviations.swap.effectHint')} />;
 
   const { firstYear, lastYear, before, after } = effect;

@@ -106,6 +106,7 @@ export function SwapFormScreen(): ReactElement {
         onChange={(range) => updateValues({ receivedRange: range })}
       />
       <SwapEffectSection
+        key={balanceChild.id}
         child={balanceChild}
         swap={{ givingParent, givenRange, receivedRange, comment: '' }}
       />

@@ -17,7 +17,7 @@ export function NoDeviationsState({
   child: Child;
   period: Period;
 }): ReactElement {
-  const { t, formatDateRange } = useLocalization();
+  const { t } = useLocalization();
   const navigation = useNavigation();
   const deviations = useDeviations(child.id);
   const firstDeviation = deviations[0];
@@ -40,9 +40,7 @@ export function NoDeviationsState({
     <EmptyState
       icon={CalendarCheck}
       title={t('deviations.list.emptyPeriodTitle')}
-      message={t('deviations.list.emptyPeriodMessage', {
-        period: formatDateRange(period.range, 'date'),
-      })}
+      message={t('deviations.list.emptyPeriodMessage', { name: child.name })}
     >
       <Button
         label={t('deviations.list.showAll')}

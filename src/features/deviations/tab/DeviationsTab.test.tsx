@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createDeviation,
+  createScenario,
+  type Scenario,
+} from '../../../../preview/scenarios/builders';
+import type { ScenarioName } from '../../../../preview/scenarios/scenarios';
+import { renderApp } from '../../../../test/support/renderApp';
+import {
+  layOutLists,
+  openTab,
+  pickDate,
+  pickOption,
+  pressButton,
+  pressControl,
+} from '../../../../test/support/userSteps';
+
+async function openDeviationsTab(scenario: ScenarioName | Scenario) {
+  await renderApp({ scenario });
+  await openTab('Deviations');
+  await layOutLists();
+}
+
+const oldDeviationScenario = createScenario({
+  deviations: [createDeviation('2025-05-05', '2025-05-06', 'A')],
+});
+
+test('shows both totals and the net difference of this year', async () => {
+  await openDeviationsTab('typical');
+
+  expect(screen.getByLabelText('Alex, 4 extra days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sam, 5 extra days')).toBeOnTheScreen();
+  expect(screen.getByText('Sam has 1 day more')).toBeOnTheScreen();
+  expect(screen.getByText('Net −1')).toBeOnTheScreen();
+});
+
+test('lists the deviations of this year, newest first', async () => {
+  await openDeviationsTab('typical');
+
+  const rows = await screen.findAllByRole('button', { name: /\d days?/ });
+
+  expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual([
+    '2–3 March, Agreed · Alex away for work, 2 days, With Sam',
+    '5–7 February, Agreed · Grandmother’s birthday, 3 days, With Alex',
+    '18–20 January, Had a fever and stayed put, 3 days, With Sam',
+    '9 January, With Alex, 1 day',
+  ]);
+});
+
+test('shows the totals of last year', async () => {
+  await openDeviationsTab('typical');
+
+  await pressControl('radio', 'Last year');
+
+  expect(screen.getByText('Alex has 2 days more')).toBeOnTheScreen();
+});
+
+test('shows the totals of the selected child', async () => {
+  await openDeviationsTab('typical');
+
+  await pickOption('Child', 'Noah');
+
+  expect(await screen.findByLabelText('Sam, 2 extra days')).toBeOnTheScreen();
+});
+
+test('clips a deviation to a custom period', async () => {
+  await openDeviationsTab('typical');
+
+  await pressControl('radio', 'Custom');
+  await pickDate('From', '2027-03-03');
+
+  expect(screen.getByLabelText('Sam, 1 extra day')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 2 days counted')).toBeOnTheScreen();
+});
+
+test('shows an error instead of totals for a reversed custom period', async () => {
+  await openDeviationsTab('typical');
+
+  await pressControl('radio', 'Custom');
+  await pickDate('From', '2028-01-01');
+
+  expect(screen.getByText('The end date is before the start date')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Net/)).toBeNull();
+});
+
+test('opens the statistics of the chosen period', async () => {
+  await openDeviationsTab('typical');
+
+  await pressControl('radio', 'Last year');
+  await pressButton('Statistics');
+
+  expect(await screen.findByRole('radio', { name: 'Last 12 months' })).not.toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Last year' })).toBeChecked();
+});
+
+test.each([
+  ['No deviations registered', 'minimal'],
+  ['No deviations in this period', oldDeviationScenario],
+  ['No children yet', 'noChild'],
+] as const)('shows the empty state "%s"', async (title, scenario) => {
+  await openDeviationsTab(scenario);
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test('widens an empty period to all deviations', async () => {
+  await openDeviationsTab(oldDeviationScenario);
+
+  await pressButton('Show all deviations');
+  await layOutLists();
+
+  expect(await screen.findByRole('button', { name: /5–6 May/ })).toBeOnTheScreen();
+});
