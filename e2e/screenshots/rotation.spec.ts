@@ -79,5 +79,5 @@ test('editor', async ({ app, page, t }) => {
   await lengthField.fill('3');
   await lengthField.fill('57');
   await app.pressButton(t('common.save'));
-  await app.capture('rotation-form-custom-error');
+  await app.capture('rotation-form-custom-error', FULL_HEIGHT);
 });

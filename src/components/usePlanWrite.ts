@@ -1,26 +1,15 @@
-import isEqual from 'fast-deep-equal';
-import type { Database } from '../database/Database';
-import { listDeviations } from '../database/repositories/deviationRepository';
-import { savePlan } from '../database/repositories/planRepository';
-import { getTimestampDate } from '../domain/dates/timestamp';
-import type { Child, WriteContext } from '../domain/family/types';
-import { findPastChanges, type PastChanges } from '../domain/plan/findPastChanges';
+import type { WriteContext } from '../domain/family/types';
+import type { PastChanges } from '../domain/plan/findPastChanges';
 import type { StoredPlan } from '../domain/schedule/storedTypes';
 import { useLocalization } from '../i18n/useLocalization';
+import {
+  createPlanReplacement,
+  useCheckedPlanWrite,
+  type PlanChangeWrite,
+} from '../state/useCheckedPlanWrite';
 import { usePlan, usePlanChildren } from '../state/useFamily';
-import { useWrite, type WriteOptions } from '../state/useWrite';
+import type { WriteOptions } from '../state/useWrite';
 import { useConfirmation } from './useConfirmation';
-
-/** `children` go from `oldPlan` to `newPlan` when `store` runs. */
-type PlanChange = {
-  oldPlan: StoredPlan;
-  newPlan: StoredPlan;
-  children: Child[];
-  store: (database: Database) => void;
-};
-
-/** Resolves to false when the write fails or the user declines it. */
-type CheckedWrite<Operation> = (operation: Operation, options?: WriteOptions) => Promise<boolean>;
 
 export type PlanEdit = (plan: StoredPlan, context: WriteContext) => StoredPlan;
 
@@ -43,41 +32,20 @@ function usePastChangeConfirmation(): (changes: PastChanges) => Promise<boolean>
 }
 
 /** Stores a change of plan, after a confirmation where it alters past days or deviation counts. */
-export function usePlanChangeWrite(): CheckedWrite<(context: WriteContext) => PlanChange> {
-  const write = useWrite();
-  const confirmPastChanges = usePastChangeConfirmation();
-
-  return async (createChange, options) => {
-    const pending: { confirmAndStore?: () => Promise<boolean> } = {};
-    // The check runs inside `write`, so that a broken rule or a failed read reaches the screen.
-    const isSuccessful = write((database, context) => {
-      const { oldPlan, newPlan, children, store } = createChange(context);
-      const pastChanges = findPastChanges(
-        oldPlan,
-        newPlan,
-        children.map(({ id, name }) => ({ name, deviations: listDeviations(database, id) })),
-        getTimestampDate(context.timestamp),
-      );
-      if (!pastChanges) return store(database);
-      pending.confirmAndStore = async () =>
-        (await confirmPastChanges(pastChanges)) && write(store, options);
-    }, options);
-    return pending.confirmAndStore?.() ?? isSuccessful;
-  };
+export function usePlanChangeWrite(): PlanChangeWrite {
+  return useCheckedPlanWrite(usePastChangeConfirmation());
 }
 
-/** The only way to edit a plan. An edit that changes nothing writes nothing and resolves to true. */
-export function usePlanWrite(planId: string): CheckedWrite<PlanEdit> {
-  const oldPlan = usePlan(planId);
+/** The only way to edit a plan. Resolves to true when the edit is stored or changes nothing. */
+export function usePlanWrite(
+  planId: string,
+): (edit: PlanEdit, options?: WriteOptions) => Promise<boolean> {
+  const plan = usePlan(planId);
   const children = usePlanChildren(planId);
   const writePlanChange = usePlanChangeWrite();
-
   return (edit, options) =>
-    writePlanChange((context) => {
-      const newPlan = edit(oldPlan, context);
-      function store(database: Database): void {
-        if (!isEqual(newPlan, oldPlan)) savePlan(database, newPlan);
-      }
-      return { oldPlan, newPlan, children, store };
-    }, options);
+    writePlanChange(
+      (context) => createPlanReplacement(plan, edit(plan, context), children),
+      options,
+    );
 }

@@ -13,7 +13,6 @@ import { RotationEditor } from '../plan/rotation/RotationEditor';
 import { SetupStep } from './SetupStep';
 
 type RotationStepProps = DraftProps & {
-  childName: string;
   onBack: () => void;
   onFinish: () => void;
 };
@@ -21,7 +20,6 @@ type RotationStepProps = DraftProps & {
 export function RotationStep({
   draft,
   onChange,
-  childName,
   onBack,
   onFinish,
 }: RotationStepProps): ReactElement {
@@ -45,7 +43,7 @@ export function RotationStep({
       <Row justifyContent="center" paddingBottom="s">
         <ParentSwatch slot={parent} />
         <Text variant="secondary" color="text" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {t('setup.rotation.tonight', { child: childName, name: names[parent] })}
+          {t('setup.rotation.tonight', { name: names[parent] })}
         </Text>
       </Row>
     )

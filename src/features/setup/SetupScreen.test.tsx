@@ -98,7 +98,7 @@ describe('rotation step', () => {
 
     await pressControl('radio', 'Sam');
 
-    expect(screen.getByText('Emma is with Sam tonight')).toBeOnTheScreen();
+    expect(screen.getByText('With Sam tonight')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'Monday 15 March, with Alex' })).toBeOnTheScreen();
   });
 

@@ -101,7 +101,6 @@ export function SetupScreen(): ReactElement {
           <RotationStep
             draft={draft}
             onChange={setDraft}
-            childName={progress.child.name}
             onBack={() => setProgress({ step: 'child', parents: progress.parents })}
             onFinish={() => void runAction(() => saveFamily(progress.parents, progress.child))}
           />

@@ -14,7 +14,7 @@ export const setup = {
   rotation: {
     title: 'How are regular weeks shared?',
     subtitle: 'You can change this and add holidays later.',
-    tonight: '{{child}} is with {{name}} tonight',
+    tonight: 'With {{name}} tonight',
     finish: 'Show my calendar',
   },
 };

@@ -16,7 +16,7 @@ export const setup: typeof english = {
   rotation: {
     title: 'Hvordan deles vanlige uker?',
     subtitle: 'Du kan endre dette og legge til ferier senere.',
-    tonight: '{{child}} er hos {{name}} i natt',
+    tonight: 'Hos {{name}} i natt',
     finish: 'Vis kalenderen',
   },
 };
