@@ -17,14 +17,16 @@ function usePastChangeConfirmation(): (changes: PastChanges) => Promise<boolean>
   const { t, formatList } = useLocalization();
   const requestConfirmation = useConfirmation();
   return ({ pastDayCount, deviationDayCount, childNames }) => {
+    // Android cuts a dialog's title after two lines, so the message repeats the names.
+    const names = formatList(childNames);
     const sentences = [
       pastDayCount > 0 && t('rotation.pastChanges.pastDays', { count: pastDayCount }),
       deviationDayCount > 0 &&
         t('rotation.pastChanges.deviationDays', { count: deviationDayCount }),
-      t('rotation.pastChanges.totals'),
+      t('rotation.pastChanges.totals', { names }),
     ];
     return requestConfirmation({
-      title: t('rotation.pastChanges.title', { names: formatList(childNames) }),
+      title: t('rotation.pastChanges.title', { names }),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('rotation.pastChanges.confirm'),
     });

@@ -5,7 +5,6 @@ import { getOtherParent, type ParentSlot } from '../family/parentSlot';
 import { listCycleParents } from '../schedule/listCycleParents';
 import type { RotationCycle } from '../schedule/types';
 
-export type WeeksCycle = Extract<RotationCycle, { startParent: ParentSlot }>;
 export type PatternCycle = Extract<RotationCycle, { pattern: ParentSlot[] }>;
 
 /** Four whole years with one week 53, over which a cycle that follows the calendar is averaged. */

@@ -97,7 +97,7 @@ export const rotation = {
     pastDays_other: 'The plan changes for {{count}} days that have passed.',
     deviationDays_one: '{{count}} recorded deviation day will count differently.',
     deviationDays_other: '{{count}} recorded deviation days will count differently.',
-    totals: 'Totals and reports will follow the changed plan.',
+    totals: 'Totals and reports for {{names}} will follow the changed plan.',
     confirm: 'Change anyway',
   },
 };

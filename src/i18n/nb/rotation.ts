@@ -99,7 +99,7 @@ export const rotation: typeof english = {
     pastDays_other: 'Planen endres for {{count}} dager som har vært.',
     deviationDays_one: '{{count}} registrert avviksdag vil telle annerledes.',
     deviationDays_other: '{{count}} registrerte avviksdager vil telle annerledes.',
-    totals: 'Summer og rapporter vil følge den endrede planen.',
+    totals: 'Summer og rapporter for {{names}} vil følge den endrede planen.',
     confirm: 'Endre likevel',
   },
 };

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { MonthGrid } from '../../../components/monthGrid/MonthGrid';
 import { StepHeader } from '../../../components/pickers/StepHeader';
+import { useMonthSteps } from '../../../components/pickers/useMonthSteps';
 import { buildMonthLayout } from '../../../domain/calendar/buildMonthLayout';
-import { addMonths, MAX_MONTH, MIN_MONTH } from '../../../domain/dates/months';
 import type { YearMonth } from '../../../domain/dates/types';
 import { resolveDays } from '../../../domain/schedule/resolveDays';
 import type { Rotation, RotationCycle } from '../../../domain/schedule/types';
@@ -29,6 +29,7 @@ export function RotationPreview({
   const { t, firstWeekday, formatMonth } = useLocalization();
   const today = useToday();
   const [month, setMonth] = useState(initialMonth);
+  const monthSteps = useMonthSteps(month, setMonth);
   const layout = useMemo(
     () =>
       buildMonthLayout(month, firstWeekday, (range) =>
@@ -40,19 +41,7 @@ export function RotationPreview({
   return (
     <Section title={t('rotation.preview')} footnote={t('rotation.previewFootnote')}>
       <Card paddingHorizontal="s" paddingTop="xs" paddingBottom="m" gap="xs">
-        <StepHeader
-          title={formatMonth(month)}
-          previous={{
-            label: t('common.picker.previousMonth'),
-            isDisabled: month <= MIN_MONTH,
-            onPress: () => setMonth(addMonths(month, -1)),
-          }}
-          next={{
-            label: t('common.picker.nextMonth'),
-            isDisabled: month >= MAX_MONTH,
-            onPress: () => setMonth(addMonths(month, 1)),
-          }}
-        />
+        <StepHeader title={formatMonth(month)} {...monthSteps} />
         <MonthGrid layout={layout} today={today} backdrop="surface" isCompact />
         {cycle && (
           <Box paddingHorizontal="s" paddingTop="s">
