@@ -77,7 +77,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'preview/*.js'],
+    files: ['*.js', 'preview/*.js', 'benchmarks/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
@@ -109,7 +109,10 @@ module.exports = defineConfig([
           basePath: __dirname,
           zones: [
             ...layerZones,
-            { target: ['src', 'index.tsx'], from: ['preview', 'test', 'e2e', 'scripts'] },
+            {
+              target: ['src', 'index.tsx'],
+              from: ['preview', 'test', 'e2e', 'scripts', 'benchmarks'],
+            },
           ],
         },
       ],

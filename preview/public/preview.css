@@ -36,6 +36,11 @@ textarea:focus {
   outline: none;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: var(--textInverse) !important;
+}
+
 #splash {
   position: fixed;
   inset: 0;

@@ -1,9 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { LocaleTag } from '../../preview/services/deviceLocales';
 import { createPickerSteps, type PickerDriver } from './createPickerSteps';
 import { createTestLocalization } from './createTestLocalization';
 
+const ROW_HEIGHT = 80;
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 4000 };
 
 function getLast<Element>(elements: Element[], description: string): Element {
@@ -78,6 +79,10 @@ export async function openTab(name: string) {
 
 /** LegendList renders no row until a layout event gives it a size. */
 export async function layOutLists() {
+  // Rows ignore presses until `measure` answers, which React Native's mock never does.
+  jest
+    .mocked(View.prototype.measure)
+    .mockImplementation((callback) => callback(0, 0, LIST_LAYOUT.width, ROW_HEIGHT, 0, 0));
   const scrollViews = screen.container.queryAll(
     ({ type, props }) => type === 'RCTScrollView' && Boolean(props.onLayout),
   );
