@@ -66,7 +66,12 @@ export function createHolidayYearFormSchema(
   year: number,
 ): FormSchema<HolidayYearValues> {
   const otherYearPeriods = holiday.periods.filter((period) => period.year !== year);
-  const draftSchema = type({ period: holidayPeriodSchema, weeks: isoWeeksSchema.or('null') });
+  const weeksSchema = isoWeeksSchema.narrow(
+    (weeks, traversal) =>
+      getDateRuleRange(weeks, year) !== null ||
+      rejectValue(traversal, 'periodOutsideYear', 'startWeek'),
+  );
+  const draftSchema = type({ period: holidayPeriodSchema, weeks: weeksSchema.or('null') });
   return type({ drafts: draftSchema.array() }).narrow(({ drafts }, traversal) =>
     drafts.every(({ period }, index) => {
       const earlierPeriods = drafts.slice(0, index).map((draft) => draft.period);

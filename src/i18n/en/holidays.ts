@@ -11,7 +11,7 @@ export const holidays = {
     introduction:
       'Holidays take the place of the regular weeks. Tap one to set its dates and who has it.',
     overlap:
-      '{{winner}} overlaps {{other}} on {{dates}}. {{winner}} is higher in the list, so it wins.',
+      '{{winner}} overlaps {{other}} on {{dates}}, and wins because it is higher in the list.',
     christmasUnplanned: 'Christmas {{year}} has no dates yet, so it follows the rotation.',
   },
   order: {
@@ -24,7 +24,7 @@ export const holidays = {
   add: {
     title: 'Add a holiday',
     own: 'Your own holiday',
-    ownDescription: 'Any name, on dates, weeks or a weekday',
+    ownDescription: 'Any name, any dates',
     suggested: 'Suggested',
     more: 'From other countries',
     added: 'Added',
@@ -50,13 +50,13 @@ export const holidays = {
   },
   detail: {
     repeats: 'Repeats every year',
-    offHint: 'Switch on to set the dates and who has them.',
+    offHint: 'Off. Only years with their own dates count.',
     earlier: 'Earlier arrangements',
     addBlock: 'Add a block',
     addDates: 'Add more dates',
     yearByYear: 'Year by year',
     yearHint: 'Tap a year to give it its own dates or parent.',
-    daytimeHint: 'A daytime holiday has the same arrangement every year.',
+    daytimeHint: 'A daytime holiday can’t have its own dates for one year.',
     ownDates: 'Own dates',
     blockOverlap:
       'Two blocks overlap on {{dates}}. The one that starts first wins, or the upper one if they start together.',
@@ -83,6 +83,7 @@ export const holidays = {
     fromSaturday: '{{weeks}}, from the Saturday before',
     easter: 'Follows Easter',
     nthWeekday: '{{ordinal}} {{weekday}} of {{month}}',
+    nightBefore: 'The night before {{date}}',
     alternates: 'Alternates each year',
     always: 'Always {{name}}',
     alwaysFirst: '{{name}} first',
@@ -185,7 +186,7 @@ export const holidays = {
   },
   yearForm: {
     title: '{{name}} {{year}}',
-    explanation: 'These dates are for {{year}} only. Other years stay as they are.',
+    explanation: 'For {{year}} only. Other years stay as they are.',
     block: 'Block {{number}}',
     removeBlock: 'Remove block {{number}}',
     enterAs: 'Choose by',

@@ -13,7 +13,7 @@ export const holidays: typeof english = {
     introduction:
       'Ferier går foran vanlig samvær. Trykk på en for å velge datoer og hvem som har den.',
     overlap:
-      '{{winner}} overlapper {{other}} {{dates}}. {{winner}} står høyere i listen og går derfor foran.',
+      '{{winner}} overlapper {{other}} {{dates}}, og går foran fordi den står høyere i listen.',
     christmasUnplanned: 'Julen {{year}} har ingen datoer ennå, så den følger vanlig samvær.',
   },
   order: {
@@ -26,7 +26,7 @@ export const holidays: typeof english = {
   add: {
     title: 'Legg til',
     own: 'Egen ferie eller merkedag',
-    ownDescription: 'Valgfritt navn, på datoer, uker eller en ukedag',
+    ownDescription: 'Velg navn og datoer selv',
     suggested: 'Forslag',
     more: 'Fra andre land',
     added: 'Lagt til',
@@ -52,13 +52,13 @@ export const holidays: typeof english = {
   },
   detail: {
     repeats: 'Gjentas hvert år',
-    offHint: 'Slå på for å velge datoer og hvem som har dem.',
+    offHint: 'Av. Bare år med egne datoer gjelder.',
     earlier: 'Tidligere ordninger',
     addBlock: 'Legg til en periode',
     addDates: 'Legg til flere datoer',
     yearByYear: 'År for år',
     yearHint: 'Trykk på et år for å gi det egne datoer eller en annen forelder.',
-    daytimeHint: 'En merkedag med dagsamvær har samme ordning hvert år.',
+    daytimeHint: 'En merkedag på dagtid kan ikke ha egne datoer for ett år.',
     ownDates: 'Egne datoer',
     blockOverlap:
       'To perioder overlapper {{dates}}. Den som starter først, går foran, eller den øverste hvis de starter samtidig.',
@@ -85,6 +85,7 @@ export const holidays: typeof english = {
     fromSaturday: '{{weeks}}, fra lørdagen før',
     easter: 'Følger påsken',
     nthWeekday: '{{ordinal}} {{weekday}} i {{month}}',
+    nightBefore: 'Natt til {{date}}',
     alternates: 'Annethvert år',
     always: 'Alltid {{name}}',
     alwaysFirst: '{{name}} først',
@@ -187,7 +188,7 @@ export const holidays: typeof english = {
   },
   yearForm: {
     title: '{{name}} {{year}}',
-    explanation: 'Disse datoene gjelder bare {{year}}. Andre år endres ikke.',
+    explanation: 'Gjelder bare {{year}}. Andre år endres ikke.',
     block: 'Periode {{number}}',
     removeBlock: 'Fjern periode {{number}}',
     enterAs: 'Velg med',

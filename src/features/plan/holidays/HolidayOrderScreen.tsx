@@ -47,6 +47,7 @@ export function HolidayOrderScreen(): ReactElement {
       form={form}
       onSave={({ holidayIds }) => writePlan((current) => reorderHolidays(current, holidayIds))}
     >
+      <AffectedChildren planId={plan.id} />
       <Text color="textMuted" paddingHorizontal="xs">
         {t('holidays.order.explanation')}
       </Text>
@@ -77,7 +78,6 @@ export function HolidayOrderScreen(): ReactElement {
           />
         ))}
       </ListCard>
-      <AffectedChildren planId={plan.id} />
     </FormScreen>
   );
 }

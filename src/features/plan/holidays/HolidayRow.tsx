@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ParentChip } from '../../../components/ParentChip';
 import { useParentLabels } from '../../../components/ParentsProvider';
+import { addDays } from '../../../domain/dates/localDate';
 import {
   listHolidayOccurrences,
   type HolidayOccurrence,
@@ -26,6 +27,15 @@ function isSetUp(holiday: Holiday): boolean {
 function describeOccurrence(occurrence: HolidayOccurrence, localization: Localization): string {
   const { origin, visitTimes } = occurrence;
   const dateRule = origin.type === 'rule' ? origin.rule.dateRule : null;
+  // The night before a Monday holiday would otherwise read as a wrong date for that holiday.
+  if (
+    dateRule?.type === 'nth_weekday' &&
+    dateRule.startOffsetDays === -1 &&
+    dateRule.endOffsetDays === -1
+  ) {
+    const date = localization.formatDate(addDays(occurrence.endDate, 1), 'dayMonthShort');
+    return localization.t('holidays.summary.nightBefore', { date });
+  }
   return joinDetails(
     dateRule?.type === 'iso_weeks' && describeWeeks(dateRule, localization),
     localization.formatDateRange(occurrence, 'dayMonthShort'),

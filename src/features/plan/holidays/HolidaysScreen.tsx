@@ -41,6 +41,7 @@ export function HolidaysScreen(): ReactElement {
         <IconButton icon={Plus} label={t('holidays.add.title')} onPress={openAddHoliday} />
       }
     >
+      <AffectedChildren planId={plan.id} />
       <YearStepper value={year} currentYear={currentYear} onChange={setYear} />
       <Section title={heading} footnote={hasRules ? undefined : t('holidays.list.introduction')}>
         <ListCard>
@@ -70,7 +71,6 @@ export function HolidaysScreen(): ReactElement {
           onPress={() => navigation.navigate('HolidayOrder')}
         />
       </Box>
-      <AffectedChildren planId={plan.id} />
     </StackScreen>
   );
 }

@@ -42,7 +42,8 @@ export function OccurrenceBands({
           flexGrow={1}
           flexBasis="40%"
           minWidth={0}
-          paddingHorizontal="s"
+          paddingLeft="m"
+          paddingRight="xs"
           paddingVertical="xs"
           borderRadius="field"
           backgroundColor={getParentToken(parent)}

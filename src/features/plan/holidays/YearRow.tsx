@@ -32,7 +32,7 @@ export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps)
   const label = joinLabels(String(year), ...(isEmpty ? [emptyText] : stays), ownDatesText);
 
   const content = (
-    <Row minHeight={60} paddingLeft="l" paddingRight="m" paddingVertical="s">
+    <Row minHeight={60} paddingLeft="l" paddingRight="s" paddingVertical="s">
       <Box minWidth={44}>
         <Text variant="row" isTabular>
           {year}
@@ -45,7 +45,7 @@ export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps)
           <OccurrenceBands occurrences={occurrences} />
         )}
         {hasOwnDates && (
-          <Text variant="caption" paddingLeft="s">
+          <Text variant="caption" paddingLeft="m">
             {ownDatesText}
           </Text>
         )}

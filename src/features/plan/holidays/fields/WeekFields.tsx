@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { NumberField } from '../../../../components/pickers/NumberField';
 import { SelectField } from '../../../../components/pickers/SelectField';
+import { toDateRange } from '../../../../domain/dates/epochRange';
 import type { WeeksRule } from '../../../../domain/holidays/dateRules';
-import { getExampleRange } from '../../../../domain/holidays/fitDateRule';
+import { getDateRuleRange } from '../../../../domain/schedule/getDateRuleRange';
 import { isoWeeksSchema, MAX_WEEK } from '../../../../domain/validation/holidayRuleSchema';
 import { useLocalization } from '../../../../i18n/useLocalization';
 import { Box } from '../../../../ui/Box';
@@ -26,7 +27,14 @@ export function WeekFields({
   onChange,
 }: WeekFieldsProps): ReactElement {
   const { t, formatDateRange, formatStay } = useLocalization();
-  const range = isoWeeksSchema.allows(value) ? getExampleRange(value, year) : null;
+
+  function describeWeekDates(): string | undefined {
+    if (!isoWeeksSchema.allows(value)) return undefined;
+    const epochRange = getDateRuleRange(value, year);
+    if (!epochRange) return t('holidays.form.noWeek53');
+    const range = toDateRange(epochRange);
+    return `${formatDateRange(range, 'dateShort')}\n${formatStay(range)}`;
+  }
 
   /** The last week moves along, so that the number of weeks stays the same. */
   function changeStartWeek(startWeek: number): void {
@@ -47,7 +55,7 @@ export function WeekFields({
       <Box borderTopWidth={1} borderColor="border">
         <NumberField
           label={t('holidays.form.lastWeek')}
-          hint={range ? `${formatDateRange(range, 'dateShort')}\n${formatStay(range)}` : undefined}
+          hint={describeWeekDates()}
           error={endWeekError}
           value={value.endWeek}
           minimum={value.startWeek}

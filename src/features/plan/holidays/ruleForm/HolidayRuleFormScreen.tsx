@@ -36,7 +36,9 @@ export function HolidayRuleFormScreen({
   const terms = termsField.value;
   // Fields keep the position that they had when the form opened.
   const [isDaytimeCommon] = useState(terms.visitTimes !== null);
-  const [isFirstYearCommon] = useState(appliesFrom !== null || openedRule?.lastYear != null);
+  const [isFirstYearCommon] = useState(
+    appliesFrom !== null || typeof openedRule?.lastYear === 'number',
+  );
   const bounds = getFirstYearBounds(holiday, openedRule);
   const isCustom = holiday.kind === 'custom';
   const offersOneYear = !isCustom && holiday.rules.length === 0;
@@ -92,6 +94,7 @@ export function HolidayRuleFormScreen({
         openedRule ? { label: t('holidays.form.remove'), onPress: confirmRemoval } : undefined
       }
     >
+      <AffectedChildren planId={plan.id} />
       {isCustom && (
         <FormTextField
           control={form.control}
@@ -118,7 +121,6 @@ export function HolidayRuleFormScreen({
           {!isFirstYearCommon && firstYearFields}
         </MoreOptions>
       )}
-      <AffectedChildren planId={plan.id} />
       {offersOneYear && (
         <Button
           variant="secondary"

@@ -89,6 +89,7 @@ export function HolidayYearFormScreen({
           : undefined
       }
     >
+      <AffectedChildren planId={plan.id} />
       <Section footnote={t('holidays.yearForm.explanation', { year })}>
         <OccurrenceBands occurrences={validPeriods.map(getPeriodOccurrence)} />
       </Section>
@@ -125,7 +126,6 @@ export function HolidayYearFormScreen({
           }
         />
       )}
-      <AffectedChildren planId={plan.id} />
     </FormScreen>
   );
 }
