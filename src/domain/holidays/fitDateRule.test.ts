@@ -5,7 +5,7 @@ import {
   createWeeksRule,
   EASTER_BREAK_RULE,
 } from './dateRules';
-import { createDateRule, fitDateRule } from './fitDateRule';
+import { createDateRule, findExactWeeks, fitDateRule } from './fitDateRule';
 
 describe('fitDateRule', () => {
   test.each([
@@ -47,4 +47,14 @@ describe('createDateRule', () => {
       expect(createDateRule(type, { startDate, endDate })).toEqual(expectedRule);
     },
   );
+});
+
+describe('findExactWeeks', () => {
+  test.each([
+    ['2027-02-22', '2027-03-07', createWeeksRule(8, 9)],
+    ['2027-02-19', '2027-02-28', { ...createWeeksRule(8, 8), startOffsetDays: -3 }],
+    ['2027-02-22', '2027-02-27', null],
+  ])('for the nights %s to %s is %j', (startDate, endDate, expectedWeeks) => {
+    expect(findExactWeeks({ startDate, endDate }, 2027)).toEqual(expectedWeeks);
+  });
 });

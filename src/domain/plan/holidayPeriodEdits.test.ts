@@ -1,8 +1,9 @@
 import { createHoliday, createWeekRule } from '../../../preview/scenarios/builders';
-import { createHolidayPlan, createWriteContext } from '../../../test/support/createHolidayPlan';
+import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
+import { createContextOn } from '../../../test/support/planFixtures';
 import { listYearPeriods, setYearPeriods } from './holidayPeriodEdits';
 
-const context = createWriteContext('2027-03-10');
+const context = createContextOn('2027-03-10');
 
 function createPeriod(startDate, endDate, firstParent, splitDate = null) {
   return { year: Number(startDate.slice(0, 4)), startDate, endDate, firstParent, splitDate };

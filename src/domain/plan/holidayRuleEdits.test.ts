@@ -4,7 +4,8 @@ import {
   createHolidayRule,
   createWeekRule,
 } from '../../../preview/scenarios/builders';
-import { createHolidayPlan, createWriteContext } from '../../../test/support/createHolidayPlan';
+import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
+import { createContextOn } from '../../../test/support/planFixtures';
 import { addDays } from '../dates/localDate';
 import {
   createEasterRule,
@@ -18,7 +19,7 @@ import { getDefaultFirstYear, getFirstUnstartedYear } from './holidayRuleYears';
 import { isHolidayOn, switchHolidayOff, switchHolidayOn } from './holidaySwitchEdits';
 
 const TODAY = '2027-03-10';
-const context = createWriteContext(TODAY);
+const context = createContextOn(TODAY);
 
 function createPlanWith(rules, createdDate) {
   return createHolidayPlan([createHoliday('winter', rules)], createdDate);
@@ -225,7 +226,7 @@ describe('an edit under the default first year', () => {
     const appliesFrom = getDefaultFirstYear(plan, opened, rule.dateRule, today);
     const terms = getHolidayTerms(rule);
     const edit = { holidayId: 'winter', ruleId: opened?.id ?? null, terms, appliesFrom };
-    return applyHolidayRuleEdit(plan, edit, createWriteContext(today));
+    return applyHolidayRuleEdit(plan, edit, createContextOn(today));
   }
 
   function listPastDays(plan, today) {
@@ -241,7 +242,7 @@ describe('an edit under the default first year', () => {
     ],
     [
       'switches off',
-      (plan, _rule, today) => switchHolidayOff(plan, 'winter', createWriteContext(today)),
+      (plan, _rule, today) => switchHolidayOff(plan, 'winter', createContextOn(today)),
     ],
   ])('leaves every past day as it was when it %s', async (_description, applyEdit) => {
     const property = fc.property(
@@ -265,7 +266,7 @@ describe('an edit under the default first year', () => {
       dates,
       (rule, lastYear, today) => {
         const plan = createPlanWith([{ ...rule, firstYear: null, lastYear }]);
-        const switchedOn = switchHolidayOn(plan, 'winter', createWriteContext(today));
+        const switchedOn = switchHolidayOn(plan, 'winter', createContextOn(today));
         expect(listPastDays(switchedOn, today)).toBe(listPastDays(plan, today));
       },
     );
