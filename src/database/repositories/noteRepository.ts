@@ -1,7 +1,7 @@
 import { and, between, count, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { DateRange, LocalDate } from '../../domain/dates/types';
 import type { Note } from '../../domain/family/types';
-import { foldSearchText } from '../../domain/notes/foldSearchText';
+import { listSearchWords } from '../../domain/notes/foldSearchText';
 import type { Database } from '../Database';
 import { deleteNotes } from '../deleteNotes';
 import { NOTE_COLUMNS, toNoteRow } from '../noteRows';
@@ -19,7 +19,7 @@ export type NoteQuery = {
 
 /** One page, newest first. */
 export function listNotes(database: Database, query: NoteQuery): Note[] {
-  const searchWords = foldSearchText(query.searchText).match(/\S+/g) ?? [];
+  const searchWords = listSearchWords(query.searchText);
   const wordConditions = searchWords.map((word) => sql`instr(${notesTable.searchText}, ${word})`);
   return database
     .select(NOTE_COLUMNS)

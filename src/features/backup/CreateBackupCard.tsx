@@ -42,6 +42,7 @@ function BackupStatusText(): ReactElement {
       <Text variant="secondary">
         {t(hasChanges ? 'backup.status.changed' : 'backup.status.unchanged')}
       </Text>
+      <Text variant="secondary">{t('backup.status.checkHint')}</Text>
     </Box>
   );
 }

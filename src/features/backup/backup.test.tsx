@@ -120,6 +120,21 @@ describe('restoring from Settings', () => {
     expect(app.readData()).toEqual(initialData);
   });
 
+  test('the copy kept for undo can be deleted', async () => {
+    const app = await renderBackupScreen();
+    await chooseBackupFile();
+    await startRestore();
+    await app.answerConfirmation(true);
+    await pressButton('Show my calendar');
+    await openBackupScreen();
+
+    await pressButton('Delete this copy');
+    await app.answerConfirmation(true);
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Undo restore' })).toBeNull());
+    expect(app.readData()).toEqual(backupData);
+  });
+
   test('a failed write is reported and keeps the picked backup', async () => {
     const app = await renderBackupScreen({ faults: ['write'] });
     await chooseBackupFile();

@@ -8,6 +8,7 @@ export const backup = {
     neverMessage:
       'Your record exists only on this phone. A backup file keeps it safe if the phone is lost.',
     changed: 'You have made changes since then.',
+    checkHint: 'The app can’t tell whether you saved the file, so check that you can find it.',
     unchanged: 'Nothing has changed since then.',
   },
   create: {

@@ -10,6 +10,7 @@ export const backup: typeof english = {
     neverMessage:
       'Alt du har ført, finnes bare på denne telefonen. Med en sikkerhetskopi har du det selv om du mister den.',
     changed: 'Du har gjort endringer siden da.',
+    checkHint: 'Appen ser ikke om du lagret filen, så sjekk at du finner den.',
     unchanged: 'Ingenting er endret siden da.',
   },
   create: {
