@@ -1,4 +1,10 @@
+import {
+  createDeviation,
+  createHolidayRule,
+  createRotation,
+} from '../../preview/scenarios/builders';
 import type { ParentSlot } from '../../src/domain/family/parentSlot';
+import { parsePattern } from '../../src/domain/rotation/templates';
 import { resolveDays } from '../../src/domain/schedule/resolveDays';
 import type {
   Deviation,
@@ -13,20 +19,15 @@ import type {
   VisitRule,
 } from '../../src/domain/schedule/types';
 
-/** `'AAB BA'` gives five nights; spaces are ignored. */
-export function parseNights(text: string): ParentSlot[] {
-  return [...text.replaceAll(' ', '')].map((letter) => (letter === 'A' ? 'A' : 'B'));
-}
-
 export function buildRotation(
   cycle: RotationCycle,
   fields: Partial<Pick<Rotation, 'validFrom' | 'handoverTime'>> = {},
 ): Rotation {
-  return { ...cycle, validFrom: null, handoverTime: null, ...fields };
+  return createRotation(cycle, fields);
 }
 
 export function buildCustomCycle(pattern: string, startDate = '2027-01-04'): RotationCycle {
-  return { type: 'custom', startDate, pattern: parseNights(pattern) };
+  return { type: 'custom', startDate, pattern: parsePattern(pattern) };
 }
 
 /** By default A has every night, so each B in a result comes from the rule under test. */
@@ -43,23 +44,11 @@ export function buildCyclePlan(cycle: RotationCycle): Plan {
   return buildPlan({ rotations: [buildRotation(cycle)] });
 }
 
-export function buildFixedDates(startMonthDay: string, endMonthDay: string): HolidayDateRule {
-  return { type: 'fixed_dates', startMonthDay, endMonthDay };
-}
-
 export function buildHolidayRule(
   dateRule: HolidayDateRule,
   fields: Partial<HolidayRule> = {},
 ): HolidayRule {
-  return {
-    dateRule,
-    firstYear: null,
-    lastYear: null,
-    assignment: 'B',
-    split: null,
-    visitTimes: null,
-    ...fields,
-  };
+  return createHolidayRule(dateRule, 'B', fields);
 }
 
 export function buildPeriod(
@@ -92,7 +81,7 @@ export function buildDeviation(
   endDate: string,
   actualParent: ParentSlot = 'B',
 ): Deviation {
-  return { startDate, endDate, actualParent, reason: null, comment: '' };
+  return createDeviation(startDate, endDate, actualParent);
 }
 
 export function resolveRange(

@@ -1,7 +1,7 @@
+import { createFixedDates } from '../../../preview/scenarios/builders';
 import {
   buildCustomCycle,
   buildCyclePlan,
-  buildFixedDates,
   buildHoliday,
   buildHolidayRule,
   buildPeriod,
@@ -70,7 +70,7 @@ test('a holiday span continues across its split', () => {
 test('a daytime holiday has a span', () => {
   const visitTimes = { startTime: '09:00', endTime: '19:00' };
   const holiday = buildHoliday({
-    rules: [buildHolidayRule(buildFixedDates('03-07', '03-07'), { visitTimes })],
+    rules: [buildHolidayRule(createFixedDates('03-07', '03-07'), { visitTimes })],
   });
   const [row] = buildRows('2027-03', 1, buildPlan({ holidays: [holiday] }));
   expect(row.holidaySpans).toEqual([{ holiday, startColumn: 6, columnCount: 1 }]);

@@ -73,3 +73,8 @@ test.each([
   const plan = buildPlan({ visitRules: [buildVisitRule('2027-01-13')] });
   expect(getStay(plan, '2027-01-13', time).activeVisit).toEqual(expectedVisit);
 });
+
+test('a visit with the parent who has the child anyway is not active', () => {
+  const plan = { ...buildWeeklyPlan('16:00'), visitRules: [buildVisitRule('2027-01-11')] };
+  expect(getStay(plan, '2027-01-11', '18:00').activeVisit).toBeNull();
+});

@@ -1,8 +1,9 @@
 import { toLocalDate } from './epochDay';
 import { getEasterSunday } from './getEasterSunday';
 
-// The computus moves the full moon back one day in 2049 and 2076.
+// The computus moves the full moon back one day in 2049 and 2076, and not in 1886.
 test.each([
+  '1886-04-25',
   '2008-03-23',
   '2011-04-24',
   '2025-04-20',

@@ -55,9 +55,10 @@ function applyOccurrence(
 export function applyHolidays(dayWindow: DayWindow, plan: Plan): void {
   const years = listRuleYears(dayWindow);
   for (const holiday of plan.holidays) {
+    // The periods of one holiday never overlap, so their order is irrelevant.
     const periods = holiday.periods.filter((period) => hasOverlap(period, dayWindow));
     const occurrences = [
-      ...sortByStartDay(periods.map(expandPeriod)),
+      ...periods.map(expandPeriod),
       ...sortByStartDay(expandRules(holiday, years, dayWindow, plan.rotations)),
     ];
     for (const occurrence of occurrences) applyOccurrence(dayWindow, holiday, occurrence);

@@ -1,6 +1,6 @@
+import { createFixedDates } from '../../../preview/scenarios/builders';
 import {
   buildCustomCycle,
-  buildFixedDates,
   buildHoliday,
   buildHolidayRule,
   buildPeriod,
@@ -85,14 +85,20 @@ describe('dates', () => {
   });
 
   test('fixed dates end in the next year when the end sorts before the start', () => {
-    expect(getDates(buildFixedDates('12-30', '01-02'), 2027)).toEqual(['2027-12-30', '2028-01-02']);
+    expect(getDates(createFixedDates('12-30', '01-02'), 2027)).toEqual([
+      '2027-12-30',
+      '2028-01-02',
+    ]);
   });
 
   test.each([
     [2027, '2027-02-28'],
     [2028, '2028-02-29'],
   ])('02-29 in %i is %s', (year, expectedDate) => {
-    expect(getDates(buildFixedDates('02-29', '02-29'), year)).toEqual([expectedDate, expectedDate]);
+    expect(getDates(createFixedDates('02-29', '02-29'), year)).toEqual([
+      expectedDate,
+      expectedDate,
+    ]);
   });
 
   test.each([
@@ -119,7 +125,7 @@ describe('assignments', () => {
     expect(getRuleOccurrence(rule, year, []).parts[0].parent).toBe(expectedParent);
   });
 
-  const previousNightRule = buildHolidayRule(buildFixedDates('01-05', '01-05'), {
+  const previousNightRule = buildHolidayRule(createFixedDates('01-05', '01-05'), {
     assignment: 'previous_night',
   });
 
@@ -138,7 +144,7 @@ describe('assignments', () => {
 
 describe('splits', () => {
   function listParts(startMonthDay, endMonthDay, split) {
-    const rule = buildHolidayRule(buildFixedDates(startMonthDay, endMonthDay), { split });
+    const rule = buildHolidayRule(createFixedDates(startMonthDay, endMonthDay), { split });
     return formatParts(getRuleOccurrence(rule, 2027, []));
   }
 

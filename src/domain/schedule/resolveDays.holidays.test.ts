@@ -1,6 +1,6 @@
+import { createFixedDates } from '../../../preview/scenarios/builders';
 import {
   buildCustomCycle,
-  buildFixedDates,
   buildHoliday,
   buildHolidayRule,
   buildPeriod,
@@ -12,7 +12,7 @@ import {
 } from '../../../test/support/scheduleBuilders';
 
 function buildFixedRule(startMonthDay, endMonthDay, assignment = 'B') {
-  return buildHolidayRule(buildFixedDates(startMonthDay, endMonthDay), { assignment });
+  return buildHolidayRule(createFixedDates(startMonthDay, endMonthDay), { assignment });
 }
 
 /** Has no rotation, so a date that the holiday does not cover resolves to no parent. */
@@ -145,7 +145,7 @@ describe('daytime holidays', () => {
   const visitTimes = { startTime: '09:00', endTime: '19:00' };
 
   function buildDaytimePlan(assignment) {
-    const rule = buildHolidayRule(buildFixedDates('05-09', '05-10'), { assignment, visitTimes });
+    const rule = buildHolidayRule(createFixedDates('05-09', '05-10'), { assignment, visitTimes });
     return buildPlan({ holidays: [buildHoliday({ rules: [rule] })] });
   }
 
@@ -169,4 +169,18 @@ describe('daytime holidays', () => {
       daytimeHolidays: plan.holidays,
     });
   });
+});
+
+test('lists a holiday once when two of its daytime rules share a date', () => {
+  const visitTimes = { startTime: '09:00', endTime: '12:00' };
+  const rule = buildHolidayRule(createFixedDates('05-17', '05-17'), { visitTimes });
+  const plan = buildHolidayPlan({ rules: [rule, { ...rule, assignment: 'A' }] });
+  expect(resolveDate(plan, '2027-05-17').daytimeHolidays).toHaveLength(1);
+});
+
+test('a holiday that ends before the range makes its first date a handover', () => {
+  const plan = buildPlan({
+    holidays: [buildHoliday({ rules: [buildFixedRule('07-01', '07-04')] })],
+  });
+  expect(resolveDate(plan, '2027-07-05').isHandover).toBe(true);
 });

@@ -3,11 +3,11 @@ import {
   buildCyclePlan,
   buildPlan,
   buildRotation,
-  parseNights,
   resolveDate,
   resolveNights,
   resolveRange,
 } from '../../../test/support/scheduleBuilders';
+import { parsePattern } from '../rotation/templates';
 
 function buildWeeklyPlan(type, startDate, handoverWeekday, startParent = 'A') {
   return buildCyclePlan({ type, startDate, startParent, handoverWeekday });
@@ -17,12 +17,12 @@ function buildEvenWeeksPlan(handoverWeekday) {
   return buildCyclePlan({
     type: 'week_parity',
     handoverWeekday,
-    pattern: parseNights('AAAAAAA BBBBBBB'),
+    pattern: parsePattern('AAAAAAA BBBBBBB'),
   });
 }
 
 function buildWeekendPlan(weekendOrdinals, weekendBasis) {
-  const pattern = parseNights('BBAAAAA AAAAAAA');
+  const pattern = parsePattern('BBAAAAA AAAAAAA');
   return buildCyclePlan({ type: 'monthly_weekends', weekendOrdinals, weekendBasis, pattern });
 }
 

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { ParentAvatar } from '../../../components/ParentAvatar';
 import { useParentLabels } from '../../../components/ParentsProvider';
 import { getCurrentStay } from '../../../domain/calendar/getCurrentStay';
-import { abbreviateNames } from '../../../domain/family/abbreviateNames';
+import { abbreviateNames, truncateName } from '../../../domain/family/abbreviateNames';
 import type { Child } from '../../../domain/family/types';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useCurrentTime, useToday } from '../../../state/useClock';
@@ -15,7 +15,7 @@ import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { describeCurrentStay } from './describeCurrentStay';
 
-const MAX_NAME_LENGTH = 18;
+const MAX_NAME_LENGTH = 20;
 
 /** Who has the child now, and the next handover. Memoized: a change of month does not affect it. */
 export const TodayCard = memo(function TodayCard({ child }: { child: Child }): ReactElement | null {
@@ -29,7 +29,7 @@ export const TodayCard = memo(function TodayCard({ child }: { child: Child }): R
   const { parent, title, details } = describeCurrentStay(stay, {
     localization,
     names,
-    childName: child.name,
+    childName: truncateName(child.name, MAX_NAME_LENGTH),
     today,
   });
   return (

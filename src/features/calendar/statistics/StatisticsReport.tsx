@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useMemo, type ReactElement } from 'react';
 import type { DateRange } from '../../../domain/dates/types';
@@ -7,6 +8,7 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { useToday } from '../../../state/useClock';
 import { useDayResolver } from '../../../state/useDayResolver';
 import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Section } from '../../../ui/Section';
 import { NightShareCard } from '../NightShareCard';
@@ -21,6 +23,7 @@ export function StatisticsReport({
   range: DateRange;
 }): ReactElement {
   const { t, formatDateRange } = useLocalization();
+  const navigation = useNavigation();
   const today = useToday();
   const resolveRange = useDayResolver(child);
   const statistics = useMemo(
@@ -35,7 +38,12 @@ export function StatisticsReport({
         icon={ChartColumn}
         title={t('statistics.empty.title')}
         message={t('statistics.empty.message')}
-      />
+      >
+        <Button
+          label={t('calendar.noRotation.action')}
+          onPress={() => navigation.navigate('Rotation')}
+        />
+      </EmptyState>
     );
   }
   return (

@@ -37,6 +37,10 @@ const useStyles = createStylesHook(({ colors }) =>
       position: 'absolute',
       width: `${100 / 7}%`,
       borderRadius: 5,
+      // The outline separates the mark from a dark background.
+      outlineWidth: 1,
+      outlineStyle: 'solid',
+      outlineColor: colors.text,
       overflow: 'hidden',
       backgroundColor: colors.onParent,
       fontFamily: FONT_FAMILIES.bold,
