@@ -69,6 +69,18 @@ describe('creating a backup', () => {
     expect(screen.getByText('10 March 2027 at 09:00')).toBeOnTheScreen();
   });
 
+  test('removes the reminder from Settings', async () => {
+    await renderApp({ scenario: 'minimal' });
+    await openTab('Settings');
+    const reminder = await screen.findByText(/^Time for a backup/);
+    await pressButton(/^Backup and restore/);
+
+    await pressButton('Create backup file');
+
+    await screen.findByText('Nothing has changed since then.');
+    expect(reminder).not.toBeOnTheScreen();
+  });
+
   test('a failed share is reported and does not count as a backup', async () => {
     await renderBackupScreen({ faults: ['share'] });
 
@@ -174,6 +186,17 @@ describe('restoring from setup', () => {
     await chooseBackupFile();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  test('refuses a file that cannot be read as text', async () => {
+    const readText = () => Promise.reject(new Error('invalid encoding'));
+    await renderApp({ pickedFile: { byteCount: 100, readText } });
+
+    await chooseBackupFile();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      /^Couldn’t read this file as a backup/,
+    );
   });
 
   test('refuses a file over 50 MB without reading it', async () => {

@@ -49,7 +49,8 @@ export const backup = {
     failed: 'Couldn’t restore the backup. Nothing was deleted. Free up some space and try again.',
   },
   problems: {
-    unreadable: 'Couldn’t open the file. If it is stored online, download it and try again.',
+    unreadable:
+      'Couldn’t read this file as a backup. Choose a backup file, which ends in .json. If it is stored online, download it first.',
     empty: 'This file is empty. Download or copy it again.',
     notBackup:
       'This file is not a backup from this app. Choose a backup file, which ends in .json.',

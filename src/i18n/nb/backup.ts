@@ -52,7 +52,8 @@ export const backup: typeof english = {
     failed: 'Kunne ikke gjenopprette. Ingenting er slettet. Frigjør litt plass og prøv igjen.',
   },
   problems: {
-    unreadable: 'Kunne ikke åpne filen. Ligger den i skyen, må du laste den ned og prøve igjen.',
+    unreadable:
+      'Kunne ikke lese filen som en sikkerhetskopi. Velg en sikkerhetskopi, som slutter på .json. Ligger den i skyen, må du laste den ned først.',
     empty: 'Filen er tom. Last den ned eller kopier den på nytt.',
     notBackup:
       'Filen er ikke en sikkerhetskopi fra denne appen. Velg en sikkerhetskopi, som slutter på .json.',
