@@ -3,6 +3,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useLocalization } from '../i18n/useLocalization';
 import { useServices } from '../services';
+import { useWriteErrorState } from '../state/useWrite';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { HeaderButton } from './HeaderButton';
@@ -38,6 +39,7 @@ export function FormScreen<Values extends FieldValues, ValidValues>({
   const navigation = useNavigation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const { runAction, isFinished } = useFinalAction();
+  const [, setWriteError] = useWriteErrorState();
   const hasErrors = Object.keys(errors).length > 0;
 
   useDiscardGuard((isDirty || hasUnsavedInput) && !isFinished, onDiscard);
@@ -48,6 +50,7 @@ export function FormScreen<Values extends FieldValues, ValidValues>({
   }, [isFinished, navigation]);
 
   async function submitForm(): Promise<boolean> {
+    setWriteError(null);
     let isSaved = false;
     await form.handleSubmit(
       async (values) => {

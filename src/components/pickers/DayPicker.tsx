@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { buildMonthLayout } from '../../domain/calendar/buildMonthLayout';
-import { addMonths, getYearMonth, MAX_MONTH, MIN_MONTH } from '../../domain/dates/months';
+import { getYearMonth } from '../../domain/dates/months';
 import type { DateRange, LocalDate, YearMonth } from '../../domain/dates/types';
 import { resolveDays } from '../../domain/schedule/resolveDays';
 import type { DayResolver, ResolvedDay } from '../../domain/schedule/types';
@@ -12,6 +12,7 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 import { MonthGrid } from '../monthGrid/MonthGrid';
 import { MonthPicker } from './MonthPicker';
 import { StepHeader } from './StepHeader';
+import { useMonthSteps } from './useMonthSteps';
 
 function resolveWithoutPlan(range: DateRange): ResolvedDay[] {
   return resolveDays({ rotations: [], holidays: [], visitRules: [] }, [], range);
@@ -52,6 +53,7 @@ export function DayPicker({
     () => buildMonthLayout(month, firstWeekday, resolveRange),
     [month, firstWeekday, resolveRange],
   );
+  const monthSteps = useMonthSteps(month, setMonth);
   const title = formatMonth(month);
   useAnnouncement(title);
 
@@ -76,16 +78,7 @@ export function DayPicker({
           label: t('common.picker.chooseMonth', { month: title }),
           onPress: () => setView('months'),
         }}
-        previous={{
-          label: t('common.picker.previousMonth'),
-          isDisabled: month <= MIN_MONTH,
-          onPress: () => setMonth(addMonths(month, -1)),
-        }}
-        next={{
-          label: t('common.picker.nextMonth'),
-          isDisabled: month >= MAX_MONTH,
-          onPress: () => setMonth(addMonths(month, 1)),
-        }}
+        {...monthSteps}
       />
       <MonthGrid
         layout={layout}
