@@ -11,10 +11,10 @@ import type { StoredHoliday } from '../../../domain/schedule/storedTypes';
 import type { Holiday, Rotation } from '../../../domain/schedule/types';
 import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
+import { Box } from '../../../ui/Box';
 import type { IconGlyph } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { ListRow } from '../../../ui/ListRow';
-import { Row } from '../../../ui/Row';
 import { joinLabels } from '../../../ui/RowContent';
 import { describeWeeks, joinDetails } from './describeRule';
 
@@ -97,11 +97,11 @@ export function HolidayRow({ holiday, icon, year, rotations }: HolidayRowProps):
       subtitle={subtitle}
       label={joinLabels(title, ...subtitle.split('\n'), ...parents.map((slot) => names[slot]))}
       trailing={
-        <Row flexShrink={1} flexWrap="wrap" justifyContent="flex-end" gap="xs">
+        <Box aria-hidden flexShrink={1} alignItems="flex-end" gap="xxs">
           {parents.map((slot) => (
-            <ParentChip key={slot} slot={slot} maxNameLength={6} />
+            <ParentChip key={slot} slot={slot} maxNameLength={9} />
           ))}
-        </Row>
+        </Box>
       }
       onPress={openHoliday}
     />

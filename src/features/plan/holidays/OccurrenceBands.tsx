@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useParentLabels } from '../../../components/ParentsProvider';
+import { abbreviateNames } from '../../../domain/family/abbreviateNames';
 import type { ParentSlot } from '../../../domain/family/parentSlot';
 import type { HolidayOccurrence } from '../../../domain/schedule/listHolidayOccurrences';
 import type { Localization } from '../../../i18n/createLocalization';
@@ -8,6 +9,9 @@ import { Box } from '../../../ui/Box';
 import { Text } from '../../../ui/Text';
 import { getParentToken } from '../../../ui/theme';
 import { joinDetails } from './describeRule';
+
+const HALF_WIDTH_NAME_LENGTH = 11;
+const FULL_WIDTH_NAME_LENGTH = 22;
 
 type Band = { key: string; parent: ParentSlot; dates: string };
 
@@ -34,6 +38,10 @@ export function OccurrenceBands({
 }): ReactElement {
   const { names } = useParentLabels();
   const bands = listBands(occurrences, useLocalization());
+  const shortNames = abbreviateNames(
+    names,
+    bands.length > 1 ? HALF_WIDTH_NAME_LENGTH : FULL_WIDTH_NAME_LENGTH,
+  );
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="xs">
       {bands.map(({ key, parent, dates }) => (
@@ -49,7 +57,7 @@ export function OccurrenceBands({
           backgroundColor={getParentToken(parent)}
         >
           <Text variant="control" color="onParent" numberOfLines={1}>
-            {names[parent]}
+            {shortNames[parent]}
           </Text>
           <Text variant="caption" color="onParent">
             {dates}

@@ -32,13 +32,13 @@ export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps)
   const label = joinLabels(String(year), ...(isEmpty ? [emptyText] : stays), ownDatesText);
 
   const content = (
-    <Row minHeight={60} paddingLeft="l" paddingRight="s" paddingVertical="s">
+    <Row minHeight={60} paddingLeft="l" paddingRight={onPress ? 's' : 'm'} paddingVertical="s">
       <Box minWidth={44}>
         <Text variant="row" isTabular>
           {year}
         </Text>
       </Box>
-      <Box flex={1} gap="xxs">
+      <Box aria-hidden flex={1} gap="xxs">
         {isEmpty ? (
           <Text variant="secondary">{emptyText}</Text>
         ) : (
