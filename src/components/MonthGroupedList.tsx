@@ -7,7 +7,7 @@ import { useLocalization } from '../i18n/useLocalization';
 import { createStylesHook } from '../ui/createStylesHook';
 import { SectionTitle } from '../ui/Section';
 
-const ESTIMATED_ROW_HEIGHT = 84;
+const ESTIMATED_ROW_HEIGHT = 72;
 
 const useStyles = createStylesHook(({ colors, spacing, borderRadii }) => ({
   list: { flex: 1 },

@@ -38,7 +38,7 @@ export function NoteFormScreen({
       }
     >
       {isDraftRecovered && <Banner tone="warning" message={t('notes.form.recovered')} />}
-      <NoteInputs form={form} />
+      <NoteInputs form={form} shouldFocusBody={!note && !isDraftRecovered} />
       {note && <NoteHistory note={note} />}
     </FormScreen>
   );

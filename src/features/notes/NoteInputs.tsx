@@ -15,7 +15,9 @@ import { ListCard } from '../../ui/ListCard';
 
 const BODY_MIN_HEIGHT = 200;
 
-export function NoteInputs({ form }: { form: UseFormReturn<NoteFields> }): ReactElement {
+type NoteInputsProps = { form: UseFormReturn<NoteFields>; shouldFocusBody: boolean };
+
+export function NoteInputs({ form, shouldFocusBody }: NoteInputsProps): ReactElement {
   const { t } = useLocalization();
   const getErrorMessage = useErrorMessage();
   const { children } = useFamily();
@@ -61,6 +63,7 @@ export function NoteInputs({ form }: { form: UseFormReturn<NoteFields> }): React
           name="body"
           label={t('notes.form.body')}
           characterLimit={MAX_NOTE_BODY_LENGTH}
+          autoFocus={shouldFocusBody}
           multiline
           scrollEnabled={false}
           minHeight={BODY_MIN_HEIGHT}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { MonthGroupedList } from '../../components/MonthGroupedList';
 import type { LocalDate } from '../../domain/dates/types';
 import type { Child, Note } from '../../domain/family/types';
@@ -10,7 +11,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useToday } from '../../state/useClock';
 import { useNotePages } from '../../state/useNotePages';
 import { Button } from '../../ui/Button';
-import { ScrollingEmptyState } from '../../ui/EmptyState';
+import { EmptyState, ScrollingEmptyState } from '../../ui/EmptyState';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { NoteRow } from './NoteRow';
 import { NoteSearchField } from './NoteSearchField';
@@ -35,18 +36,21 @@ function NoNotesState(): ReactElement {
 
 type NoResultsStateProps = { name: string; searchText: string; onClear: () => void };
 
+/** Stays at the top, where the open keyboard does not cover it. */
 function NoResultsState({ name, searchText, onClear }: NoResultsStateProps): ReactElement {
   const { t } = useLocalization();
   const title = t('notes.noResults.title');
   useAnnouncement(title);
   return (
-    <ScrollingEmptyState
-      icon={SearchX}
-      title={title}
-      message={t('notes.noResults.message', { name, searchText })}
-    >
-      <Button variant="secondary" label={t('notes.noResults.action')} onPress={onClear} />
-    </ScrollingEmptyState>
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <EmptyState
+        icon={SearchX}
+        title={title}
+        message={t('notes.noResults.message', { name, searchText })}
+      >
+        <Button variant="secondary" label={t('notes.noResults.action')} onPress={onClear} />
+      </EmptyState>
+    </ScrollView>
   );
 }
 
