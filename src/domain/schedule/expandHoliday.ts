@@ -2,18 +2,12 @@ import { toEpochDay } from '../dates/epochDay';
 import { type EpochRange, toEpochRange } from '../dates/epochRange';
 import type { EpochDay } from '../dates/types';
 import type { ParentSlot } from '../family/parentSlot';
+import { getAssignedParent } from '../holidays/holidayAssignment';
 import { getDateRuleRange } from './getDateRuleRange';
 import { listCycleParents } from './listCycleParents';
 import { listRotationSegments } from './listRotationSegments';
 import { type EpochPart, listSplitDays, splitNights } from './splitNights';
-import type {
-  Holiday,
-  HolidayAssignment,
-  HolidayPeriod,
-  HolidayRule,
-  Rotation,
-  TimeRange,
-} from './types';
+import type { Holiday, HolidayPeriod, HolidayRule, Rotation, TimeRange } from './types';
 
 export type EpochOccurrence = EpochRange & {
   year: number;
@@ -29,25 +23,6 @@ function getRotationParent(rotations: Rotation[], epochDay: EpochDay): ParentSlo
   return listCycleParents(segment.rotation, segment)[0] ?? null;
 }
 
-function getFirstParent(
-  assignment: HolidayAssignment,
-  year: number,
-  startDay: EpochDay,
-  rotations: Rotation[],
-): ParentSlot | null {
-  switch (assignment) {
-    case 'A':
-    case 'B':
-      return assignment;
-    case 'alternate_even_A':
-      return year % 2 === 0 ? 'A' : 'B';
-    case 'alternate_even_B':
-      return year % 2 === 0 ? 'B' : 'A';
-    case 'previous_night':
-      return getRotationParent(rotations, startDay - 1);
-  }
-}
-
 export function isRuleInForce(rule: HolidayRule, year: number): boolean {
   return year >= (rule.firstYear ?? year) && year <= (rule.lastYear ?? year);
 }
@@ -59,7 +34,10 @@ export function expandRule(
   range: EpochRange,
   rotations: Rotation[],
 ): EpochOccurrence | null {
-  const firstParent = getFirstParent(rule.assignment, year, range.startDay, rotations);
+  const firstParent =
+    rule.assignment === 'previous_night'
+      ? getRotationParent(rotations, range.startDay - 1)
+      : getAssignedParent(rule.assignment, year);
   if (firstParent === null) return null;
   return {
     startDay: range.startDay,

@@ -4,10 +4,9 @@ import { getEasterSunday } from '../dates/getEasterSunday';
 import { countDaysInMonth } from '../dates/months';
 import type { EpochDay, MonthDay } from '../dates/types';
 import { countIsoWeeks, getEpochWeekStart, getIsoWeekStart } from '../dates/weeks';
+import { LAST_ORDINAL, type NthWeekdayRule, type WeeksRule } from '../holidays/dateRules';
 import type { HolidayDateRule } from './types';
 
-type IsoWeeksRule = Extract<HolidayDateRule, { type: 'iso_weeks' }>;
-type NthWeekdayRule = Extract<HolidayDateRule, { type: 'nth_weekday' }>;
 type Offsets = { startOffsetDays: number; endOffsetDays: number };
 
 /** `02-29` gives 28 February in a common year. */
@@ -17,7 +16,7 @@ export function resolveMonthDay(monthDay: MonthDay, year: number): EpochDay {
   return createEpochDay(year, month, day);
 }
 
-function getIsoWeeksRange(rule: IsoWeeksRule, year: number): EpochRange | null {
+function getIsoWeeksRange(rule: WeeksRule, year: number): EpochRange | null {
   const endWeek = rule.endWeek === 53 ? countIsoWeeks(year) : rule.endWeek;
   if (rule.startWeek > endWeek) return null;
   const monday = getIsoWeekStart(year, rule.startWeek);
@@ -26,7 +25,7 @@ function getIsoWeeksRange(rule: IsoWeeksRule, year: number): EpochRange | null {
 }
 
 function getNthWeekday({ month, weekday, ordinal }: NthWeekdayRule, year: number): EpochDay {
-  const latestDayOfMonth = ordinal === -1 ? countDaysInMonth(year, month) : ordinal * 7;
+  const latestDayOfMonth = ordinal === LAST_ORDINAL ? countDaysInMonth(year, month) : ordinal * 7;
   return getEpochWeekStart(createEpochDay(year, month, latestDayOfMonth), weekday);
 }
 
