@@ -1,6 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement, ReactNode } from 'react';
 import { useParentLabels } from '../../components/ParentsProvider';
+import { abbreviateNames } from '../../domain/family/abbreviateNames';
 import { PARENT_SLOTS, type ParentSlot } from '../../domain/family/parentSlot';
 import type { DeviationDayCounts } from '../../domain/totals/countDeviationDays';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -12,6 +13,8 @@ import { joinLabels } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { getParentToken } from '../../ui/theme';
 import { useBalanceText } from './useBalanceText';
+
+const MAX_NAME_LENGTH = 20;
 
 function formatSignedNumber(value: number): string {
   if (value === 0) return '0';
@@ -34,8 +37,8 @@ function ParentTotal({ slot, dayCount }: { slot: ParentSlot; dayCount: number })
       borderRadius="field"
       backgroundColor={getParentToken(slot)}
     >
-      <Text variant="control" color="onParent" numberOfLines={2}>
-        {names[slot]}
+      <Text variant="control" color="onParent">
+        {abbreviateNames(names, MAX_NAME_LENGTH)[slot]}
       </Text>
       <Row alignItems="baseline" flexWrap="wrap" columnGap="xs" rowGap="none">
         <Text variant="figure" color="onParent" maxFontSizeMultiplier={1.4}>
