@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -14,3 +15,6 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 5000 });
+
+// React Query's default timer would re-render after the step's act() scope has ended.
+notifyManager.setScheduler(queueMicrotask);
