@@ -1,5 +1,6 @@
 import { DatabaseSync } from 'node:sqlite';
 import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
+import type { SQLiteDatabase } from 'expo-sqlite';
 
 /** Opens a real SQLite file with the phone's Drizzle driver, over `node:sqlite`. */
 export function openFileDatabase(filePath: string, onStatement?: (sql: string) => void) {
@@ -7,17 +8,19 @@ export function openFileDatabase(filePath: string, onStatement?: (sql: string) =
 
   function prepareSync(sql: string) {
     const statement = connection.prepare(sql);
-    const execute = (parameters, isArrayMode) => {
+    const execute = (parameters: unknown[], isArrayMode: boolean) => {
       statement.setReturnArrays(isArrayMode);
       const rows = statement.all(...parameters);
       return { getAllSync: () => rows };
     };
     return {
-      executeSync: (parameters) => execute(parameters, false),
-      executeForRawResultSync: (parameters) => execute(parameters, true),
+      executeSync: (parameters: unknown[]) => execute(parameters, false),
+      executeForRawResultSync: (parameters: unknown[]) => execute(parameters, true),
     };
   }
 
-  const database = drizzle({ prepareSync }, { logger: onStatement && { logQuery: onStatement } });
+  // Drizzle calls no other method of the client.
+  const client = { prepareSync } as unknown as SQLiteDatabase;
+  const database = drizzle(client, { logger: onStatement && { logQuery: onStatement } });
   return { database, connection };
 }
