@@ -37,7 +37,7 @@ export function FormScreen<Values extends FieldValues, ValidValues>({
   const { t } = useLocalization();
   const { playHaptic } = useServices();
   const navigation = useNavigation();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty, errors, submitCount } = useFormState({ control: form.control });
   const { runAction, isFinished } = useFinalAction();
   const [, setWriteError] = useWriteErrorState();
   const hasErrors = Object.keys(errors).length > 0;
@@ -72,7 +72,10 @@ export function FormScreen<Values extends FieldValues, ValidValues>({
           onPress={() => void runAction(submitForm)}
         />
       }
-      banner={hasErrors && <Banner tone="error" message={t('common.checkFields')} />}
+      // The key makes each refused save announce the message again.
+      banner={
+        hasErrors && <Banner key={submitCount} tone="error" message={t('common.checkFields')} />
+      }
     >
       {children}
       {deleteAction && (

@@ -51,13 +51,13 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View style={[styles.panel, slideStyle]}>
+        {/* VoiceOver's escape gesture reaches native ancestors only, and a Box can be flattened. */}
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, slideStyle]}>
           <Box
             flexShrink={1}
             backgroundColor="background"
             borderTopLeftRadius="sheet"
             borderTopRightRadius="sheet"
-            onAccessibilityEscape={onClose}
             style={{ paddingBottom: insets.bottom }}
           >
             <SheetHeader title={title} onClose={onClose} />

@@ -6,7 +6,7 @@ import { Icon, type IconGlyph } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import type { ColorToken } from './theme';
-import { useAnnouncement } from './useAnnouncement';
+import { useErrorAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { icon: Info, background: 'surfaceMuted', foreground: 'textMuted' },
@@ -20,7 +20,7 @@ type BannerProps = { tone: keyof typeof TONES; message: string; icon?: IconGlyph
 export function Banner({ tone, message, icon }: BannerProps): ReactElement {
   const { icon: toneIcon, background, foreground } = TONES[tone];
   const isError = tone === 'error';
-  useAnnouncement(isError ? message : undefined);
+  useErrorAnnouncement(isError ? message : undefined);
   return (
     <Row backgroundColor={background} borderRadius="field" padding="m" gap="m">
       <Icon icon={icon ?? toneIcon} size={18} color={foreground} />

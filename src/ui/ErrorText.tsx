@@ -4,11 +4,11 @@ import { Box } from './Box';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useErrorAnnouncement } from './useAnnouncement';
 
 /** The message beside a field. Renders nothing while `message` is undefined. */
 export function ErrorText({ message }: { message: string | undefined }): ReactElement | null {
-  useAnnouncement(message);
+  useErrorAnnouncement(message);
   if (!message) return null;
   return (
     <Row alignItems="flex-start" gap="xs">

@@ -27,7 +27,8 @@ export function SwitchRow({
       subtitle={hint}
       trailing={
         <Switch
-          aria-label={label}
+          // Unlike View and Pressable, Switch does not translate `aria-label` for the native view.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

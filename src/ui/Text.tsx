@@ -1,7 +1,7 @@
 import { createText } from '@shopify/restyle';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Theme } from './theme';
+import { MAX_FONT_SCALE, type Theme } from './theme';
 
 const ThemedText = createText<Theme>();
 
@@ -19,7 +19,7 @@ type TextProps = ComponentProps<typeof ThemedText> & {
 export function Text({ style, isTabular = false, ...props }: TextProps): ReactElement {
   return (
     <ThemedText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.text, isTabular && styles.figures, style]}
     />

@@ -1,15 +1,15 @@
-import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { Box } from './Box';
 import { createStylesHook } from './createStylesHook';
 import { ErrorText } from './ErrorText';
 import { FONT_FAMILIES } from './fonts';
 import { Text } from './Text';
-import { useTheme, type ColorToken } from './theme';
+import { TextInput, type TextInputProps } from './TextInput';
+import type { ColorToken } from './theme';
 
 const LABEL_HEIGHT = 22;
 
-const useStyles = createStylesHook(({ colors, spacing }) => ({
+const useStyles = createStylesHook(({ spacing }) => ({
   // The negative margin extends the input's touch target over the label.
   input: {
     minHeight: 54,
@@ -19,9 +19,6 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
     paddingHorizontal: spacing.m,
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 17,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid' as const,
   },
   multiline: {
     marginTop: 0,
@@ -33,13 +30,11 @@ const useStyles = createStylesHook(({ colors, spacing }) => ({
 }));
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
-  label: string;
   error?: string;
   /** Shown below the field, right-aligned, such as a character count. */
   counter?: string;
   /** The smallest height of a `multiline` field, in points. */
   minHeight?: number;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 };
 
 function getBorderColor(hasError: boolean, isFocused: boolean): ColorToken {
@@ -56,7 +51,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, colorScheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -71,11 +65,7 @@ export function TextField({
           {label}
         </Text>
         <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.text}
-          keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          label={label}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
           onFocus={(event) => {

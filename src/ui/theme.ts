@@ -5,6 +5,7 @@ import { DARK_COLORS, LIGHT_COLORS, ON_PARENT_COLOR } from './colors';
 import { FONT_FAMILIES } from './fonts';
 
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 
 const { regular, medium, semibold, bold } = FONT_FAMILIES;
 

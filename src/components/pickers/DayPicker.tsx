@@ -8,7 +8,6 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services';
 import { useToday } from '../../state/useClock';
 import { Box } from '../../ui/Box';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { MonthGrid } from '../monthGrid/MonthGrid';
 import { MonthPicker } from './MonthPicker';
 import { StepHeader } from './StepHeader';
@@ -55,7 +54,6 @@ export function DayPicker({
   );
   const monthSteps = useMonthSteps(month, setMonth);
   const title = formatMonth(month);
-  useAnnouncement(title);
 
   function selectMonth(selectedMonth: YearMonth): void {
     setMonth(selectedMonth);

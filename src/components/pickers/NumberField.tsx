@@ -1,25 +1,16 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocalization } from '../../i18n/useLocalization';
-import { createStylesHook } from '../../ui/createStylesHook';
 import { FieldRow, type FieldProps } from '../../ui/FieldRow';
 import { FONT_FAMILIES } from '../../ui/fonts';
 import { IconButton } from '../../ui/IconButton';
-import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { TextInput } from '../../ui/TextInput';
 
-const useStyles = createStylesHook(({ colors }) => ({
-  input: {
-    width: 60,
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    textAlign: 'center' as const,
-    fontFamily: FONT_FAMILIES.semibold,
-    fontSize: 17,
-    color: colors.text,
-  },
-}));
+const styles = StyleSheet.create({
+  input: { width: 60, textAlign: 'center', fontFamily: FONT_FAMILIES.semibold, fontSize: 17 },
+});
 
 type NumberFieldProps = FieldProps & {
   value: number;
@@ -39,7 +30,6 @@ export function NumberField({
   ...field
 }: NumberFieldProps): ReactElement {
   const { t } = useLocalization();
-  const styles = useStyles();
   const [isEmptied, setIsEmptied] = useState(false);
   const { label } = field;
 
@@ -59,12 +49,13 @@ export function NumberField({
         onPress={() => onChange(Math.min(value - 1, maximum))}
       />
       <TextInput
-        aria-label={label}
+        label={label}
         value={isEmptied && value === 0 ? '' : String(value)}
         onChangeText={changeText}
         onBlur={() => setIsEmptied(false)}
         inputMode="numeric"
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
         maxLength={4}
         selectTextOnFocus
         maxFontSizeMultiplier={1.4}

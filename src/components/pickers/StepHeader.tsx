@@ -1,13 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Box } from '../../ui/Box';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 type StepAction = { label: string; onPress: () => void; isDisabled?: boolean };
 
@@ -19,8 +20,13 @@ type StepHeaderProps = {
   next: StepAction;
 };
 
-/** A month, year or span of years, with buttons to the previous and the next. */
+/** A month, year or span of years, with buttons to the previous and the next. Announces a change. */
 export function StepHeader({ title, titleAction, previous, next }: StepHeaderProps): ReactElement {
+  const [initialTitle] = useState(title);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && title !== initialTitle) setHasChanged(true);
+  useAnnouncement(hasChanged ? title : undefined);
+
   const titleRow = (
     <Row gap="xs" paddingLeft="xs">
       <Text variant="row" maxFontSizeMultiplier={1.5}>
