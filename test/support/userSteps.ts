@@ -69,7 +69,8 @@ export async function enterText(label: string | RegExp, text: string) {
 }
 
 export async function setSwitch(name: string | RegExp, value: boolean) {
-  const switches = await screen.findAllByRole('switch', { name });
+  // Testing Library finds Android's switch by its label, but not by its role.
+  const switches = await screen.findAllByLabelText(name);
   await fireEvent(getLast(switches, `switch ${name}`), 'valueChange', value);
 }
 
