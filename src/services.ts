@@ -16,9 +16,12 @@ export type DeviceLocale = {
 export type DatabaseFile = {
   /** Closes any open connection, then opens the file, creating it if needed. Runs no migration. */
   open: () => Database;
-  /** Closes the connection and renames the file, so that the next `open` starts an empty one. */
-  moveAside: () => Promise<void>;
-  /** Deletes the files that `moveAside` kept. */
+  /**
+   * Closes any open connection and runs `populate` on a new, empty database, which then replaces
+   * the file. The replaced file is moved aside. When `populate` throws, the file stays in use.
+   */
+  replace: (populate: (database: Database) => void) => Promise<void>;
+  /** Deletes the files that `replace` moved aside or left unfinished. */
   deleteMovedFiles: () => Promise<void>;
 };
 

@@ -20,9 +20,9 @@ test('keeps its content when it is opened again', async () => {
   expect(databaseFile.open().all(sql`PRAGMA user_version`)).toEqual([{ user_version: 7 }]);
 });
 
-test('starts empty after moveAside', async () => {
+test('holds only the populated database after replace', async () => {
   const databaseFile = await createDatabaseFile();
   databaseFile.open().run(sql`PRAGMA user_version = 7`);
-  await databaseFile.moveAside();
-  expect(databaseFile.open().all(sql`PRAGMA user_version`)).toEqual([{ user_version: 0 }]);
+  await databaseFile.replace((database) => database.run(sql`PRAGMA user_version = 2`));
+  expect(databaseFile.open().all(sql`PRAGMA user_version`)).toEqual([{ user_version: 2 }]);
 });

@@ -9,7 +9,7 @@ type Options = {
   initialBytes?: Uint8Array;
   /** Read on each open and each statement, so that a fault can start and stop at any time. */
   hasFault: (fault: DatabaseFault) => boolean;
-  /** Called before each statement that can change the file, and after `moveAside`. */
+  /** Called before each statement that can change the file, and after `replace`. */
   onChange?: () => void;
 };
 
@@ -55,16 +55,26 @@ export function createSqlJsDatabaseFile(options: Options): SqlJsDatabaseFile {
     if (!READ_PATTERN.test(sql)) onChange?.();
   }
 
+  function openConnection(bytes?: Uint8Array): Connection {
+    if (hasFault('open')) throw new Error('Injected open fault');
+    return new sqlJs.Database(bytes);
+  }
+
   return {
     open: () => {
       closeConnection();
-      if (hasFault('open')) throw new Error('Injected open fault');
-      connection = new sqlJs.Database(closedFileBytes);
+      connection = openConnection(closedFileBytes);
       return drizzle(connection, { logger: { logQuery } });
     },
-    moveAside: async () => {
+    replace: async (populate) => {
       closeConnection();
-      closedFileBytes = undefined;
+      const replacement = openConnection();
+      try {
+        populate(drizzle(replacement, { logger: { logQuery } }));
+        closedFileBytes = replacement.export();
+      } finally {
+        replacement.close();
+      }
       movedFileCount += 1;
       onChange?.();
     },

@@ -32,10 +32,10 @@ export function RecoveryRestore({ onRestored }: { onRestored: () => void }): Rea
   }
 
   async function replaceDatabase(backup: Backup): Promise<void> {
-    await databaseFile.moveAside();
-    const database = databaseFile.open();
-    prepareDatabase(database);
-    restoreBackup(database, backup, getTimestamp());
+    await databaseFile.replace((database) => {
+      prepareDatabase(database);
+      restoreBackup(database, backup, getTimestamp());
+    });
     onRestored();
   }
 

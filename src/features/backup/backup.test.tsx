@@ -255,6 +255,19 @@ describe("restoring from Data couldn't be loaded", () => {
     expect(app.services.databaseFile.countMovedFiles()).toBe(1);
   });
 
+  test('after a failed restore, Try again opens the original data', async () => {
+    const app = await pickOnLoadError(pickedFile);
+    await startRestore();
+    app.device.faults = ['write'];
+    await app.answerConfirmation(true);
+    await screen.findByText(/^Couldn’t restore the backup/);
+    app.device.faults = [];
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: /^Tuesday 2 March, with/ })).toBeOnTheScreen();
+  });
+
   test('a refused backup leaves the damaged file in place', async () => {
     const app = await pickOnLoadError(createPickedFile(backupText.slice(0, 900)));
 

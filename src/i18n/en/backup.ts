@@ -46,7 +46,7 @@ export const backup = {
   recovery: {
     confirmMessage:
       'The app starts again from the backup, without anything you entered after it was made. The data that can’t be loaded is set aside on the phone, but the app can’t go back to it.',
-    failed: 'Couldn’t restore the backup. Nothing was deleted. Free up some space and try again.',
+    failed: 'Couldn’t restore the backup. Nothing was changed. Free up some space and try again.',
   },
   problems: {
     unreadable:

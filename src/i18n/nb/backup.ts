@@ -49,7 +49,7 @@ export const backup: typeof english = {
   recovery: {
     confirmMessage:
       'Appen starter på nytt fra sikkerhetskopien, uten det du har lagt inn etter at den ble laget. Dataene som ikke kan lastes, legges til side på telefonen, men appen kan ikke gå tilbake til dem.',
-    failed: 'Kunne ikke gjenopprette. Ingenting er slettet. Frigjør litt plass og prøv igjen.',
+    failed: 'Kunne ikke gjenopprette. Ingenting er endret. Frigjør litt plass og prøv igjen.',
   },
   problems: {
     unreadable:
