@@ -65,6 +65,14 @@ describe('round trip', () => {
   });
 });
 
+test('a NUL character does not cut off the text of a restored note', () => {
+  const data = createFamilyData({ notes: [createNote({ body: 'Before\u0000 and after' })] });
+
+  restoreBackup(target, parseBackup(serializeBackup({ createdAt: now, data })), now);
+
+  expect(readAllData(target).notes[0].body).toBe('Before and after');
+});
+
 describe('corruption', () => {
   const data = createFamilyData({
     deviations: [

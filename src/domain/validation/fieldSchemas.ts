@@ -40,7 +40,10 @@ export function checkStayRange(range: DateRange, traversal: Traversal): boolean 
   return countDates(range) <= MAX_RANGE_NIGHTS || rejectValue(traversal, 'rangeTooLong', 'endDate');
 }
 
-export const nameSchema = type('string.trim')
+/** Drops NUL characters, which pasted text can contain: expo-sqlite ends a string at the first. */
+export const trimmedTextSchema = type('string').pipe((text) => text.replaceAll('\0', '').trim());
+
+export const nameSchema = trimmedTextSchema
   .narrow((name, traversal) => name !== '' || rejectValue(traversal, 'nameRequired'))
   .narrow(checkMaxLength(MAX_NAME_LENGTH, 'nameTooLong'));
 

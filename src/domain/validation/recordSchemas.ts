@@ -1,12 +1,18 @@
 import { type } from 'arktype';
-import { checkMaxLength, checkStayRange, localDateSchema, parentSlotSchema } from './fieldSchemas';
+import {
+  checkMaxLength,
+  checkStayRange,
+  localDateSchema,
+  parentSlotSchema,
+  trimmedTextSchema,
+} from './fieldSchemas';
 import { rejectValue } from './validationCode';
 
 export const MAX_COMMENT_LENGTH = 500;
 export const MAX_NOTE_TITLE_LENGTH = 80;
 export const MAX_NOTE_BODY_LENGTH = 5000;
 
-export const commentSchema = type('string.trim').narrow(
+export const commentSchema = trimmedTextSchema.narrow(
   checkMaxLength(MAX_COMMENT_LENGTH, 'commentTooLong'),
 );
 
@@ -21,8 +27,8 @@ export const deviationSchema = type({
 export const noteSchema = type({
   childId: 'string',
   date: localDateSchema,
-  title: type('string.trim').narrow(checkMaxLength(MAX_NOTE_TITLE_LENGTH, 'titleTooLong')),
-  body: type('string.trim').narrow(checkMaxLength(MAX_NOTE_BODY_LENGTH, 'bodyTooLong')),
+  title: trimmedTextSchema.narrow(checkMaxLength(MAX_NOTE_TITLE_LENGTH, 'titleTooLong')),
+  body: trimmedTextSchema.narrow(checkMaxLength(MAX_NOTE_BODY_LENGTH, 'bodyTooLong')),
 }).narrow(
   ({ title, body }, traversal) =>
     title !== '' || body !== '' || rejectValue(traversal, 'noteEmpty', 'body'),
