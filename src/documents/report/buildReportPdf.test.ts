@@ -23,6 +23,13 @@ function buildHtml(options: Partial<ReportPdfOptions> = {}, documentSource = sou
     .html;
 }
 
+/** For a period of three months. */
+function listMonthLabels(html: string) {
+  return listTableRows(html)
+    .slice(1, 4)
+    .map(([label]) => label);
+}
+
 test('gives a parent’s actual nights, planned nights and extra days', () => {
   expect(getPrintedText(buildHtml())).toContain(
     'Alex 29 nights 49.2% Planned 28 nights · 47.5% Extra days from deviations 3 days',
@@ -30,7 +37,7 @@ test('gives a parent’s actual nights, planned nights and extra days', () => {
 });
 
 test('names the parent with more extra days', () => {
-  expect(getPrintedText(buildHtml())).toContain('Net difference: Alex has 1 day more');
+  expect(getPrintedText(buildHtml())).toContain('Net difference: Alex has 1 day more than planned');
 });
 
 test('lists planned and actual nights by month', () => {
@@ -40,6 +47,24 @@ test('lists planned and actual nights by month', () => {
     ['February 2027', '14', '17', '14', '11'],
     ['Total', '28', '29', '31', '30'],
   ]);
+});
+
+test('labels part of a month with its dates', () => {
+  const html = buildHtml({ range: { startDate: '2027-01-15', endDate: '2027-03-10' } });
+
+  expect(listMonthLabels(html)).toEqual(['15–31 Jan 2027', 'February 2027', '1–10 Mar 2027']);
+});
+
+test('marks the months that have nights still to come', () => {
+  const html = buildHtml({ range: { startDate: '2027-02-01', endDate: '2027-04-30' } });
+
+  expect(listMonthLabels(html)).toEqual(['February 2027', 'March 2027 *', 'April 2027 *']);
+});
+
+test('says beside the heading that the totals include future nights', () => {
+  const html = buildHtml({ range: { startDate: '2027-01-01', endDate: '2027-12-31' } });
+
+  expect(getPrintedText(html)).toContain('1 Jan – 31 Dec 2027 Includes future nights');
 });
 
 test('lists deviations oldest first, with the days that count inside the period', () => {

@@ -1,3 +1,4 @@
+import { getTimestampDate } from '../../domain/dates/timestamp';
 import type { DateRange } from '../../domain/dates/types';
 import type { Note } from '../../domain/family/types';
 import { resolveDays } from '../../domain/schedule/resolveDays';
@@ -21,17 +22,21 @@ export function buildReportPdf(
   source: DocumentSource,
   { range, includeComments, notes }: ReportPdfOptions,
 ): PdfFile {
-  const { t, regionCode, formatDateRange } = source.localization;
+  const { t, regionCode, formatDate, formatDateRange } = source.localization;
   const days = resolveDays(source.plan, source.deviations, range);
   const summaries = summarizeDeviations(source.deviations, days);
   const deviationRemark =
     summaries.length > 0
       ? t('documents.report.deviationRemark')
       : t('documents.report.noDeviations');
+  const today = getTimestampDate(source.createdAt);
+  const hasFutureNights = range.endDate > today;
+  const futureRemark = t('documents.report.futureRemark', { date: formatDate(today, 'date') });
 
   const sections = [
-    createReportSummary(range, days, source),
-    createMonthTable(days, source),
+    createReportSummary(days, source),
+    createMonthTable(range, days, source),
+    createSection(hasFutureNights ? [createParagraph(futureRemark, 'remark')] : []),
     createDeviationTable(summaries, includeComments, source),
     createSection([createParagraph(deviationRemark, 'remark')]),
     createNoteTable(notes, range, source),
@@ -42,7 +47,7 @@ export function buildReportPdf(
   return createPdfFile(source, {
     title: t('documents.titles.report'),
     bounds: [range.startDate, range.endDate],
-    badge: null,
+    badge: hasFutureNights ? t('documents.report.futureBadge') : null,
     styles: [SUMMARY_STYLES, TABLE_STYLES],
     pages: bodies.map((body) => ({ heading, body })),
   });

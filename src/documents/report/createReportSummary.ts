@@ -1,5 +1,3 @@
-import { getTimestampDate } from '../../domain/dates/timestamp';
-import type { DateRange } from '../../domain/dates/types';
 import { PARENT_SLOTS, type ParentSlot } from '../../domain/family/parentSlot';
 import type { ResolvedDay } from '../../domain/schedule/types';
 import { countDeviationDays } from '../../domain/totals/countDeviationDays';
@@ -93,21 +91,11 @@ function describeNetDifference(
   return t('documents.report.net', { name, count: Math.abs(net) });
 }
 
-/** Each parent's totals for `days`, the resolved dates of `range`, and how they are counted. */
-export function createReportSummary(
-  range: DateRange,
-  days: ResolvedDay[],
-  source: DocumentSource,
-): Section {
-  const { t, formatDate } = source.localization;
-  const today = getTimestampDate(source.createdAt);
-  const remarks = [t('documents.report.method')];
-  if (range.endDate > today) {
-    remarks.push(t('documents.report.future', { date: formatDate(today, 'date') }));
-  }
+/** Each parent's totals for `days`, and how they are counted. */
+export function createReportSummary(days: ResolvedDay[], source: DocumentSource): Section {
   return createSection([
     createCards(days, source),
     createParagraph(describeNetDifference(days, source), 'net'),
-    createParagraph(remarks.join(' '), 'remark'),
+    createParagraph(source.localization.t('documents.report.method'), 'remark'),
   ]);
 }

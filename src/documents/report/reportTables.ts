@@ -1,6 +1,7 @@
-import { containsDate } from '../../domain/dates/dateRange';
+import { containsDate, countDates, intersectRanges } from '../../domain/dates/dateRange';
+import { getMonthRange } from '../../domain/dates/months';
 import { getTimestampDate, getTimestampTime } from '../../domain/dates/timestamp';
-import type { DateRange, Timestamp } from '../../domain/dates/types';
+import type { DateRange, Timestamp, YearMonth } from '../../domain/dates/types';
 import { PARENT_SLOTS } from '../../domain/family/parentSlot';
 import type { Note } from '../../domain/family/types';
 import type { StoredDeviation } from '../../domain/schedule/storedTypes';
@@ -25,11 +26,24 @@ function createCountCells(label: string, { planned, effective }: NightCounts): T
   return [label, ...counts].map((value) => ({ text: String(value) }));
 }
 
+/** The dates, when `range` has only part of `month`. An asterisk marks nights still to come. */
+function formatMonthLabel(month: YearMonth, range: DateRange, source: DocumentSource): string {
+  const { formatMonth, formatDateRange } = source.localization;
+  const monthRange = getMonthRange(month);
+  const countedRange = intersectRanges(monthRange, range) ?? monthRange;
+  const isWholeMonth = countDates(countedRange) === countDates(monthRange);
+  const label = isWholeMonth ? formatMonth(month) : formatDateRange(countedRange, 'dateShort');
+  return countedRange.endDate > getTimestampDate(source.createdAt) ? `${label} *` : label;
+}
+
+/** `days` are the resolved dates of `range`. */
 export function createMonthTable(
+  range: DateRange,
   days: ResolvedDay[],
-  { parents, localization }: DocumentSource,
+  source: DocumentSource,
 ): Section {
-  const { t, formatMonth } = localization;
+  const { parents, localization } = source;
+  const { t } = localization;
   const names = getParentNames(parents, MAX_LABEL_NAME_LENGTH);
   const countColumns = PARENT_SLOTS.flatMap((slot) => [
     t('documents.report.plannedWith', { name: names[slot] }),
@@ -37,7 +51,7 @@ export function createMonthTable(
   ]).map((label) => ({ label, widthPercent: 20, isNumeric: true }));
 
   const monthRows = countNightsByMonth(days).map((counts) => ({
-    cells: createCountCells(formatMonth(counts.month), counts),
+    cells: createCountCells(formatMonthLabel(counts.month, range, source), counts),
   }));
   const totalRow = {
     cells: createCountCells(t('documents.report.total'), countNights(days)),

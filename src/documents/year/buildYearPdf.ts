@@ -38,7 +38,7 @@ h2 { padding-left: 1px; font-size: 14px; line-height: ${TITLE_HEIGHT}px; }
 .week-number { position: absolute; left: -17px; width: 13px; font-size: 8px; text-align: right; }
 .band-slot { position: absolute; top: 0; bottom: 0; padding: 0 1px; }
 .band { height: 100%; border-radius: 6px; }
-.parent-B { border: 2px solid ${LIGHT_COLORS.text}; }
+.parent-B { border: 1px solid ${LIGHT_COLORS.text}; }
 .holiday-number { color: ${LIGHT_COLORS.text}; font-weight: 700; text-decoration: underline; }
 .week .dot { position: absolute; top: 3px; right: 4px; width: 4px; height: 4px; }
 `;

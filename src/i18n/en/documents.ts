@@ -24,13 +24,14 @@ export const documents = {
   report: {
     planned: 'Planned',
     deviationDays: 'Extra days from deviations',
-    net_one: 'Net difference: {{name}} has {{count}} day more',
-    net_other: 'Net difference: {{name}} has {{count}} days more',
+    net_one: 'Net difference: {{name}} has {{count}} day more than planned',
+    net_other: 'Net difference: {{name}} has {{count}} days more than planned',
     netEven: 'No net difference in extra days',
     method:
       'A date counts for the parent with whom the child sleeps that night; daytime visits are not counted. Actual nights follow the plan except where a deviation is registered. The figures come from one parent’s own records.',
-    future:
-      'Nights after {{date}} are still to come: they show the plan and deviations registered in advance.',
+    futureBadge: 'Includes future nights',
+    futureRemark:
+      '* Nights after {{date}} are still to come: they show the plan and deviations registered in advance.',
     nightsByMonth: 'Nights by month',
     month: 'Month',
     plannedWith: '{{name}}\nplanned',
@@ -40,7 +41,7 @@ export const documents = {
     entered: 'Entered',
     lastEdited: 'Last edited',
     deviationRemark:
-      'Days counts only the dates inside the period that differ from the plan. Times are from the phone’s clock.',
+      '“Days” counts only the dates inside the period that differ from the plan. Times are from the phone’s clock.',
     noDeviations: 'No deviations are registered in this period.',
     notes: 'Notes',
     date: 'Date',

@@ -4,7 +4,7 @@ export const documents: typeof english = {
   titles: { calendar: 'Samværskalender', report: 'Samværsrapport', csv: 'Netter' },
   created: 'Laget {{date}}',
   pageNumber: 'Side {{page}} av {{total}}',
-  continued: '{{title}}, fortsatt',
+  continued: '{{title}} (forts.)',
   planOnly: 'Bare planen: avvik vises ikke',
   weekShort: 'Uke',
   fromTime: 'fra {{time}}',
@@ -21,18 +21,19 @@ export const documents: typeof english = {
     actual: 'Faktisk',
     days: 'Dager',
     noPlan: 'Ingen plan',
-    bothParents: 'Delt',
+    bothParents: 'Litt hos hver',
   },
   report: {
     planned: 'Planlagt',
     deviationDays: 'Ekstra dager fra avvik',
-    net_one: 'Netto forskjell: {{name}} har {{count}} dag mer',
-    net_other: 'Netto forskjell: {{name}} har {{count}} dager mer',
+    net_one: 'Netto forskjell: {{name}} har {{count}} dag mer enn planlagt',
+    net_other: 'Netto forskjell: {{name}} har {{count}} dager mer enn planlagt',
     netEven: 'Ingen netto forskjell i ekstra dager',
     method:
       'En dato teller for forelderen barnet sover hos den natten; dagsamvær telles ikke. Faktiske netter følger planen der det ikke er registrert avvik. Tallene bygger på den ene forelderens egne registreringer.',
-    future:
-      'Netter etter {{date}} ligger fram i tid: de viser planen og avvik som er registrert på forhånd.',
+    futureBadge: 'Har med netter fram i tid',
+    futureRemark:
+      '* Netter etter {{date}} ligger fram i tid: de viser planen og avvik som er registrert på forhånd.',
     nightsByMonth: 'Netter per måned',
     month: 'Måned',
     plannedWith: '{{name}}\nplanlagt',
@@ -42,7 +43,7 @@ export const documents: typeof english = {
     entered: 'Registrert',
     lastEdited: 'Sist endret',
     deviationRemark:
-      'Dager teller bare datoene i perioden som avviker fra planen. Klokkeslettene er fra telefonens klokke.',
+      '«Dager» teller bare datoene i perioden som avviker fra planen. Klokkeslettene er fra telefonens klokke.',
     noDeviations: 'Det er ikke registrert avvik i denne perioden.',
     notes: 'Notater',
     date: 'Dato',
