@@ -9,16 +9,24 @@ import { Box } from '../../ui/Box';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { getNextTwelveMonths } from './exportSettings';
 
-type PresetName = 'thisYear' | 'lastYear' | 'nextTwelveMonths';
+type PresetName = 'thisYear' | 'yearToDate' | 'lastYear' | 'nextTwelveMonths';
 
 const LABEL_KEYS = {
   thisYear: 'common.period.thisYear',
+  yearToDate: 'exporting.yearToDate',
   lastYear: 'common.period.lastYear',
   nextTwelveMonths: 'exporting.nextTwelveMonths',
 } as const;
 
 function getRange(name: PresetName, today: LocalDate): DateRange {
-  return name === 'nextTwelveMonths' ? getNextTwelveMonths(today) : getPresetRange(name, today);
+  switch (name) {
+    case 'nextTwelveMonths':
+      return getNextTwelveMonths(today);
+    case 'yearToDate':
+      return { ...getPresetRange('thisYear', today), endDate: today };
+    default:
+      return getPresetRange(name, today);
+  }
 }
 
 type DateRangeFieldsProps = {

@@ -79,7 +79,7 @@ export function ExportPeriodFields({
     case 'csv':
       return (
         <DateRangeFields
-          presets={['thisYear', 'lastYear']}
+          presets={['thisYear', 'yearToDate', 'lastYear']}
           value={settings.recordRange}
           error={error}
           onChange={(recordRange) => onChange({ recordRange })}

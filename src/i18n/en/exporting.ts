@@ -17,7 +17,7 @@ export const exporting = {
     icalendar: {
       name: 'Phone calendar',
       description:
-        'An iCalendar file for your calendar app. It is a copy and will not update when the plan changes.',
+        'A file for your calendar app. It is a copy and will not update. Import it into a new calendar, which you can delete when the plan changes.',
     },
     csv: {
       name: 'Spreadsheet',
@@ -36,6 +36,7 @@ export const exporting = {
   changePeriod: 'Change the dates above to continue',
   year: 'Year',
   nextTwelveMonths: '12 months ahead',
+  yearToDate: 'So far this year',
   timeWith: 'Time with',
   bothParents: 'Both parents',
   includeLegend: 'Include legend',
@@ -43,7 +44,7 @@ export const exporting = {
   includeComments: 'Include comments',
   includeNotes: 'Include notes',
   includeReminders: 'Handover reminders',
-  planOnlyHint: 'Shows only the plan, and says so',
+  planOnlyHint: 'Off: the PDF shows only the plan',
   reminderHint: 'At {{time}} the evening before',
   privateText: {
     none: 'Your comments and notes are left out',

@@ -19,7 +19,7 @@ export const exporting: typeof english = {
     icalendar: {
       name: 'Mobilkalender',
       description:
-        'En iCalendar-fil til kalenderappen din. Den er en kopi og oppdateres ikke når planen endres.',
+        'En fil til kalenderappen din. Den er en kopi og oppdateres ikke. Importer den i en ny kalender, som du kan slette når planen endres.',
     },
     csv: {
       name: 'Regneark',
@@ -35,6 +35,7 @@ export const exporting: typeof english = {
   changePeriod: 'Endre datoene over for å fortsette',
   year: 'År',
   nextTwelveMonths: '12 måneder fram',
+  yearToDate: 'Hittil i år',
   timeWith: 'Samvær med',
   bothParents: 'Begge foreldre',
   includeLegend: 'Ta med fargeforklaring',
@@ -42,7 +43,7 @@ export const exporting: typeof english = {
   includeComments: 'Ta med kommentarer',
   includeNotes: 'Ta med notater',
   includeReminders: 'Påminnelse om overlevering',
-  planOnlyHint: 'Viser bare planen, og sier fra om det',
+  planOnlyHint: 'Av: PDF-en viser bare planen',
   reminderHint: 'Kl. {{time}} kvelden før',
   privateText: {
     none: 'Kommentarene og notatene dine blir ikke med',
