@@ -58,7 +58,7 @@ async function pickNthWeekday(choices: string[]) {
 }
 
 async function switchDaytime(isDaytime: boolean) {
-  if (!screen.queryByRole('switch', { name: 'Daytime only' })) await pressButton('More options');
+  if (!screen.queryByLabelText('Daytime only')) await pressButton('More options');
   await setSwitch('Daytime only', isDaytime);
 }
 
