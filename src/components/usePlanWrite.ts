@@ -17,7 +17,7 @@ function usePastChangeConfirmation(): (changes: PastChanges) => Promise<boolean>
   const { t, formatList } = useLocalization();
   const requestConfirmation = useConfirmation();
   return ({ pastDayCount, deviationDayCount, childNames }) => {
-    // Android cuts a dialog's title after two lines, so the message repeats the names.
+    // Android cuts a dialog's title after two lines, so the names are in the message.
     const names = formatList(childNames);
     const sentences = [
       pastDayCount > 0 && t('rotation.pastChanges.pastDays', { count: pastDayCount }),
@@ -26,7 +26,7 @@ function usePastChangeConfirmation(): (changes: PastChanges) => Promise<boolean>
       t('rotation.pastChanges.totals', { names }),
     ];
     return requestConfirmation({
-      title: t('rotation.pastChanges.title', { names }),
+      title: t('rotation.pastChanges.title'),
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('rotation.pastChanges.confirm'),
     });

@@ -143,7 +143,7 @@ describe('editing a child', () => {
 
     const request = await app.answerConfirmation(false);
 
-    expect(request.title).toBe('Change the record for Noah?');
+    expect(request.message).toMatch(/Totals and reports for Noah will follow/);
     expect(countPlans(app)).toBe(2);
   });
 
@@ -164,7 +164,7 @@ describe('deleting a child', () => {
     await pressButton('Delete child');
     const request = await app.answerConfirmation(false);
 
-    expect(request.title).toBe('Delete Emma, 5 notes and 5 deviations?');
+    expect(request.message).toMatch(/^Emma, 5 notes and 5 deviations will be deleted\./);
     expect(app.readData()?.children).toHaveLength(2);
   });
 

@@ -24,13 +24,15 @@ export function useChildDeletion(child: Child | undefined): (() => Promise<boole
     if (noteCount > 0) items.push(t('common.notes', { count: noteCount }));
     if (deviationCount > 0) items.push(t('common.deviations', { count: deviationCount }));
     const siblingNames = listPlanSiblingNames(children, child);
+    const planSentence =
+      siblingNames.length === 0
+        ? t('settings.children.deleteWithPlan')
+        : t('settings.children.deleteWithoutPlan', { names: formatList(siblingNames) });
 
+    // Android cuts a dialog's title after two lines, so the counts are in the message.
     const isConfirmed = await requestConfirmation({
-      title: t('settings.children.deleteTitle', { items: formatList(items) }),
-      message:
-        siblingNames.length === 0
-          ? t('settings.children.deleteWithPlan')
-          : t('settings.children.deleteWithoutPlan', { names: formatList(siblingNames) }),
+      title: t('settings.children.deleteTitle', { name: child.name }),
+      message: `${t('settings.children.deleteItems', { items: formatList(items) })} ${planSentence}`,
     });
     return isConfirmed && write((database) => deleteChild(database, child.id));
   };
