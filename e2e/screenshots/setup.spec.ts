@@ -4,19 +4,16 @@ test('setup steps', async ({ app, page, t, names }) => {
   await app.launch('empty');
   await app.capture('setup-parents-empty');
 
-  await page
-    .getByRole('radio', { name: t('common.colors.apricot') })
-    .first()
-    .click();
   await app.pressButton(t('setup.continue'));
   await app.capture('setup-parents-error');
 
-  await page
-    .getByRole('radio', { name: t('common.colors.teal') })
-    .first()
-    .click();
   await page.getByRole('textbox', { name: t('common.parent.A') }).fill(names.A);
   await page.getByRole('textbox', { name: t('common.parent.B') }).fill(names.B);
+  const firstPalette = page.getByRole('radiogroup').first();
+  await firstPalette.getByRole('radio', { name: t('common.colors.apricot') }).click();
+  await app.capture('setup-parents-equal-colors', { isFullHeight: true });
+
+  await firstPalette.getByRole('radio', { name: t('common.colors.teal') }).click();
   await app.capture('setup-parents');
 
   await app.pressButton(t('setup.continue'));
@@ -38,6 +35,10 @@ test('setup steps', async ({ app, page, t, names }) => {
     .last()
     .click();
   await app.capture('setup-rotation-2-2-3', { isFullHeight: true });
+
+  await app.pressButton(t('rotation.morePatterns'));
+  await page.getByRole('radio', { name: t('rotation.names.nineFive') }).click();
+  await app.capture('setup-rotation-9-5', { isFullHeight: true });
 
   await app.setFaults(['write']);
   await app.pressButton(t('setup.rotation.finish'));

@@ -1,6 +1,8 @@
 import { createEpochDay } from '../dates/epochDay';
 import type { EpochRange } from '../dates/epochRange';
-import { FRIDAY, getWeekday } from '../dates/weeks';
+import { addDays, countDaysBetween } from '../dates/localDate';
+import type { LocalDate } from '../dates/types';
+import { FRIDAY, getModulo, getWeekday } from '../dates/weeks';
 import { getOtherParent, type ParentSlot } from '../family/parentSlot';
 import { listCycleParents } from '../schedule/listCycleParents';
 import type { RotationCycle } from '../schedule/types';
@@ -43,6 +45,22 @@ export function getCyclePattern(cycle: RotationCycle): ParentSlot[] {
 
 export function getFirstParent(cycle: RotationCycle): ParentSlot {
   return getCyclePattern(cycle)[0] ?? 'A';
+}
+
+/** The parent with more nights in the cycle's pattern, or null when both have as many. */
+export function findMajorityParent(cycle: RotationCycle): ParentSlot | null {
+  const pattern = getCyclePattern(cycle);
+  const nightCountA = pattern.filter((parent) => parent === 'A').length;
+  const nightCountB = pattern.length - nightCountA;
+  if (nightCountA === nightCountB) return null;
+  return nightCountA > nightCountB ? 'A' : 'B';
+}
+
+/** The same nights, with `startDate` moved by whole cycles to the repetition that covers `date`. */
+export function alignCycle(cycle: PatternCycle, date: LocalDate): PatternCycle {
+  if (cycle.type !== 'custom') return cycle;
+  const nightIndex = getModulo(countDaysBetween(cycle.startDate, date), cycle.pattern.length);
+  return { ...cycle, startDate: addDays(date, -nightIndex) };
 }
 
 /** Whole percentages of the nights that add up to 100. */

@@ -11,9 +11,11 @@ import {
   toRotation,
   type RotationDraft,
 } from './rotationDraft';
+import { parsePattern } from './templates';
 
 const draft = createDefaultDraft('2027-03-10');
 const customDraft = selectCustomGrid(draft);
+const storedDraft = createDraft(createPlanWithRows().rotations[0], '2027-03-10');
 
 function getNights({ cycle }: RotationDraft) {
   return getCyclePattern(cycle).join('');
@@ -72,9 +74,22 @@ test.each(['twoWeeks', 'evenOddWeeks'] as const)(
   },
 );
 
-describe('followAppliesFrom', () => {
-  const storedDraft = createDraft(createPlanWithRows().rotations[0], '2027-03-10');
+test('choosing another template keeps the parent with the most nights, whoever starts', () => {
+  const cycle = { type: 'custom', startDate: '2027-03-08', pattern: parsePattern('BAA') } as const;
+  expect(getNights(selectTemplate({ ...draft, cycle }, 'fourThree'))).toBe('AAAABBB');
+});
 
+test('returning to the stored template restores the stored cycle', () => {
+  const browsedDraft = selectTemplate(storedDraft, 'twoTwoThree');
+  expect(selectTemplate(browsedDraft, 'oneWeek')).toEqual(storedDraft);
+});
+
+test('returning to the stored template keeps a start date that the user set', () => {
+  const movedDraft = setStartDate(selectTemplate(storedDraft, 'twoTwoThree'), '2027-04-05');
+  expect(selectTemplate(movedDraft, 'oneWeek').cycle).toMatchObject({ startDate: '2027-04-05' });
+});
+
+describe('followAppliesFrom', () => {
   test.each([
     ['keeps the start date of the stored rotation', storedDraft, '2027-01-04'],
     [

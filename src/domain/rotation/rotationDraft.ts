@@ -8,12 +8,19 @@ import type { StoredRotation } from '../schedule/storedTypes';
 import type { Rotation, RotationCycle } from '../schedule/types';
 import { cycleLengthSchema, rotationCycleSchema } from '../validation/rotationSchema';
 import { toValidationCode, type ValidationCode } from '../validation/validationCode';
-import { getCyclePattern, getFirstParent, swapParents } from './cycleOperations';
+import {
+  findMajorityParent,
+  getCyclePattern,
+  getFirstParent,
+  swapParents,
+} from './cycleOperations';
 import { createTemplateCycle, getCycleName, type CycleName, type TemplateId } from './templates';
 
 /** The state of the rotation editor. */
 export type RotationDraft = {
   cycle: RotationCycle;
+  /** The cycle that the editor opened with, or null for a plan's first rotation. */
+  storedCycle: RotationCycle | null;
   handoverTime: LocalTime | null;
   /** The date from which templates start. A `custom` one starts on the Monday on or before it. */
   chosenDate: LocalDate;
@@ -34,11 +41,23 @@ function createCustomGrid(cycle: RotationCycle): RotationDraft['customGrid'] {
   return { cycleLength: getCyclePattern(cycle).length, removedNights: [] };
 }
 
+/** Any cycle that no template matches is edited on the custom grid. */
+export function getInitialCustomGrid(cycle: RotationCycle): RotationDraft['customGrid'] {
+  return getCycleName(cycle) === 'custom' ? createCustomGrid(cycle) : null;
+}
+
 /** One week each, from the Monday of the week of `today`. */
 export function createDefaultDraft(today: LocalDate): RotationDraft {
   const chosenDate = getWeekStart(today, MONDAY);
   const cycle = createTemplateCycle('oneWeek', chosenDate);
-  return { cycle, handoverTime: null, chosenDate, startDateOrigin: 'template', customGrid: null };
+  return {
+    cycle,
+    storedCycle: null,
+    handoverTime: null,
+    chosenDate,
+    startDateOrigin: 'template',
+    customGrid: null,
+  };
 }
 
 export function createDraft(rotation: StoredRotation, today: LocalDate): RotationDraft {
@@ -47,10 +66,11 @@ export function createDraft(rotation: StoredRotation, today: LocalDate): Rotatio
   const firstDate = validFrom !== null && validFrom > today ? validFrom : today;
   return {
     cycle,
+    storedCycle: cycle,
     handoverTime,
     chosenDate: getWeekStart(firstDate, weekday),
     startDateOrigin: 'stored',
-    customGrid: getCycleName(cycle) === 'custom' ? createCustomGrid(cycle) : null,
+    customGrid: getInitialCustomGrid(cycle),
   };
 }
 
@@ -62,9 +82,16 @@ export function getDraftName(draft: RotationDraft): CycleName {
   return draft.customGrid ? 'custom' : getCycleName(draft.cycle);
 }
 
-/** A weekends-of-the-month pattern opens with the weekend, so its first parent has fewer nights. */
-function isLedByParentA(cycle: RotationCycle): boolean {
-  return getFirstParent(cycle) === (cycle.type === 'monthly_weekends' ? 'B' : 'A');
+/** Templates give parent A the most nights, or the first night of an equal pattern. */
+function matchesTemplateParents(cycle: RotationCycle): boolean {
+  return (findMajorityParent(cycle) ?? getFirstParent(cycle)) === 'A';
+}
+
+/** Returning to the stored template restores its cycle: a new start date could invert every week. */
+function findRestoredCycle(draft: RotationDraft, templateId: TemplateId): RotationCycle | null {
+  const { storedCycle, startDateOrigin } = draft;
+  if (storedCycle === null || startDateOrigin === 'user') return null;
+  return getCycleName(storedCycle) === templateId ? storedCycle : null;
 }
 
 /** True when the user set a handover weekday other than that of the start date. */
@@ -75,8 +102,11 @@ function hasOwnHandoverWeekday(cycle: RotationCycle): boolean {
 /** The cycle that choosing `templateId` gives: it keeps the date, leading parent and handover day. */
 export function getTemplateCycle(draft: RotationDraft, templateId: TemplateId): RotationCycle {
   if (getDraftName(draft) === templateId) return draft.cycle;
+  const restoredCycle = findRestoredCycle(draft, templateId);
+  if (restoredCycle) return restoredCycle;
+
   const template = createTemplateCycle(templateId, draft.chosenDate);
-  const cycle = isLedByParentA(draft.cycle) ? template : swapParents(template);
+  const cycle = matchesTemplateParents(draft.cycle) ? template : swapParents(template);
   if (!('handoverWeekday' in cycle && 'handoverWeekday' in draft.cycle)) return cycle;
 
   const followsStartDate = cycle.type !== 'week_parity' && !hasOwnHandoverWeekday(draft.cycle);
@@ -85,13 +115,10 @@ export function getTemplateCycle(draft: RotationDraft, templateId: TemplateId): 
 
 export function selectTemplate(draft: RotationDraft, templateId: TemplateId): RotationDraft {
   if (getDraftName(draft) === templateId) return draft;
-  const startDateOrigin = draft.startDateOrigin === 'user' ? 'user' : 'template';
-  return {
-    ...draft,
-    cycle: getTemplateCycle(draft, templateId),
-    startDateOrigin,
-    customGrid: null,
-  };
+  const selected = { ...draft, cycle: getTemplateCycle(draft, templateId), customGrid: null };
+  if (draft.startDateOrigin === 'user') return selected;
+  const startDateOrigin = findRestoredCycle(draft, templateId) ? 'stored' : 'template';
+  return { ...selected, startDateOrigin };
 }
 
 /** Copies the nights of the current cycle into a grid that the user can change freely. */

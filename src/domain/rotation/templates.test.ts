@@ -1,6 +1,6 @@
 import { buildCyclePlan, resolveNights } from '../../../test/support/scheduleBuilders';
 import type { RotationCycle } from '../schedule/types';
-import { getCycleShares, shiftByWeek, swapParents } from './cycleOperations';
+import { alignCycle, getCycleShares, shiftByWeek, swapParents } from './cycleOperations';
 import { findNextWeek53 } from './findNextWeek53';
 import { createTemplateCycle, getCycleName, parsePattern, TEMPLATE_IDS } from './templates';
 
@@ -82,3 +82,11 @@ test.each([
     expect(findNextWeek53(date, weekday)).toEqual({ startDate, endDate });
   },
 );
+
+test.each([
+  ['2027-03-10', '2027-03-10'],
+  ['2027-03-12', '2027-03-10'],
+  ['2027-02-28', '2027-02-26'],
+])('alignCycle to %s starts a 3-night cycle from 1 March on %s', (date, startDate) => {
+  expect(alignCycle(createCustomCycle('AAB'), date)).toEqual(createCustomCycle('AAB', startDate));
+});

@@ -63,6 +63,7 @@ export function RotationStep({
         onChange={onChange}
         previewRotations={rotations}
         previewDate={draft.chosenDate > today ? draft.chosenDate : today}
+        startDateLabel={t('rotation.starts')}
       />
     </SetupStep>
   );

@@ -145,6 +145,16 @@ describe('rotation step', () => {
     expect(screen.getByRole('img', { name: 'Wednesday 24 March, with Sam' })).toBeOnTheScreen();
   });
 
+  test('gives the most nights to the chosen parent, whoever has the first night', async () => {
+    await openRotationStep();
+    await chooseTemplate('10/4');
+    await pressButton('Shift by a week');
+
+    await pressControl('radio', 'Sam');
+
+    expect(screen.getByRole('radio', { name: '10/4, Alex 29%, Sam 71%' })).toBeChecked();
+  });
+
   test('points out the next week 53', async () => {
     await openRotationStep();
 

@@ -26,8 +26,10 @@ export const rotation = {
   custom: 'Custom',
   share: '{{name}} {{percent}}%',
   starts: 'Starts',
+  patternStarts: 'Pattern starts',
   startsOnMonday: 'This pattern counts from a Monday.',
   firstWith: 'First with',
+  mostNightsWith: 'Most nights with',
   evenWeeksWith: 'Even weeks with',
   weekendsWith: 'Weekends with',
   handoverWeekday: 'Handover day',
@@ -37,6 +39,8 @@ export const rotation = {
   grid: {
     title: 'Nights',
     hint: 'Tap a night to give it to the other parent.',
+    footnote:
+      'A night goes to the parent where the child sleeps. Friday to Sunday evening is two nights: Friday and Saturday.',
     evenWeek: 'Even weeks',
     oddWeek: 'Odd weeks',
     weekNumbers: 'Weeks {{weeks}} …',
@@ -46,8 +50,12 @@ export const rotation = {
     swap: 'Swap parents',
     shift: 'Shift by a week',
   },
-  week53:
-    'Week 53 and week 1 are both odd, so two odd weeks follow each other. Next time: {{dates}}. If you always take turns, choose One week each.',
+  weekNumbers: {
+    label: 'Follow week numbers',
+    offHint: 'For an agreement that names even and odd weeks.',
+    onHint:
+      'Week 53 and week 1 are both odd, so two odd weeks follow each other. Next time: {{dates}}. Switch off if you always take turns.',
+  },
   weekends: {
     ordinalsLabel: 'Weekends of the month',
     ordinals: { first: '1st', second: '2nd', third: '3rd', fourth: '4th', fifth: '5th' },
@@ -92,7 +100,7 @@ export const rotation = {
   },
   affects: 'Applies to {{names}}',
   pastChanges: {
-    title: 'Change the record for {{names}}?',
+    title: 'Change the record?',
     pastDays_one: 'The plan changes for {{count}} day that has passed.',
     pastDays_other: 'The plan changes for {{count}} days that have passed.',
     deviationDays_one: '{{count}} recorded deviation day will count differently.',

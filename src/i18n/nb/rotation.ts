@@ -26,19 +26,23 @@ export const rotation: typeof english = {
   pattern: 'Mønster',
   morePatterns: 'Flere mønstre',
   custom: 'Lag ditt eget',
-  share: '{{name}} {{percent}} %',
+  share: '{{name}} {{percent}}\u00a0%',
   starts: 'Starter',
+  patternStarts: 'Mønsteret starter',
   startsOnMonday: 'Dette mønsteret telles fra en mandag.',
   firstWith: 'Først hos',
+  mostNightsWith: 'Flest netter hos',
   evenWeeksWith: 'Partallsuker hos',
   weekendsWith: 'Helgene hos',
   handoverWeekday: 'Overleveringsdag',
-  weekStartsOn: 'Uken skifter på',
+  weekStartsOn: 'Ny uke starter',
   handoverTime: 'Tid for overlevering',
-  cycleLength: 'Dager før det gjentas',
+  cycleLength: 'Antall dager i mønsteret',
   grid: {
     title: 'Netter',
     hint: 'Trykk på en natt for å gi den til den andre forelderen.',
+    footnote:
+      'Natten hører til den barnet sover hos. Fredag til søndag kveld er to netter: fredag og lørdag.',
     evenWeek: 'Partallsuker',
     oddWeek: 'Oddetallsuker',
     weekNumbers: 'Uke {{weeks}} …',
@@ -48,8 +52,12 @@ export const rotation: typeof english = {
     swap: 'Bytt om',
     shift: 'Flytt én uke',
   },
-  week53:
-    'Både uke 53 og uke 1 er oddetallsuker, så det blir to på rad. Neste gang: {{dates}}. Velg Annenhver uke hvis dere alltid bytter på.',
+  weekNumbers: {
+    label: 'Følg ukenummer',
+    offHint: 'For avtaler som nevner partalls- og oddetallsuker.',
+    onHint:
+      'Både uke 53 og uke 1 er oddetallsuker, så det blir to på rad. Neste gang: {{dates}}. Slå av hvis det alltid skal være annenhver uke.',
+  },
   weekends: {
     ordinalsLabel: 'Helger i måneden',
     ordinals: { first: '1.', second: '2.', third: '3.', fourth: '4.', fifth: '5.' },
@@ -94,7 +102,7 @@ export const rotation: typeof english = {
   },
   affects: 'Gjelder {{names}}',
   pastChanges: {
-    title: 'Endre historikken for {{names}}?',
+    title: 'Endre historikken?',
     pastDays_one: 'Planen endres for {{count}} dag som har vært.',
     pastDays_other: 'Planen endres for {{count}} dager som har vært.',
     deviationDays_one: '{{count}} registrert avviksdag vil telle annerledes.',

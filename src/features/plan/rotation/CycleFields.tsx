@@ -4,7 +4,11 @@ import { DateField } from '../../../components/pickers/DateField';
 import { NumberField } from '../../../components/pickers/NumberField';
 import { WeekdayField } from '../../../components/pickers/WeekdayField';
 import type { ParentSlot } from '../../../domain/family/parentSlot';
-import { getFirstParent, swapParents } from '../../../domain/rotation/cycleOperations';
+import {
+  findMajorityParent,
+  getFirstParent,
+  swapParents,
+} from '../../../domain/rotation/cycleOperations';
 import {
   findDraftViolation,
   setCycleLength,
@@ -26,35 +30,42 @@ const FIRST_PARENT_LABELS = {
 } as const;
 
 /** The fields that the chosen type of cycle requires. */
-export function CycleFields({ draft, onChange }: DraftProps): ReactElement {
+export function CycleFields({
+  draft,
+  startDateLabel,
+  onChange,
+}: DraftProps & { startDateLabel: string }): ReactElement {
   const { t } = useLocalization();
   const { cycle, customGrid } = draft;
   const violation = findDraftViolation(draft);
   const error = violation ? t(`validation.${violation}`) : undefined;
-  const firstParent = getFirstParent(cycle);
+  // "First with" would read as "the first weekend with" in a template such as every other weekend.
+  const asksForMajority = !customGrid && cycle.type !== 'monthly_weekends';
+  const majorityParent = asksForMajority ? findMajorityParent(cycle) : null;
+  const shownParent = majorityParent ?? getFirstParent(cycle);
 
   function setCycle(newCycle: RotationCycle): void {
     onChange({ ...draft, cycle: newCycle });
   }
 
-  function setFirstParent(parent: ParentSlot): void {
-    if (parent !== firstParent) setCycle(swapParents(cycle));
+  function selectParent(parent: ParentSlot): void {
+    if (parent !== shownParent) setCycle(swapParents(cycle));
   }
 
   return (
     <ListCard>
       {'startDate' in cycle && (
         <DateField
-          label={t('rotation.starts')}
+          label={startDateLabel}
           hint={cycle.type === 'custom' && !customGrid ? t('rotation.startsOnMonday') : undefined}
           value={cycle.startDate}
           onChange={(date) => onChange(setStartDate(draft, date))}
         />
       )}
       <ParentField
-        label={t(FIRST_PARENT_LABELS[cycle.type])}
-        value={firstParent}
-        onChange={setFirstParent}
+        label={t(majorityParent ? 'rotation.mostNightsWith' : FIRST_PARENT_LABELS[cycle.type])}
+        value={shownParent}
+        onChange={selectParent}
       />
       {customGrid && (
         <NumberField

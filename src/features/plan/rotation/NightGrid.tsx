@@ -5,6 +5,7 @@ import { Text as NativeText, View } from 'react-native';
 import { useParentLabels } from '../../../components/ParentsProvider';
 import type { LocalDate } from '../../../domain/dates/types';
 import {
+  alignCycle,
   shiftByWeek,
   swapParents,
   toggleNight,
@@ -42,15 +43,24 @@ const useStyles = createStylesHook(({ colors, borderRadii }) => ({
   B: { backgroundColor: colors.parentB },
 }));
 
-type NightGridProps = CycleProps<PatternCycle> & { previewDate: LocalDate };
+type NightGridProps = CycleProps<PatternCycle> & {
+  previewDate: LocalDate;
+  /** Labels the nights with the dates around `previewDate`, since `startDate` may be years ago. */
+  isAligned: boolean;
+};
 
 /** Each night of the pattern as a button that gives it to the other parent. */
-export function NightGrid({ cycle, previewDate, onChange }: NightGridProps): ReactElement {
+export function NightGrid({
+  cycle,
+  previewDate,
+  isAligned,
+  onChange,
+}: NightGridProps): ReactElement {
   const { t, formatWeekday } = useLocalization();
   const { playHaptic } = useServices();
   const { names, initials } = useParentLabels();
   const styles = useStyles();
-  const rows = useGridRows(cycle, previewDate);
+  const rows = useGridRows(isAligned ? alignCycle(cycle, previewDate) : cycle, previewDate);
   const canShift = cycle.type !== 'monthly_weekends' && cycle.pattern.length > 7;
 
   function pressNight(nightIndex: number): void {
@@ -59,7 +69,7 @@ export function NightGrid({ cycle, previewDate, onChange }: NightGridProps): Rea
   }
 
   return (
-    <Section title={t('rotation.grid.title')}>
+    <Section title={t('rotation.grid.title')} footnote={t('rotation.grid.footnote')}>
       <Card paddingHorizontal="s" paddingTop="m" paddingBottom="s" gap="s">
         <Text variant="secondary" paddingHorizontal="xs">
           {t('rotation.grid.hint')}

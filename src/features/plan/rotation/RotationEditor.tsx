@@ -4,11 +4,10 @@ import { TimeField } from '../../../components/pickers/TimeField';
 import { WeekdayField } from '../../../components/pickers/WeekdayField';
 import { getYearMonth } from '../../../domain/dates/months';
 import type { LocalDate } from '../../../domain/dates/types';
-import { findNextWeek53 } from '../../../domain/rotation/findNextWeek53';
 import { hasRareOptions } from '../../../domain/rotation/rotationDraft';
+import { canToggleWeekNumbers } from '../../../domain/rotation/toggleWeekNumbers';
 import type { Rotation, RotationCycle } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
-import { Banner } from '../../../ui/Banner';
 import { ListCard } from '../../../ui/ListCard';
 import { CycleFields } from './CycleFields';
 import type { DraftProps } from './draftProps';
@@ -16,12 +15,14 @@ import { NightGrid } from './NightGrid';
 import { RotationPreview } from './RotationPreview';
 import { TemplatePicker } from './TemplatePicker';
 import { WeekendBasisField } from './WeekendFields';
+import { WeekNumbersField } from './WeekNumbersField';
 
 type RotationEditorProps = DraftProps & {
   /** The plan's versions as they would be saved. */
   previewRotations: Rotation[];
   /** The date from which the editor shows the result. */
   previewDate: LocalDate;
+  startDateLabel: string;
 };
 
 /** The rotation editor of setup and Settings. It shows validation messages as the user edits. */
@@ -30,8 +31,9 @@ export function RotationEditor({
   onChange,
   previewRotations,
   previewDate,
+  startDateLabel,
 }: RotationEditorProps): ReactElement {
-  const { t, formatDateRange } = useLocalization();
+  const { t } = useLocalization();
   const { cycle } = draft;
   const previewMonth = getYearMonth(previewDate);
 
@@ -42,17 +44,17 @@ export function RotationEditor({
   return (
     <>
       <TemplatePicker draft={draft} onChange={onChange} />
-      <CycleFields draft={draft} onChange={onChange} />
+      <CycleFields draft={draft} startDateLabel={startDateLabel} onChange={onChange} />
       {'pattern' in cycle && (
-        <NightGrid cycle={cycle} previewDate={previewDate} onChange={setCycle} />
-      )}
-      {cycle.type === 'week_parity' && (
-        <Banner
-          tone="info"
-          message={t('rotation.week53', {
-            dates: formatDateRange(findNextWeek53(previewDate, cycle.handoverWeekday), 'dateShort'),
-          })}
+        <NightGrid
+          cycle={cycle}
+          previewDate={previewDate}
+          isAligned={draft.startDateOrigin === 'stored'}
+          onChange={setCycle}
         />
+      )}
+      {canToggleWeekNumbers(cycle) && (
+        <WeekNumbersField draft={draft} date={previewDate} onChange={onChange} />
       )}
       <MoreOptions isInitiallyOpen={hasRareOptions(draft)}>
         <ListCard>

@@ -62,7 +62,7 @@ export function RotationFormScreen({
 
   function setAppliesFrom(date: LocalDate | null): void {
     setChoice({ appliesFrom: date });
-    if (date !== null && date > today) onChange(followAppliesFrom(draft, date));
+    if (date !== null && date !== today) onChange(followAppliesFrom(draft, date));
   }
 
   return (
@@ -112,6 +112,7 @@ export function RotationFormScreen({
         onChange={onChange}
         previewRotations={previewRotationEdit(plan, edit)}
         previewDate={appliesFrom ?? nearestDate}
+        startDateLabel={t('rotation.patternStarts')}
       />
     </FormScreen>
   );

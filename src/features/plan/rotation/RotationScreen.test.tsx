@@ -49,7 +49,7 @@ test('a change starts a version today and lists the earlier one', async () => {
 test('a future start date becomes the first day of the change', async () => {
   const app = await renderRotation();
   await changeToTwoTwoThree();
-  await pickDate('Starts', '2027-04-07');
+  await pickDate('Pattern starts', '2027-04-07');
 
   await pressButton('Save');
 
@@ -87,8 +87,9 @@ test('a change of past days asks with the count and the children, and No stores 
 
   const request = await app.answerConfirmation(false);
 
-  expect(request.title).toBe('Change the record for Emma and Noah?');
-  expect(request.message).toMatch(/^The plan changes for 3 days that have passed\./);
+  expect(request.message).toBe(
+    'The plan changes for 3 days that have passed. Totals and reports for Emma and Noah will follow the changed plan.',
+  );
   expect(readRotations(app)).toHaveLength(1);
 });
 
@@ -113,6 +114,14 @@ test('a planned change starts its template in the chosen week', async () => {
     validFrom: '2027-04-05',
     startDate: '2027-04-05',
   });
+});
+
+test('a change from a past date starts its template in that week', async () => {
+  const app = await renderRotation({ createdDate: '2027-03-10' });
+
+  await addRotationVersion('2027-03-01', '2-2-3');
+
+  expect(readRotations(app)?.[1]).toMatchObject({ startDate: '2027-03-01' });
 });
 
 test('a first day on which another version starts is refused', async () => {

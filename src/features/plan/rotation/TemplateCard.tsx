@@ -1,3 +1,4 @@
+import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import type { CycleName } from '../../../domain/rotation/templates';
@@ -46,11 +47,17 @@ export function TemplateCard({
         style={{ margin: isSelected ? -1 : 0 }}
       >
         <Row>
-          <Row flex={1} flexWrap="wrap" rowGap="none">
+          <Box flex={1}>
             <Text variant="row">{title}</Text>
-            <Text color="textMuted">{shares.ratio}</Text>
-          </Row>
-          <Box width={22}>{isSelected && <Icon icon={CircleCheck} size={22} />}</Box>
+          </Box>
+          <Text variant="secondary" isTabular>
+            {shares.ratio}
+          </Text>
+          <Icon
+            icon={isSelected ? CircleCheck : Circle}
+            size={22}
+            color={isSelected ? 'text' : 'outline'}
+          />
         </Row>
         <NightStrip cycle={cycle} />
       </Card>

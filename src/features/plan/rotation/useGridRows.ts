@@ -1,7 +1,7 @@
 import { toEpochDay } from '../../../domain/dates/epochDay';
 import { addDays } from '../../../domain/dates/localDate';
 import type { LocalDate } from '../../../domain/dates/types';
-import { getEpochWeekStart, getIsoWeek, listWeekdays } from '../../../domain/dates/weeks';
+import { getEpochWeekStart, getIsoWeek, listWeekdays, MONDAY } from '../../../domain/dates/weeks';
 import type { ParentSlot } from '../../../domain/family/parentSlot';
 import { getFirstWeekday, type PatternCycle } from '../../../domain/rotation/cycleOperations';
 import { useLocalization } from '../../../i18n/useLocalization';
@@ -31,7 +31,11 @@ export function useGridRows(cycle: PatternCycle, date: LocalDate): GridRow[] {
       case 'custom': {
         const startDate = addDays(cycle.startDate, rowIndex * 7);
         const endDate = addDays(startDate, nightCount - 1);
-        return { title: formatDateRange({ startDate, endDate }, 'dayMonth') };
+        const { week } = getIsoWeek(toEpochDay(startDate));
+        return {
+          title: formatDateRange({ startDate, endDate }, 'dayMonth'),
+          detail: weekdays[0] === MONDAY ? t('common.week', { week }) : undefined,
+        };
       }
       case 'week_parity': {
         const weeks = listWeekNumbers(date, cycle.handoverWeekday).filter(
