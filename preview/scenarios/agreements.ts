@@ -1,5 +1,5 @@
 import { parsePattern } from '../../src/domain/rotation/templates';
-import type { HolidayDateRule, Rotation } from '../../src/domain/schedule/types';
+import type { Holiday, HolidayDateRule, Rotation } from '../../src/domain/schedule/types';
 import {
   createCustomHoliday,
   createFixedDates,
@@ -30,6 +30,12 @@ function createNthWeekday(
   [startOffsetDays, endOffsetDays]: [number, number],
 ): HolidayDateRule {
   return { type: 'nth_weekday', month, weekday, ordinal, startOffsetDays, endOffsetDays };
+}
+
+/** Extends the weekend through Sunday night. */
+function createMondayHoliday(name: string, ordinal: number, month: number): Holiday {
+  const dateRule = createNthWeekday(ordinal, MONDAY, month, [-1, -1]);
+  return createCustomHoliday(name, [createHolidayRule(dateRule, 'previous_night')]);
 }
 
 /** Every other weekend and one weeknight, three summer weeks, alternating school breaks. */
@@ -98,12 +104,11 @@ export const texas = createScenario({
     createCustomHoliday('Spring break', [
       createHolidayRule(createNthWeekday(2, MONDAY, 3, [-3, 5]), 'alternate_even_B'),
     ]),
-    createCustomHoliday('Memorial Day', [
-      createHolidayRule(createNthWeekday(LAST, MONDAY, 5, [-1, -1]), 'previous_night'),
-    ]),
-    createCustomHoliday('Labor Day', [
-      createHolidayRule(createNthWeekday(1, MONDAY, 9, [-1, -1]), 'previous_night'),
-    ]),
+    createMondayHoliday('Martin Luther King Jr. Day', 3, 1),
+    createMondayHoliday('Presidents’ Day', 3, 2),
+    createMondayHoliday('Memorial Day', LAST, 5),
+    createMondayHoliday('Labor Day', 1, 9),
+    createMondayHoliday('Columbus Day', 2, 10),
     createHoliday('christmas', [
       createHolidayRule(createFixedDates('12-18', '01-02'), 'alternate_even_B', {
         split: { type: 'fixed_date', monthDay: '12-28' },
