@@ -12,9 +12,7 @@ import { Row } from '../../ui/Row';
 import { joinLabels } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { getParentToken } from '../../ui/theme';
-import { useBalanceText } from './useBalanceText';
-
-const MAX_NAME_LENGTH = 20;
+import { MAX_BALANCE_NAME_LENGTH, useBalanceText } from './useBalanceText';
 
 function formatSignedNumber(value: number): string {
   if (value === 0) return '0';
@@ -38,7 +36,7 @@ function ParentTotal({ slot, dayCount }: { slot: ParentSlot; dayCount: number })
       backgroundColor={getParentToken(slot)}
     >
       <Text variant="control" color="onParent">
-        {abbreviateNames(names, MAX_NAME_LENGTH)[slot]}
+        {abbreviateNames(names, MAX_BALANCE_NAME_LENGTH)[slot]}
       </Text>
       <Row alignItems="baseline" flexWrap="wrap" columnGap="xs" rowGap="none">
         <Text variant="figure" color="onParent" maxFontSizeMultiplier={1.4}>
@@ -58,6 +56,8 @@ type BalanceCardProps = { counts: DeviationDayCounts; children?: ReactNode };
 export function BalanceCard({ counts, children }: BalanceCardProps): ReactElement {
   const { t } = useLocalization();
   const getBalanceText = useBalanceText();
+  const names = abbreviateNames(useParentLabels().names, MAX_BALANCE_NAME_LENGTH);
+  const net = formatSignedNumber(counts.net);
   return (
     <Card>
       <Row alignItems="stretch">
@@ -65,14 +65,14 @@ export function BalanceCard({ counts, children }: BalanceCardProps): ReactElemen
           <ParentTotal key={slot} slot={slot} dayCount={counts[slot]} />
         ))}
       </Row>
-      <Row>
+      <Row gap="m">
         <Icon icon={Scale} />
         <Box flex={1}>
           <Text variant="row">{getBalanceText(counts.net)}</Text>
+          <Text variant="secondary">
+            {t('deviations.balance.net', { net, first: names.A, second: names.B })}
+          </Text>
         </Box>
-        <Text variant="secondary">
-          {t('deviations.balance.net', { net: formatSignedNumber(counts.net) })}
-        </Text>
       </Row>
       {children}
     </Card>

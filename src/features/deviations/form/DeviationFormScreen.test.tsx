@@ -98,6 +98,14 @@ describe('a new deviation', () => {
     ).toBeOnTheScreen();
   });
 
+  test('shows an overlap as soon as the nights are picked', async () => {
+    await openNewForm(createScenario({ deviations: [workTrip] }));
+
+    await pickNightRange('Nights', '2027-03-03', '2027-03-04');
+
+    expect(screen.getByText('Dates overlap an existing deviation')).toBeOnTheScreen();
+  });
+
   test('is stored with 366 nights', async () => {
     const app = await openNewForm();
 

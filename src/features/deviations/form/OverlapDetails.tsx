@@ -8,7 +8,7 @@ import { Text } from '../../../ui/Text';
 
 type OverlapDetailsProps = { checkedChildren: Child[]; overlaps: StoredDeviation[] };
 
-/** Explains a rejected save: each child's first overlapping deviation, and how to resolve it. */
+/** Each child's first overlapping deviation, and how to resolve it. */
 export function OverlapDetails({ checkedChildren, overlaps }: OverlapDetailsProps): ReactElement {
   const { t, formatDateRange, formatList } = useLocalization();
   const { names } = useParentLabels();

@@ -56,8 +56,8 @@ test('shows the balance after and before the swap', async () => {
 
   await pickTwoNightsForThree();
 
-  expect(screen.getByText('Sam has 3 days more')).toBeOnTheScreen();
-  expect(screen.getByText('Before the swap: Sam has 4 days more')).toBeOnTheScreen();
+  expect(screen.getByText('Sam has 3 days more than planned')).toBeOnTheScreen();
+  expect(screen.getByText('Before the swap: Sam has 4 days more than planned')).toBeOnTheScreen();
 });
 
 test('warns of given nights that are planned for the receiving parent', async () => {
@@ -89,6 +89,21 @@ test('stores neither deviation when the received nights overlap an existing one'
 
   expect(screen.getByText('Dates overlap an existing deviation')).toBeOnTheScreen();
   expect(app.readData()?.deviations).toHaveLength(1);
+});
+
+test.each([
+  { message: 'Dates overlap an existing deviation', startDate: '2027-03-14' },
+  { message: 'The nights given and the nights received overlap', startDate: '2027-03-06' },
+])('shows "$message" instead of a balance before Save', async ({ message, startDate }) => {
+  await openSwapForm(
+    createScenario({ deviations: [createDeviation('2027-03-14', '2027-03-14', 'A')] }),
+  );
+
+  await pickNightRange('Alex gives', '2027-03-05', '2027-03-06');
+  await pickNightRange('Alex gets back', startDate, startDate);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.queryByText(/^After the swap/)).toBeNull();
 });
 
 test('keeps its nights after a failed write', async () => {

@@ -1,5 +1,5 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { FormScreen } from '../../../components/FormScreen';
 import { ParentField } from '../../../components/ParentField';
@@ -35,6 +35,7 @@ export function SwapFormScreen(): ReactElement {
   const child = useRequiredChild();
   const planChildren = usePlanChildren(child.planId);
   const resolveRange = useDayResolver(child);
+  const [isSaved, setIsSaved] = useState(false);
 
   const form = useForm<SwapFormValues>({
     resolver: arktypeResolver(swapFormSchema),
@@ -52,13 +53,18 @@ export function SwapFormScreen(): ReactElement {
     name: ['givingParent', 'givenRange', 'receivedRange', 'childIds'],
   });
   const checkedChildren = planChildren.filter(({ id }) => childIds.includes(id));
-  const givenOverlaps = useDeviationsInRange(checkedChildren, givenRange);
-  const receivedOverlaps = useDeviationsInRange(checkedChildren, receivedRange);
+  // A saved swap overlaps itself while the form closes.
+  const givenOverlaps = useDeviationsInRange(checkedChildren, isSaved ? null : givenRange);
+  const receivedOverlaps = useDeviationsInRange(checkedChildren, isSaved ? null : receivedRange);
+  const hasRangeError =
+    givenOverlaps.length + receivedOverlaps.length > 0 ||
+    Boolean(errors.givenRange ?? errors.receivedRange);
   const balanceChild = childIds.includes(child.id) ? child : (checkedChildren[0] ?? child);
 
   function updateValues(values: Partial<SwapFormValues>): void {
     form.setValues(values, { shouldDirty: true });
-    if (isSubmitted) void form.trigger();
+    const hasBothRanges = form.getValues(['givenRange', 'receivedRange']).every(Boolean);
+    if (isSubmitted || hasBothRanges) void form.trigger();
   }
 
   function showOverlapErrors(code: ValidationCode): void {
@@ -68,11 +74,13 @@ export function SwapFormScreen(): ReactElement {
 
   function saveSwap(values: SwapFormValues): boolean {
     const deviations = listSwapDeviations(values);
-    return write(
+    const isStored = write(
       (database, context) =>
         saveDeviations(database, createDeviationRows(deviations, values.childIds, context)),
       { onRuleViolation: showOverlapErrors },
     );
+    setIsSaved(isStored);
+    return isStored;
   }
 
   return (
@@ -105,11 +113,13 @@ export function SwapFormScreen(): ReactElement {
         resolveRange={resolveRange}
         onChange={(range) => updateValues({ receivedRange: range })}
       />
-      <SwapEffectSection
-        key={balanceChild.id}
-        child={balanceChild}
-        swap={{ givingParent, givenRange, receivedRange, comment: '' }}
-      />
+      {!hasRangeError && (
+        <SwapEffectSection
+          key={balanceChild.id}
+          child={balanceChild}
+          swap={{ givingParent, givenRange, receivedRange, comment: '' }}
+        />
+      )}
       <ChildrenField
         options={planChildren}
         value={childIds}

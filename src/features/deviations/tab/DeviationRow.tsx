@@ -6,14 +6,31 @@ import { countDates } from '../../../domain/dates/dateRange';
 import { getYear } from '../../../domain/dates/localDate';
 import type { StoredDeviation } from '../../../domain/schedule/storedTypes';
 import type { DeviationSummary } from '../../../domain/totals/summarizeDeviations';
+import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { ListRow } from '../../../ui/ListRow';
 import { joinLabels } from '../../../ui/RowContent';
 
 type DeviationRowProps = { summary: DeviationSummary<StoredDeviation> };
 
+/** Why the row counts fewer days than its dates span. Undefined when every date counts. */
+function describeUncountedDays(
+  { t, formatList }: Localization,
+  { deviation, clippedRange, countedDayCount }: DeviationSummary,
+): string | undefined {
+  const asPlannedCount = countDates(clippedRange) - countedDayCount;
+  const outsideCount = countDates(deviation) - countDates(clippedRange);
+  const causes = [
+    ...(asPlannedCount > 0 ? [t('deviations.list.asPlanned', { count: asPlannedCount })] : []),
+    ...(outsideCount > 0 ? [t('deviations.list.outsidePeriod', { count: outsideCount })] : []),
+  ];
+  if (causes.length === 0) return undefined;
+  return t('deviations.list.notCounted', { days: formatList(causes) });
+}
+
 export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
-  const { t, formatDateRange } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatDateRange } = localization;
   const { names } = useParentLabels();
   const navigation = useNavigation();
   const { deviation, countedDayCount } = summary;
@@ -24,12 +41,8 @@ export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
   const parentText = t('deviations.list.withParent', { name: names[actualParent] });
   const reasonText = reason ? t(`common.reasons.${reason}`) : undefined;
   const subtitle = [reasonText, comment || parentText].filter(Boolean).join(' · ');
-  const dayCount = countDates(deviation);
   const countText = t('common.days', { count: countedDayCount });
-  const countRemark =
-    countedDayCount < dayCount
-      ? t('deviations.list.partlyCounted', { countedDayCount, count: dayCount })
-      : undefined;
+  const countRemark = describeUncountedDays(localization, summary);
 
   return (
     <ListRow
@@ -39,7 +52,7 @@ export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
       subtitle={subtitle}
       subtitleLineCount={2}
       value={countText}
-      label={joinLabels(countRemark, dates, subtitle, countText, comment && parentText)}
+      label={joinLabels(dates, subtitle, countText, comment && parentText, countRemark)}
       onPress={() => navigation.navigate('DeviationForm', { deviationId: id })}
     />
   );

@@ -30,8 +30,8 @@ test('shows both totals and the net difference of this year', async () => {
 
   expect(screen.getByLabelText('Alex, 4 extra days')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sam, 5 extra days')).toBeOnTheScreen();
-  expect(screen.getByText('Sam has 1 day more')).toBeOnTheScreen();
-  expect(screen.getByText('Net −1')).toBeOnTheScreen();
+  expect(screen.getByText('Sam has 1 day more than planned')).toBeOnTheScreen();
+  expect(screen.getByText('Net −1 (Alex minus Sam)')).toBeOnTheScreen();
 });
 
 test('lists the deviations of this year, newest first', async () => {
@@ -52,7 +52,7 @@ test('shows the totals of last year', async () => {
 
   await pressControl('radio', 'Last year');
 
-  expect(screen.getByText('Alex has 2 days more')).toBeOnTheScreen();
+  expect(screen.getByText('Alex has 2 days more than planned')).toBeOnTheScreen();
 });
 
 test('shows the totals of the selected child', async () => {
@@ -70,7 +70,17 @@ test('clips a deviation to a custom period', async () => {
   await pickDate('From', '2027-03-03');
 
   expect(screen.getByLabelText('Sam, 1 extra day')).toBeOnTheScreen();
-  expect(await screen.findByText('1 of 2 days counted')).toBeOnTheScreen();
+});
+
+test('says why a row counts fewer days than it spans', async () => {
+  // Sam is planned for 28 December 2026 to 3 January 2027.
+  const deviations = [createDeviation('2026-12-31', '2027-01-04', 'B')];
+
+  await openDeviationsTab(createScenario({ deviations }));
+
+  expect(
+    await screen.findByText('Not counted: 3 days as planned and 1 day outside the period'),
+  ).toBeOnTheScreen();
 });
 
 test('shows an error instead of totals for a reversed custom period', async () => {
