@@ -2,6 +2,7 @@ import { findPreset, getPresetRange } from './periodPresets';
 
 test.each([
   ['thisYear', '2027-01-01', '2027-12-31'],
+  ['yearToDate', '2027-01-01', '2027-03-10'],
   ['lastYear', '2026-01-01', '2026-12-31'],
   ['last12Months', '2026-03-01', '2027-02-28'],
   ['last24Months', '2025-03-01', '2027-02-28'],

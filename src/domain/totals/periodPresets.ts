@@ -3,7 +3,13 @@ import { getYear } from '../dates/localDate';
 import { addMonths, getMonthRange, getYearMonth } from '../dates/months';
 import type { DateRange, LocalDate } from '../dates/types';
 
-export const PERIOD_PRESETS = ['thisYear', 'lastYear', 'last12Months', 'last24Months'] as const;
+export const PERIOD_PRESETS = [
+  'thisYear',
+  'yearToDate',
+  'lastYear',
+  'last12Months',
+  'last24Months',
+] as const;
 
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
@@ -20,6 +26,8 @@ export function getPresetRange(preset: PeriodPreset, today: LocalDate): DateRang
   switch (preset) {
     case 'thisYear':
       return getYearRange(getYear(today));
+    case 'yearToDate':
+      return { ...getYearRange(getYear(today)), endDate: today };
     case 'lastYear':
       return getYearRange(getYear(today) - 1);
     case 'last12Months':

@@ -13,6 +13,7 @@ type PeriodChoice = (typeof PERIOD_CHOICES)[number];
 
 const LABEL_KEYS = {
   thisYear: 'common.period.thisYear',
+  yearToDate: 'statistics.yearToDate',
   lastYear: 'common.period.lastYear',
   last12Months: 'statistics.last12Months',
   last24Months: 'statistics.last24Months',

@@ -43,6 +43,15 @@ test('shows the figures of this year', async () => {
   ]);
 });
 
+test('says how many nights are before the start date or still to come', async () => {
+  await openStatistics();
+  expect(
+    screen.getByText(
+      'Includes 3 nights before 4 January 2027, as if the same plan applied then. 296 of these nights are still to come.',
+    ),
+  ).toBeOnTheScreen();
+});
+
 test('the chart gives the nights of each month', async () => {
   await openStatistics();
   expect(
