@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createNote, createScenario, type ScenarioNote } from '../../../preview/scenarios/builders';
 import { setAppState } from '../../../test/support/deviceSteps';
 import { renderApp, type TestApp } from '../../../test/support/renderApp';
@@ -191,12 +191,18 @@ describe('note form', () => {
 });
 
 describe('drafts', () => {
-  test('stores a draft after a pause in typing', async () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('stores a draft during uninterrupted typing', async () => {
     const app = await openNewNote();
+    jest.useFakeTimers();
 
+    await enterText('Note', 'Half');
+    await act(() => jest.advanceTimersByTime(400));
     await enterText('Note', 'Half a sent');
+    await act(() => jest.advanceTimersByTime(400));
 
-    await waitFor(() => expect(listDrafts(app)).toMatchObject([{ body: 'Half a sent' }]));
+    expect(listDrafts(app)).toMatchObject([{ body: 'Half a sent' }]);
   });
 
   test('reopens a new note after the app was killed', async () => {

@@ -7,10 +7,11 @@ import { useWrite } from '../../state/useWrite';
 
 export const NOTE_DRAFT_QUERY_KEY = ['noteDraft'] as const;
 
-const DEBOUNCE_MILLISECONDS = 700;
+/** A throttle: with a debounce, uninterrupted typing or dictation would never be stored. */
+const WRITE_INTERVAL_MILLISECONDS = 700;
 
 type NoteDraftWriter = {
-  /** Stores input that is still waiting for the debounce. */
+  /** Stores input that is still waiting for the next write. */
   flushDraft: () => void;
   /** Returns true when no draft is left. */
   deleteDraft: () => boolean;
@@ -31,6 +32,7 @@ export function useNoteDraftWriter(
 
   function flushDraft(): void {
     clearTimeout(timeoutRef.current);
+    timeoutRef.current = undefined;
     const fields = pendingFieldsRef.current;
     if (!fields) return;
     const isStored = write((database) => saveNoteDraft(database, { ...fields, noteId }), {
@@ -56,13 +58,12 @@ export function useNoteDraftWriter(
     const hasUnsavedText =
       fields.title !== (note?.title ?? '') || fields.body !== (note?.body ?? '');
     if (!hasUnsavedText) {
-      // Not debounced: Cancel now closes the form without a discard step.
+      // Not throttled: Cancel now closes the form without a discard step.
       deleteDraft();
       return;
     }
     pendingFieldsRef.current = fields;
-    clearTimeout(timeoutRef.current);
-    timeoutRef.current = setTimeout(flushDraft, DEBOUNCE_MILLISECONDS);
+    timeoutRef.current ??= setTimeout(flushDraft, WRITE_INTERVAL_MILLISECONDS);
   });
   const handleAppStateChange = useEffectEvent(flushDraft);
 
