@@ -31,7 +31,7 @@ test('month view with visits, during a visit', async ({ app }) => {
 });
 
 test('month view of a large family', async ({ app }) => {
-  await app.launch('full', { now: '2027-11-10' });
+  await app.launch('full', { now: '2027-03-11T12:00' });
   await app.capture('calendar-full', { isFullHeight: true });
 });
 

@@ -25,6 +25,7 @@ test('names the parent and the next handover on an ordinary day', () => {
     nightParent: 'A',
     isHandoverTimeUnknown: false,
     activeVisit: null,
+    upcomingVisit: null,
     nextHandover: { date: '2027-01-11', time: '16:00', toParent: 'B' },
   });
 });
@@ -72,6 +73,14 @@ test.each([
 ])('the active visit at %s is %j', (time, expectedVisit) => {
   const plan = buildPlan({ visitRules: [buildVisitRule('2027-01-13')] });
   expect(getStay(plan, '2027-01-13', time).activeVisit).toEqual(expectedVisit);
+});
+
+test.each([
+  ['17:29', { parent: 'B', startTime: '17:30', endTime: '20:30' }],
+  ['17:30', null],
+])('the upcoming visit at %s is %j', (time, expectedVisit) => {
+  const plan = buildPlan({ visitRules: [buildVisitRule('2027-01-13')] });
+  expect(getStay(plan, '2027-01-13', time).upcomingVisit).toEqual(expectedVisit);
 });
 
 test('a visit with the parent who has the child anyway is not active', () => {

@@ -14,6 +14,8 @@ export type CurrentStay = {
   isHandoverTimeUnknown: boolean;
   /** A visit under way with the parent who is not `parent`. */
   activeVisit: Visit | null;
+  /** The next visit of the day with that parent. */
+  upcomingVisit: Visit | null;
   /** Null when there is none within two years. */
   nextHandover: Handover | null;
 };
@@ -47,14 +49,15 @@ export function getCurrentStay(
   const isBeforeHandover = day.isHandover && day.handoverTime !== null && time < day.handoverTime;
   const isHandoverTimeUnknown = day.isHandover && day.handoverTime === null;
   const parent = isBeforeHandover ? getOtherParent(day.effectiveParent) : day.effectiveParent;
-  const activeVisit = day.visits.find(
-    (visit) => visit.parent !== parent && visit.startTime <= time && time < visit.endTime,
+  const remainingVisits = day.visits.filter(
+    (visit) => visit.parent !== parent && time < visit.endTime,
   );
   return {
     parent,
     nightParent: day.effectiveParent,
     isHandoverTimeUnknown,
-    activeVisit: activeVisit ?? null,
+    activeVisit: remainingVisits.find((visit) => visit.startTime <= time) ?? null,
+    upcomingVisit: remainingVisits.find((visit) => visit.startTime > time) ?? null,
     nextHandover: isBeforeHandover ? toHandover(day) : findHandoverAfter(date, resolveRange),
   };
 }

@@ -19,6 +19,7 @@ export const calendar = {
     withParentTonight: '{{child}} is with {{parent}} tonight',
     visiting: '{{child}} is visiting {{parent}}',
     visitEnd: 'Until {{time}} · with {{parent}} tonight',
+    upcomingVisit: 'Visit with {{parent}} today, {{times}}',
     handoverToday: 'Handover from {{parent}} today',
     nextHandover: 'To {{parent}} {{day}}',
     nextHandoverAt: 'To {{parent}} {{day}} at {{time}}',

@@ -21,6 +21,7 @@ export const calendar: typeof english = {
     withParentTonight: '{{child}} er hos {{parent}} i natt',
     visiting: '{{child}} har dagsamvær med {{parent}}',
     visitEnd: 'Til kl. {{time}} · hos {{parent}} i natt',
+    upcomingVisit: 'Dagsamvær med {{parent}} i dag kl. {{times}}',
     handoverToday: 'Kommer fra {{parent}} i dag',
     nextHandover: 'Til {{parent}} {{day}}',
     nextHandoverAt: 'Til {{parent}} {{day}} kl. {{time}}',

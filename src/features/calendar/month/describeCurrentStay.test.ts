@@ -20,6 +20,7 @@ function describeStay(fields) {
     nightParent: 'B',
     isHandoverTimeUnknown: false,
     activeVisit: null,
+    upcomingVisit: null,
     nextHandover,
   };
   return describeCurrentStay({ ...stay, ...fields }, context);
@@ -49,6 +50,14 @@ test('speaks of tonight on a handover day without a time', () => {
     title: 'Emma is with Sam tonight',
     details: ['Handover from Alex today', 'To Alex on Friday · in 2 days'],
   });
+});
+
+test('mentions a visit later today before the next handover', () => {
+  const upcomingVisit = { parent: 'A', startTime: '17:30', endTime: '20:30' };
+  expect(describeStay({ upcomingVisit }).details).toEqual([
+    'Visit with Alex today, 17:30–20:30',
+    'To Alex on Friday · in 2 days',
+  ]);
 });
 
 test('names the visiting parent during a visit', () => {

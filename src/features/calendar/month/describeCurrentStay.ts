@@ -48,6 +48,18 @@ function describeHandover(
   return dayCount > 1 ? `${text} · ${t('calendar.today.inDays', { count: dayCount })}` : text;
 }
 
+/** The lines about what is ahead: a visit later today, and the next handover. */
+function listUpcomingEvents(stay: CurrentStay, context: DescriptionContext): string[] {
+  const { t, formatTimeRange } = context.localization;
+  const handoverText = describeHandover(stay.nextHandover, context);
+  if (!stay.upcomingVisit) return [handoverText];
+  const visitText = t('calendar.today.upcomingVisit', {
+    parent: context.names[stay.upcomingVisit.parent],
+    times: formatTimeRange(stay.upcomingVisit),
+  });
+  return [visitText, handoverText];
+}
+
 /** The text of the today card. */
 export function describeCurrentStay(
   stay: CurrentStay,
@@ -57,7 +69,7 @@ export function describeCurrentStay(
   const { t, formatTime } = localization;
   const parent = stay.activeVisit?.parent ?? stay.parent;
   const values = { child: childName, parent: names[parent] };
-  const handoverText = describeHandover(stay.nextHandover, context);
+  const upcomingEvents = listUpcomingEvents(stay, context);
 
   if (stay.activeVisit) {
     const visitText = t('calendar.today.visitEnd', {
@@ -67,7 +79,7 @@ export function describeCurrentStay(
     return {
       parent,
       title: t('calendar.today.visiting', values),
-      details: [visitText, handoverText],
+      details: [visitText, ...upcomingEvents],
     };
   }
   if (stay.isHandoverTimeUnknown) {
@@ -77,8 +89,8 @@ export function describeCurrentStay(
     return {
       parent,
       title: t('calendar.today.withParentTonight', values),
-      details: [arrivalText, handoverText],
+      details: [arrivalText, ...upcomingEvents],
     };
   }
-  return { parent, title: t('calendar.today.withParent', values), details: [handoverText] };
+  return { parent, title: t('calendar.today.withParent', values), details: upcomingEvents };
 }
