@@ -68,6 +68,6 @@ test('existing note', async ({ app, page, t }) => {
   // React Native for Web reports this event as a change of AppState.
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await app.relaunch();
-  await expect(page.getByText(t('notes.form.recovered'))).toBeVisible();
+  await expect(page.getByText(t('notes.form.recoveredEdit'))).toBeVisible();
   await app.capture('note-form-recovered');
 });

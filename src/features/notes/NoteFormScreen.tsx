@@ -37,7 +37,12 @@ export function NoteFormScreen({
         note ? { label: t('notes.form.delete'), onPress: () => confirmDeletion(note) } : undefined
       }
     >
-      {isDraftRecovered && <Banner tone="warning" message={t('notes.form.recovered')} />}
+      {isDraftRecovered && (
+        <Banner
+          tone="warning"
+          message={t(note ? 'notes.form.recoveredEdit' : 'notes.form.recovered')}
+        />
+      )}
       <NoteInputs form={form} shouldFocusBody={!note && !isDraftRecovered} />
       {note && <NoteHistory note={note} />}
     </FormScreen>

@@ -19,6 +19,8 @@ export const notes = {
     body: 'Note',
     date: 'Date',
     recovered: 'The app closed before this was saved. Here is what you had written.',
+    recoveredEdit:
+      'The app closed before these changes were saved. Save them, or cancel to keep the note as it was.',
     written: 'Written {{date}}, {{time}}',
     edited: 'Last edited {{date}}, {{time}}',
     delete: 'Delete note',

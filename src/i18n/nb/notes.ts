@@ -21,6 +21,8 @@ export const notes: typeof english = {
     body: 'Notat',
     date: 'Dato',
     recovered: 'Appen ble lukket før dette ble lagret. Her er det du hadde skrevet.',
+    recoveredEdit:
+      'Appen ble lukket før endringene ble lagret. Lagre dem, eller avbryt for å beholde notatet slik det var.',
     written: 'Skrevet {{date}} kl. {{time}}',
     edited: 'Sist endret {{date}} kl. {{time}}',
     delete: 'Slett notatet',

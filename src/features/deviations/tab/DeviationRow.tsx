@@ -52,7 +52,7 @@ export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
       subtitle={subtitle}
       subtitleLineCount={2}
       value={countText}
-      label={joinLabels(dates, subtitle, countText, comment && parentText, countRemark)}
+      label={joinLabels(countRemark, dates, subtitle, countText, comment && parentText)}
       onPress={() => navigation.navigate('DeviationForm', { deviationId: id })}
     />
   );
