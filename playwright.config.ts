@@ -39,6 +39,7 @@ export default defineConfig<VariantOptions>({
       testDir: 'e2e/screenshots',
       use: { viewport: SMALL_PHONE_VIEWPORT, localeTag: 'nb-NO', hasLongNames: true },
     },
+    { name: 'large-text', testDir: 'e2e/screenshots', metadata: { fontScale: 2 } },
   ],
   webServer: previewUrl
     ? undefined

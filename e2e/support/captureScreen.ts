@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { listAccessibilityViolations } from './listAccessibilityViolations';
+import { scaleText } from './scaleText';
 
 export type CaptureOptions = {
   /** Makes the viewport tall enough for the screen's scrolling content. */
@@ -54,6 +55,11 @@ export async function captureScreen(page: Page, name: string, options: CaptureOp
   if (!viewport) throw new Error('captureScreen needs a fixed viewport');
 
   await waitForStableFrame(page);
+  const { fontScale } = test.info().project.metadata;
+  if (fontScale) {
+    await page.evaluate(scaleText, fontScale);
+    await waitForStableFrame(page);
+  }
   if (options.isFullHeight) {
     const height = viewport.height + (await page.evaluate(measureHiddenHeight));
     await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_FULL_HEIGHT) });

@@ -67,7 +67,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
               </Box>
             </ScrollView>
             {footer ? (
-              <Box padding="l" paddingTop="none" gap="s">
+              <Box padding="l" paddingTop="s" gap="s">
                 {footer}
               </Box>
             ) : null}

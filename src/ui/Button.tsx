@@ -48,6 +48,7 @@ export function Button({
         minHeight={isCompact ? MIN_TOUCH_SIZE - 6 : 52}
         paddingHorizontal={isCompact ? 'l' : 'xl'}
         paddingVertical="s"
+        marginVertical={isCompact ? 'xxs' : 'none'}
         borderRadius="full"
         backgroundColor={background}
         borderColor="border"

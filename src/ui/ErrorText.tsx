@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { Box } from './Box';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -11,10 +10,8 @@ export function ErrorText({ message }: { message: string | undefined }): ReactEl
   useErrorAnnouncement(message);
   if (!message) return null;
   return (
-    <Row alignItems="flex-start" gap="xs">
-      <Box paddingTop="xxs">
-        <Icon icon={CircleAlert} size={15} color="danger" />
-      </Box>
+    <Row gap="xs">
+      <Icon icon={CircleAlert} size={15} color="danger" />
       <Text variant="secondary" color="danger" role="alert">
         {message}
       </Text>

@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
             <Box
               flexGrow={1}
               margin="xs"
-              paddingHorizontal="s"
+              paddingHorizontal="xxs"
               justifyContent="center"
               borderRadius="card"
               backgroundColor={isSelected ? 'surfaceRaised' : 'transparent'}
@@ -49,7 +49,7 @@ export function SegmentedControl<Value>({
                 variant="control"
                 color={isSelected ? 'text' : 'textMuted'}
                 textAlign="center"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={1.3}
               >
                 {option.label}
               </Text>
