@@ -28,6 +28,7 @@ export function DayCell({
   const { day, dayOfMonth, isInMonth } = cell;
   const isOnParentColor = isInMonth && day.effectiveParent !== null;
   const markColor = isOnParentColor ? styles.markOnParent : styles.markOnBackground;
+  const noteMark = hasNotes && <View style={[styles.noteMark, markColor]} />;
 
   const content = (
     <>
@@ -45,9 +46,11 @@ export function DayCell({
       {day.isDeviation && (
         <View testID="deviation-mark" style={[styles.deviationMark, markColor]} />
       )}
-      {(hasNotes || day.visits.length > 0) && (
+      {day.visits.length === 0 ? (
+        noteMark
+      ) : (
         <View style={styles.marks}>
-          {hasNotes && <View style={[styles.noteMark, markColor]} />}
+          {noteMark}
           {day.visits.slice(0, 2).map((visit, index) => (
             <View key={index} style={[styles.visitMark, styles[visit.parent]]} />
           ))}

@@ -3,13 +3,9 @@ import { Text, View } from 'react-native';
 import type { MonthLayout } from '../../domain/calendar/buildMonthLayout';
 import { containsDate } from '../../domain/dates/dateRange';
 import type { DateRange, LocalDate } from '../../domain/dates/types';
-import { listWeekdays } from '../../domain/dates/weeks';
-import { abbreviateNames } from '../../domain/family/abbreviateNames';
-import type { ParentSlot } from '../../domain/family/parentSlot';
-import { capitalizeText } from '../../i18n/createFormatter';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useParentLabels } from '../ParentsProvider';
-import { createDayDescriber } from './createDayDescriber';
+import { createGridLabels } from './createGridLabels';
 import { DayCell } from './DayCell';
 import { RowBackground } from './RowBackground';
 import { MAX_GRID_FONT_SCALE, useGridStyles } from './useGridStyles';
@@ -17,7 +13,6 @@ import { MAX_GRID_FONT_SCALE, useGridStyles } from './useGridStyles';
 /** The height of the rows together, the same for months of 4, 5 and 6 rows. */
 const FULL_HEIGHT = 416;
 const COMPACT_HEIGHT = 320;
-const NAME_CHARACTERS_PER_COLUMN = 6;
 
 type MonthGridProps = {
   layout: MonthLayout;
@@ -45,14 +40,7 @@ export const MonthGrid = memo(function MonthGrid({
   const styles = useGridStyles();
   const localization = useLocalization();
   const { names } = useParentLabels();
-  const describeDay = useMemo(
-    () => createDayDescriber(localization, names, today),
-    [localization, names, today],
-  );
-
-  function getBandName(slot: ParentSlot, columnCount: number): string {
-    return abbreviateNames(names, columnCount * NAME_CHARACTERS_PER_COLUMN - 1)[slot];
-  }
+  const labels = useMemo(() => createGridLabels(localization, names), [localization, names]);
 
   function getIsSelected(date: LocalDate): boolean | undefined {
     if (selectedRange === undefined) return undefined;
@@ -63,44 +51,43 @@ export const MonthGrid = memo(function MonthGrid({
   return (
     <View>
       <View aria-hidden style={styles.header}>
-        {listWeekdays(localization.firstWeekday).map((weekday) => (
-          <Text key={weekday} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.weekday}>
-            {capitalizeText(localization.formatWeekday(weekday, 'short')).replace('.', '')}
+        {labels.weekdayNames.map((weekdayName) => (
+          <Text
+            key={weekdayName}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {weekdayName}
           </Text>
         ))}
       </View>
       <View style={[styles.rows, { height: isCompact ? COMPACT_HEIGHT : FULL_HEIGHT }]}>
         {layout.rows.map((row, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
-            <Text aria-hidden allowFontScaling={false} style={styles.weekNumber}>
-              {row.weekNumber}
-            </Text>
-            <View style={styles.days}>
-              <RowBackground
-                row={row}
-                styles={styles}
-                backdrop={backdrop}
-                hasHolidayPills={!isCompact}
-                selectedRange={selectedRange}
-                getBandName={getBandName}
-                getHolidayName={localization.getHolidayName}
-              />
-              {row.cells.map((cell, columnIndex) => {
-                const noteCount = noteCounts?.get(cell.day.date) ?? 0;
-                return (
-                  <DayCell
-                    key={columnIndex}
-                    cell={cell}
-                    label={describeDay(cell.day, noteCount)}
-                    isToday={cell.day.date === today}
-                    hasNotes={noteCount > 0}
-                    isSelected={getIsSelected(cell.day.date)}
-                    styles={styles}
-                    onPress={onDayPress}
-                  />
-                );
-              })}
-            </View>
+            <RowBackground
+              row={row}
+              styles={styles}
+              backdrop={backdrop}
+              hasHolidayPills={!isCompact}
+              selectedRange={selectedRange}
+              labels={labels}
+            />
+            {row.cells.map((cell, columnIndex) => {
+              const noteCount = noteCounts?.get(cell.day.date) ?? 0;
+              const isToday = cell.day.date === today;
+              return (
+                <DayCell
+                  key={columnIndex}
+                  cell={cell}
+                  label={labels.describeDay(cell.day, noteCount, isToday)}
+                  isToday={isToday}
+                  hasNotes={noteCount > 0}
+                  isSelected={getIsSelected(cell.day.date)}
+                  styles={styles}
+                  onPress={onDayPress}
+                />
+              );
+            })}
           </View>
         ))}
       </View>

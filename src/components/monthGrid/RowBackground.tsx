@@ -4,8 +4,7 @@ import type { MonthRow } from '../../domain/calendar/buildMonthLayout';
 import { findColumnSpans, positionRowLabels } from '../../domain/calendar/positionRowLabels';
 import { containsDate } from '../../domain/dates/dateRange';
 import type { DateRange } from '../../domain/dates/types';
-import type { ParentSlot } from '../../domain/family/parentSlot';
-import type { Holiday } from '../../domain/schedule/types';
+import type { GridLabels } from './createGridLabels';
 import { getSpanPosition, MAX_GRID_FONT_SCALE, type GridStyles } from './useGridStyles';
 
 export type RowBackgroundProps = {
@@ -14,19 +13,17 @@ export type RowBackgroundProps = {
   backdrop: 'background' | 'surface';
   hasHolidayPills: boolean;
   selectedRange: DateRange | null | undefined;
-  getBandName: (slot: ParentSlot, columnCount: number) => string;
-  getHolidayName: (holiday: Holiday) => string;
+  labels: GridLabels;
 };
 
-/** What a row draws across several cells. Hidden from screen readers: each cell's label says it. */
+/** A row's week number, bands and labels. Hidden from screen readers, which read the cells. */
 export function RowBackground({
   row,
   styles,
   backdrop,
   hasHolidayPills,
   selectedRange,
-  getBandName,
-  getHolidayName,
+  labels,
 }: RowBackgroundProps): ReactElement {
   const { names, pills } = positionRowLabels(row, hasHolidayPills);
   const fadedSpans = findColumnSpans(row, (cell) => !cell.isInMonth);
@@ -36,6 +33,9 @@ export function RowBackground({
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Text allowFontScaling={false} style={styles.weekNumber}>
+        {row.weekNumber}
+      </Text>
       {row.bands.map((band, index) => (
         <View
           key={index}
@@ -64,7 +64,7 @@ export function RowBackground({
             getSpanPosition(name),
           ]}
         >
-          {getBandName(name.parent, name.columnCount)}
+          {labels.getBandName(name.parent, name.columnCount)}
         </Text>
       ))}
       {pills.map((pill, index) => (
@@ -74,7 +74,7 @@ export function RowBackground({
           allowFontScaling={false}
           style={[styles.pill, getSpanPosition(pill)]}
         >
-          {getHolidayName(pill.holiday)}
+          {labels.getHolidayName(pill.holiday)}
         </Text>
       ))}
       {selectedSpans.map((span, index) => (

@@ -10,6 +10,7 @@ export const MAX_GRID_FONT_SCALE = 1.15;
 const BAND_GAP = 1.5;
 const NUMBER_SIZE = 26;
 const PILL_HEIGHT = 15;
+const WEEK_NUMBER_WIDTH = 20;
 
 type Percentage = `${number}%`;
 
@@ -22,8 +23,8 @@ export function getSpanPosition(span: ColumnSpan): { left: Percentage; right: Pe
 export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }) =>
   StyleSheet.create({
     rows: { gap: 4 },
-    row: { flex: 1, flexDirection: 'row' },
-    header: { flexDirection: 'row', paddingLeft: 20, paddingBottom: 6 },
+    row: { flex: 1, flexDirection: 'row', marginLeft: WEEK_NUMBER_WIDTH },
+    header: { flexDirection: 'row', paddingLeft: WEEK_NUMBER_WIDTH, paddingBottom: 6 },
     weekday: {
       flex: 1,
       textAlign: 'center',
@@ -32,7 +33,9 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
       color: colors.textMuted,
     },
     weekNumber: {
-      width: 20,
+      position: 'absolute',
+      left: -WEEK_NUMBER_WIDTH,
+      width: WEEK_NUMBER_WIDTH,
       paddingTop: 9,
       paddingRight: 6,
       textAlign: 'center',
@@ -40,7 +43,6 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
       fontSize: 10.5,
       color: colors.textMuted,
     },
-    days: { flex: 1, flexDirection: 'row' },
     band: { position: 'absolute', top: 0, bottom: 0, borderRadius: 3 },
     A: { backgroundColor: colors.parentA },
     B: { backgroundColor: colors.parentB },
@@ -102,8 +104,8 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
       color: LIGHT_COLORS.surface,
     },
     numberTodayUnassigned: { backgroundColor: colors.text, color: colors.textInverse },
-    marks: { flexDirection: 'row', alignItems: 'center', height: 8, gap: 2 },
-    noteMark: { width: 10, height: 3, borderRadius: 2 },
+    marks: { flexDirection: 'row', gap: 2 },
+    noteMark: { width: 10, height: 3, marginTop: 2.5, borderRadius: 2 },
     deviationMark: { position: 'absolute', top: 6, right: 5, width: 7, height: 7, borderRadius: 4 },
     visitMark: {
       width: 16,
