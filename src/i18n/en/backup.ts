@@ -23,7 +23,7 @@ export const backup = {
   restore: {
     title: 'Restore',
     action: 'Restore from a backup',
-    actionHint: 'Replace what is on this phone',
+    actionHint: 'Replaces the data in this app',
     introMessage:
       'Choose a backup file made by this app. You will see what it holds before anything changes.',
     choose: 'Choose backup file',
@@ -34,7 +34,7 @@ export const backup = {
     undoHint: 'A copy of this is kept on the phone, so you can undo the restore.',
     start: 'Restore this backup',
     busy: 'Restoring…',
-    confirmTitle: 'Replace what is on this phone?',
+    confirmTitle: 'Replace the data in this app?',
     confirmMessage:
       'The plans, {{deviations}} and {{notes}} on this phone are replaced by the backup. You can undo this afterwards.',
     confirm: 'Replace',
@@ -88,7 +88,7 @@ export const backup = {
     busy: 'Bringing back…',
     confirmTitle: 'Bring back the earlier data?',
     confirmMessage:
-      'The phone goes back to how it was on {{date}}, except that notes you have deleted stay deleted. What is on the phone now is kept as a copy.',
+      'The app goes back to how it was on {{date}}, except that notes you have deleted stay deleted. What it holds now is kept as a copy.',
     done: 'The earlier data is back. What it replaced is kept below.',
     delete: 'Delete this copy',
     deleteTitle: 'Delete this copy?',

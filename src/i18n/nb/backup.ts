@@ -8,7 +8,7 @@ export const backup: typeof english = {
     label: 'Siste sikkerhetskopi laget',
     never: 'Ingen sikkerhetskopi ennå',
     neverMessage:
-      'Alt du har ført, finnes bare på denne telefonen. Med en sikkerhetskopi har du det selv om du mister den.',
+      'Alt du har ført, finnes bare på denne telefonen. Med en sikkerhetskopi har du det selv om telefonen blir borte.',
     changed: 'Du har gjort endringer siden da.',
     checkHint: 'Appen ser ikke om du lagret filen, så sjekk at du finner den.',
     unchanged: 'Ingenting er endret siden da.',
@@ -26,7 +26,7 @@ export const backup: typeof english = {
   restore: {
     title: 'Gjenopprett',
     action: 'Gjenopprett fra sikkerhetskopi',
-    actionHint: 'Erstatt dataene på telefonen',
+    actionHint: 'Erstatter dataene i appen',
     introMessage:
       'Velg en sikkerhetskopi fra denne appen. Du får se hva den inneholder, før noe endres.',
     choose: 'Velg sikkerhetskopi',
@@ -37,7 +37,7 @@ export const backup: typeof english = {
     undoHint: 'En kopi av dette beholdes på telefonen, så du kan angre.',
     start: 'Gjenopprett denne',
     busy: 'Gjenoppretter …',
-    confirmTitle: 'Erstatte det som ligger på telefonen?',
+    confirmTitle: 'Erstatte dataene i appen?',
     confirmMessage:
       'Planene, {{deviations}} og {{notes}} på telefonen erstattes av sikkerhetskopien. Du kan angre etterpå.',
     confirm: 'Erstatt',
@@ -93,7 +93,7 @@ export const backup: typeof english = {
     busy: 'Henter tilbake …',
     confirmTitle: 'Hente tilbake de tidligere dataene?',
     confirmMessage:
-      'Telefonen blir slik den var {{date}}, men notater du har slettet, forblir slettet. Det som ligger på telefonen nå, beholdes som en kopi.',
+      'Appen blir slik den var {{date}}, men notater du har slettet, forblir slettet. Det som ligger der nå, beholdes som en kopi.',
     done: 'De tidligere dataene er tilbake. Det de erstattet, ligger nedenfor.',
     delete: 'Slett denne kopien',
     deleteTitle: 'Slette denne kopien?',
@@ -105,7 +105,7 @@ export const backup: typeof english = {
     busy: 'Sletter …',
     confirmTitle: 'Slette alle data?',
     confirmMessage:
-      'Begge foreldrene, alle barn og planer, {{deviations}} og {{notes}} slettes fra telefonen, sammen med kopiene for angring. Dette kan ikke angres. Filer du har lagret andre steder, påvirkes ikke.',
+      'Begge foreldrene, alle barn og planer, {{deviations}} og {{notes}} slettes fra telefonen, sammen med kopiene fra før en gjenoppretting. Dette kan ikke angres. Filer du har lagret andre steder, påvirkes ikke.',
     confirm: 'Slett alt',
     failed: 'Kunne ikke slette de lagrede filene. Dataene er her fortsatt. Prøv igjen.',
   },
