@@ -30,6 +30,11 @@ test('month view with visits, during a visit', async ({ app }) => {
   await app.capture('calendar-visits', { isFullHeight: true });
 });
 
+test('today card before a visit', async ({ app }) => {
+  await app.launch('texas', { now: '2027-05-13T12:00' });
+  await app.capture('calendar-before-visit');
+});
+
 test('month view of a large family', async ({ app }) => {
   await app.launch('full', { now: '2027-03-11T12:00' });
   await app.capture('calendar-full', { isFullHeight: true });

@@ -42,6 +42,7 @@ export const calendar = {
     noPlan: 'No plan for this date',
     handover: 'Handover',
     handoverParents: 'From {{from}} to {{to}}',
+    usualTime: 'Usually at {{time}}',
     visit: 'Daytime visit',
     daytimeHoliday: 'Daytime holiday',
     notes: 'Notes',

@@ -21,7 +21,7 @@ test('names the holiday as the source of a holiday', async () => {
 test('shows the handover with its time', async () => {
   await openDay('typical', 'Friday 12 March');
   expect(screen.getByText('From Sam to Alex')).toBeOnTheScreen();
-  expect(screen.getByText('16:00')).toBeOnTheScreen();
+  expect(screen.getByText('Usually at 16:00')).toBeOnTheScreen();
 });
 
 test('shows the actual stay with its dates, reason and comment', async () => {

@@ -29,7 +29,12 @@ export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null 
             from: shortNames[getOtherParent(day.effectiveParent)],
             to: shortNames[day.effectiveParent],
           })}
-          value={day.handoverTime === null ? undefined : formatTime(day.handoverTime)}
+          // The time is the rotation's: a deviation records none of its own.
+          subtitle={
+            day.handoverTime === null
+              ? undefined
+              : t('calendar.day.usualTime', { time: formatTime(day.handoverTime) })
+          }
         />
       )}
       {day.daytimeHolidays.map((holiday, index) => (

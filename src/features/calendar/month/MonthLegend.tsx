@@ -25,7 +25,7 @@ function ParentTotal({ slot, nightCount }: { slot: ParentSlot; nightCount: numbe
   const { t } = useLocalization();
   const names = abbreviateNames(useParentLabels().names, MAX_NAME_LENGTH);
   return (
-    <Row flex={1} flexDirection={slot === 'A' ? 'row' : 'row-reverse'}>
+    <Row flexShrink={1} flexDirection={slot === 'A' ? 'row' : 'row-reverse'}>
       <Box
         testID={`legend-${slot}`}
         width={14}
@@ -61,7 +61,7 @@ export function MonthLegend({ child, month }: { child: Child; month: YearMonth }
         aria-label={describeParentNights(localization, names, counts)}
         gap="s"
       >
-        <Row alignItems="flex-start">
+        <Row justifyContent="space-between" gap="m">
           {PARENT_SLOTS.map((slot) => (
             <ParentTotal key={slot} slot={slot} nightCount={counts[slot]} />
           ))}
