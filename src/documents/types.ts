@@ -1,14 +1,13 @@
 import type { Timestamp } from '../domain/dates/types';
 import type { Child, Parents } from '../domain/family/types';
-import type { StoredDeviation } from '../domain/schedule/storedTypes';
-import type { Plan } from '../domain/schedule/types';
+import type { StoredDeviation, StoredPlan } from '../domain/schedule/storedTypes';
 import type { Localization } from '../i18n/createLocalization';
 
 /** The input of every document builder. It holds no notes: only the report receives those. */
 export type DocumentSource = {
   child: Pick<Child, 'id' | 'name'>;
   parents: Parents;
-  plan: Plan;
+  plan: StoredPlan;
   /** All deviations of `child`, also those outside the exported range. */
   deviations: StoredDeviation[];
   localization: Localization;

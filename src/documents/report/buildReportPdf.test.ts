@@ -67,6 +67,15 @@ test('says beside the heading that the totals include future nights', () => {
   expect(getPrintedText(html)).toContain('1 Jan – 31 Dec 2027 Includes future nights');
 });
 
+test.each([
+  ['2026-12-25', ['Includes 10 nights before 4 January 2027']],
+  ['2027-01-04', null],
+])('for a period from %s, names the nights before the plan began', (startDate, expectedMatch) => {
+  const html = buildHtml({ range: { startDate, endDate: '2027-02-28' } });
+
+  expect(html.match(/Includes \d+ nights? before [\w ]+/g)).toEqual(expectedMatch);
+});
+
 test('lists deviations oldest first, with the days that count inside the period', () => {
   expect(listTableRows(buildHtml()).slice(5)).toEqual([
     ['5–6 Jan 2027', 'Alex', 'Sam', '2', 'Missed', '5 Jan 2027, 09:00', '–'],

@@ -1,5 +1,7 @@
+import { getTimestampDate } from '../../domain/dates/timestamp';
 import { PARENT_SLOTS, type ParentSlot } from '../../domain/family/parentSlot';
 import type { ResolvedDay } from '../../domain/schedule/types';
+import { countAssumedNights } from '../../domain/totals/countAssumedNights';
 import { countDeviationDays } from '../../domain/totals/countDeviationDays';
 import { countNights } from '../../domain/totals/countNights';
 import { getPercentages } from '../../domain/totals/getPercentages';
@@ -21,6 +23,7 @@ const PARAGRAPH_GAP = 10;
 
 const PARAGRAPH_STYLES = {
   net: { fontSize: 13, lineHeight: 18 },
+  notice: { fontSize: 12, lineHeight: 16 },
   remark: { fontSize: 10, lineHeight: 14 },
 };
 
@@ -91,11 +94,21 @@ function describeNetDifference(
   return t('documents.report.net', { name, count: Math.abs(net) });
 }
 
+function listBeforePlanNotices(days: ResolvedDay[], source: DocumentSource): Block[] {
+  const { t, formatDate } = source.localization;
+  const today = getTimestampDate(source.createdAt);
+  const { beforePlanCount: count, planStartDate } = countAssumedNights(source.plan, days, today);
+  if (count === 0) return [];
+  const date = formatDate(planStartDate, 'date');
+  return [createParagraph(t('statistics.beforePlan', { count, date }), 'notice')];
+}
+
 /** Each parent's totals for `days`, and how they are counted. */
 export function createReportSummary(days: ResolvedDay[], source: DocumentSource): Section {
   return createSection([
     createCards(days, source),
     createParagraph(describeNetDifference(days, source), 'net'),
+    ...listBeforePlanNotices(days, source),
     createParagraph(source.localization.t('documents.report.method'), 'remark'),
   ]);
 }
