@@ -39,8 +39,7 @@ export const rotation = {
   grid: {
     title: 'Nights',
     hint: 'Tap a night to give it to the other parent.',
-    footnote:
-      'A night goes to the parent where the child sleeps. Friday to Sunday evening is two nights: Friday and Saturday.',
+    footnote: 'A night counts where the child sleeps, so Friday to Sunday evening is two nights.',
     evenWeek: 'Even weeks',
     oddWeek: 'Odd weeks',
     weekNumbers: 'Weeks {{weeks}} …',

@@ -41,8 +41,7 @@ export const rotation: typeof english = {
   grid: {
     title: 'Netter',
     hint: 'Trykk på en natt for å gi den til den andre forelderen.',
-    footnote:
-      'Natten hører til den barnet sover hos. Fredag til søndag kveld er to netter: fredag og lørdag.',
+    footnote: 'Natten teller der barnet sover, så fredag til søndag kveld er to netter.',
     evenWeek: 'Partallsuker',
     oddWeek: 'Oddetallsuker',
     weekNumbers: 'Uke {{weeks}} …',

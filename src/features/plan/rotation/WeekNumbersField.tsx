@@ -4,6 +4,7 @@ import { findNextWeek53 } from '../../../domain/rotation/findNextWeek53';
 import { toggleWeekNumbers } from '../../../domain/rotation/toggleWeekNumbers';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { ListCard } from '../../../ui/ListCard';
+import { Section } from '../../../ui/Section';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import type { DraftProps } from './draftProps';
 
@@ -23,13 +24,14 @@ export function WeekNumbersField({
       : t('rotation.weekNumbers.offHint');
 
   return (
-    <ListCard>
-      <SwitchRow
-        label={t('rotation.weekNumbers.label')}
-        hint={hint}
-        value={cycle.type === 'week_parity'}
-        onChange={() => onChange(toggleWeekNumbers(draft, date))}
-      />
-    </ListCard>
+    <Section footnote={hint}>
+      <ListCard>
+        <SwitchRow
+          label={t('rotation.weekNumbers.label')}
+          value={cycle.type === 'week_parity'}
+          onChange={() => onChange(toggleWeekNumbers(draft, date))}
+        />
+      </ListCard>
+    </Section>
   );
 }
