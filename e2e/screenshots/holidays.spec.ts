@@ -65,11 +65,15 @@ test('ready-made holidays', async ({ app, t }) => {
   await app.capture('holiday-delete');
 });
 
-test('holiday on a weekday of a month', async ({ app, t }) => {
+test('holidays of a Texas order', async ({ app, t }) => {
   await app.launch('texas');
   await openHolidays(app, t);
   await app.capture('holidays-texas', FULL_HEIGHT);
+});
 
+test('holiday on a weekday of a month', async ({ app, t }) => {
+  await app.launch('minimal');
+  await openHolidays(app, t);
   await app.pressButton(t('holidays.list.add'));
   await pressRow(app, t('holidays.presets.presidentsDay'));
   await app.capture('holiday-form-long-weekend', FULL_HEIGHT);
@@ -88,6 +92,30 @@ test('own holiday', async ({ app, t }) => {
 
   await pressRow(app, t('holidays.form.dateType'));
   await app.capture('holiday-form-date-types');
+});
+
+test('holiday for one year', async ({ app, t }) => {
+  await app.launch('minimal');
+  await openHolidays(app, t);
+  await app.pressButton(t('holidays.list.add'));
+  await pressRow(app, t('holidays.add.oneYear', { year: 2027 }));
+  await app.capture('holiday-year-own');
+});
+
+test('a later version', async ({ app, t }) => {
+  const split = { type: 'fixed_date', monthDay: '02-26' } as const;
+  const rules = [
+    createWeekRule(9, 9, 'B', { lastYear: 2027 }),
+    createWeekRule(8, 8, 'alternate_even_A', { firstYear: 2028, split }),
+  ];
+  await app.launch(createScenario({ holidays: [createHoliday('winter', rules)] }));
+  await openHolidays(app, t);
+  await pressRow(app, t('common.holidayKinds.winter'));
+  await app.pressButton(new RegExp(t('common.week', { week: 8 })));
+  await app.capture('holiday-form-unsplit-year', FULL_HEIGHT);
+
+  await app.pressButton(t('holidays.form.remove'));
+  await app.capture('holiday-remove-version');
 });
 
 test('Easter', async ({ app, page, t }) => {

@@ -104,11 +104,11 @@ export const texas = createScenario({
     createCustomHoliday('Spring break', [
       createHolidayRule(createNthWeekday(2, MONDAY, 3, [-3, 5]), 'alternate_even_B'),
     ]),
-    createMondayHoliday('Martin Luther King Jr. Day', 3, 1),
-    createMondayHoliday('Presidents’ Day', 3, 2),
-    createMondayHoliday('Memorial Day', LAST, 5),
-    createMondayHoliday('Labor Day', 1, 9),
-    createMondayHoliday('Columbus Day', 2, 10),
+    createMondayHoliday('Martin Luther King Day weekend', 3, 1),
+    createMondayHoliday('Presidents’ Day weekend', 3, 2),
+    createMondayHoliday('Memorial Day weekend', LAST, 5),
+    createMondayHoliday('Labor Day weekend', 1, 9),
+    createMondayHoliday('Columbus Day weekend', 2, 10),
     createHoliday('christmas', [
       createHolidayRule(createFixedDates('12-18', '01-02'), 'alternate_even_B', {
         split: { type: 'fixed_date', monthDay: '12-28' },

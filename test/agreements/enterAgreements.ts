@@ -24,14 +24,6 @@ import {
 
 const usPickers = createLocalizedPickerSteps('en-US');
 
-async function addParentDayWeekend(title: string, friday: string, saturday: string) {
-  await pressButton('Add a holiday or special day');
-  await pressRow(title);
-  await setSwitch('Daytime only', false);
-  await usPickers.pickNightRange('Nights in 2027', friday, saturday);
-  await pressButton('Save');
-}
-
 export async function enterNorwegianAgreement() {
   const app = await renderApp({ locale: 'en-GB' });
   await enterFamily();
@@ -92,13 +84,13 @@ export async function enterTexasAgreement() {
 
   await addHoliday('Thanksgiving', { parent: 'Sam' });
   await addHoliday('Spring break', { parent: 'Alex' });
-  await addParentDayWeekend('Mother’s Day', '2027-05-07', '2027-05-08');
-  await addParentDayWeekend('Father’s Day', '2027-06-18', '2027-06-19');
-  await addHoliday('Martin Luther King Jr. Day');
-  await addHoliday('Presidents’ Day');
-  await addHoliday('Memorial Day');
-  await addHoliday('Labor Day');
-  await addHoliday('Columbus Day');
+  await addHoliday('Mother’s Day weekend', { parent: 'Alex' });
+  await addHoliday('Father’s Day weekend', { parent: 'Sam' });
+  await addHoliday('Martin Luther King Day weekend');
+  await addHoliday('Presidents’ Day weekend');
+  await addHoliday('Memorial Day weekend');
+  await addHoliday('Labor Day weekend');
+  await addHoliday('Columbus Day weekend');
   return app;
 }
 

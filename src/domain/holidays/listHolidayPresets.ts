@@ -1,4 +1,5 @@
-import { MONDAY, THURSDAY } from '../dates/weeks';
+import { MONDAY, SUNDAY, THURSDAY } from '../dates/weeks';
+import type { ParentSlot } from '../family/parentSlot';
 import type { HolidayTerms } from '../plan/holidayRuleEdits';
 import type { HolidayDateRule } from '../schedule/types';
 import {
@@ -14,6 +15,8 @@ export type HolidayPresetId =
   | 'newYear'
   | 'mothersDay'
   | 'fathersDay'
+  | 'mothersDayWeekend'
+  | 'fathersDayWeekend'
   | 'thanksgiving'
   | 'springBreak'
   | 'independenceDay'
@@ -48,8 +51,17 @@ function createLongWeekendTerms(ordinal: number, month: number): HolidayTerms {
   return { ...createTerms(dateRule), assignment: 'previous_night' };
 }
 
-function createParentDayTerms(dateRule: HolidayDateRule, assignment: 'A' | 'B'): HolidayTerms {
+function createParentDayTerms(dateRule: HolidayDateRule, assignment: ParentSlot): HolidayTerms {
   return { dateRule, assignment, split: null, visitTimes: DEFAULT_VISIT_TIMES };
+}
+
+/** The Friday and Saturday night before the `ordinal` Sunday of `month`. */
+function createParentWeekendTerms(
+  ordinal: number,
+  month: number,
+  assignment: ParentSlot,
+): HolidayTerms {
+  return { ...createTerms(createNthWeekdayRule(ordinal, SUNDAY, month, [-2, -1])), assignment };
 }
 
 function getThanksgivingRule(regionCode: string): HolidayDateRule {
@@ -73,6 +85,8 @@ export function listHolidayPresets(regionCode: string | null): HolidayPreset[] {
     createPreset('newYear', createTerms(createFixedDatesRule('12-31'))),
     createPreset('mothersDay', createParentDayTerms(getMothersDayRule(region), 'A')),
     createPreset('fathersDay', createParentDayTerms(getFathersDayRule(region), 'B')),
+    createPreset('mothersDayWeekend', createParentWeekendTerms(2, 5, 'A'), ['US', 'CA']),
+    createPreset('fathersDayWeekend', createParentWeekendTerms(3, 6, 'B'), ['US', 'CA']),
     createPreset('constitutionDay', createTerms(createFixedDatesRule('05-17')), ['NO']),
     createPreset('ascension', createTerms(ASCENSION_RULE), ASCENSION_AND_WHITSUN_REGIONS),
     createPreset('whitsun', createTerms(createEasterRule([47, 49])), ASCENSION_AND_WHITSUN_REGIONS),

@@ -25,6 +25,7 @@ const FATHERS_DAY_RULES: RegionalRule[] = [
   { regionCodes: ['AU', 'NZ'], dateRule: createNthWeekdayRule(1, SUNDAY, 9) },
   { regionCodes: ['CH', 'LT'], dateRule: createNthWeekdayRule(1, SUNDAY, 6) },
   { regionCodes: ['AT', 'BE'], dateRule: createNthWeekdayRule(2, SUNDAY, 6) },
+  { regionCodes: ['BR'], dateRule: createNthWeekdayRule(2, SUNDAY, 8) },
   { regionCodes: ['ES', 'IT', 'PT'], dateRule: createFixedDatesRule('03-19') },
   { regionCodes: ['DK'], dateRule: createFixedDatesRule('06-05') },
   { regionCodes: ['PL'], dateRule: createFixedDatesRule('06-23') },

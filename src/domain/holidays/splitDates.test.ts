@@ -1,4 +1,6 @@
-import { findSplitDate, getMiddleDate } from './splitDates';
+import { createWeeksRule } from './dateRules';
+import { createTerms } from './defaultTerms';
+import { findSplitDate, getMiddleDate, listUnsplitYears } from './splitDates';
 
 const christmas = { startDate: '2027-12-20', endDate: '2028-01-03' };
 
@@ -11,4 +13,11 @@ test.each([
   ['01-02', '2028-01-02'],
 ])('finds %s on %s in a range across New Year', (monthDay, expectedDate) => {
   expect(findSplitDate(christmas, monthDay)).toBe(expectedDate);
+});
+
+test('lists the years in which the weeks have moved off the split date', () => {
+  // Week 8 starts on 22, 21, 19 and 18 February.
+  const split = { type: 'fixed_date', monthDay: '02-26' };
+  const terms = { ...createTerms(createWeeksRule(8, 8)), split };
+  expect(listUnsplitYears(terms, [2027, 2028, 2029, 2030])).toEqual([2029, 2030]);
 });

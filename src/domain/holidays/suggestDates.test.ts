@@ -44,3 +44,29 @@ test('suggests the parent who was not first the year before', () => {
   const holiday = createHoliday('summer', [], [period]);
   expect(suggestFirstPeriod(holiday, 2028, TODAY).firstParent).toBe('B');
 });
+
+describe('after a Christmas 2027 that A starts', () => {
+  const christmas = createHoliday(
+    'christmas',
+    [],
+    [{ ...period, startDate: '2027-12-22', endDate: '2028-01-02', splitDate: '2027-12-28' }],
+  );
+
+  test('suggests the same dates and split for 2028, with B first', () => {
+    expect(suggestFirstPeriod(christmas, 2028, TODAY)).toEqual({
+      year: 2028,
+      startDate: '2028-12-22',
+      endDate: '2029-01-02',
+      firstParent: 'B',
+      splitDate: '2028-12-28',
+    });
+  });
+
+  test('suggests a rule that continues the alternation', () => {
+    expect(suggestTerms(christmas, 2027, TODAY)).toMatchObject({
+      dateRule: { startMonthDay: '12-22', endMonthDay: '01-02' },
+      assignment: 'alternate_even_B',
+      split: { monthDay: '12-28' },
+    });
+  });
+});

@@ -1,6 +1,6 @@
 import { createCustomHoliday, createHoliday } from '../../../preview/scenarios/builders';
 import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
-import { addCustomHoliday, deleteCustomHoliday, reorderHolidays } from './holidayListEdits';
+import { deleteCustomHoliday, reorderHolidays, saveCustomHoliday } from './holidayListEdits';
 
 const plan = createHolidayPlan([
   createCustomHoliday('Birthday', []),
@@ -13,8 +13,17 @@ function listIds({ holidays }) {
 }
 
 test('adds a custom holiday after the custom ones and above the built-in ones', () => {
-  const updated = addCustomHoliday(plan, 'eid', 'Eid');
+  const updated = saveCustomHoliday(plan, { ...createCustomHoliday('', []), id: 'eid' }, 'Eid');
   expect(listIds(updated)).toEqual(['Birthday', 'eid', 'christmas', 'summer']);
+});
+
+test('renames a custom holiday that the plan has', () => {
+  const { holidays } = saveCustomHoliday(plan, plan.holidays[0], 'Party');
+  expect(holidays.map(({ name }) => name)).toEqual(['Party', null, null]);
+});
+
+test('does not name a built-in holiday', () => {
+  expect(saveCustomHoliday(plan, plan.holidays[1], 'Christmas')).toBe(plan);
 });
 
 test('deletes a custom holiday', () => {

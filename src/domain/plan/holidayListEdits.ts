@@ -19,11 +19,22 @@ export function updateHoliday(
   return { ...plan, holidays: plan.holidays.map((row) => (row === current ? updated : row)) };
 }
 
-/** Adds a holiday with no rule and no period above the built-in ones. */
-export function addCustomHoliday(plan: StoredPlan, holidayId: string, name: string): StoredPlan {
+/**
+ * Renames a custom `holiday`, or adds it above the built-in ones when `plan` lacks it. A built-in
+ * holiday has no stored name and is left as it is.
+ */
+export function saveCustomHoliday(
+  plan: StoredPlan,
+  holiday: StoredHoliday,
+  name: string,
+): StoredPlan {
+  if (holiday.kind !== 'custom') return plan;
+  if (plan.holidays.some(({ id }) => id === holiday.id)) {
+    return updateHoliday(plan, holiday.id, { name });
+  }
   const holidays = [...plan.holidays];
   const insertIndex = holidays.findIndex(({ kind }) => kind !== 'custom');
-  holidays.splice(insertIndex, 0, { id: holidayId, kind: 'custom', name, rules: [], periods: [] });
+  holidays.splice(insertIndex, 0, { ...holiday, name });
   return { ...plan, holidays };
 }
 

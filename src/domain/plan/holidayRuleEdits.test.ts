@@ -128,6 +128,27 @@ describe('removeHolidayRule', () => {
     const removal = { holidayId: 'winter', ruleId: plan.holidays[0].rules[0].id, appliesFrom };
     expect(listVersions(removeHolidayRule(plan, removal, context))).toEqual(expectedVersions);
   });
+
+  test.each([
+    ['extends the previous version over a deleted one', 2027, 2028, [[null, null, 'A']]],
+    ['does not extend a version across years without a rule', 2025, 2028, [[null, 2025, 'A']]],
+    [
+      'does not extend the previous version when the rule only ends',
+      2027,
+      2030,
+      [
+        [null, 2027, 'A'],
+        [2028, 2029, 'B'],
+      ],
+    ],
+  ])('%s', (_description, lastYear, appliesFrom, expectedVersions) => {
+    const plan = createPlanWith([
+      createWeekRule(8, 8, 'A', { lastYear }),
+      createWeekRule(8, 8, 'B', { firstYear: 2028 }),
+    ]);
+    const removal = { holidayId: 'winter', ruleId: plan.holidays[0].rules[1].id, appliesFrom };
+    expect(listVersions(removeHolidayRule(plan, removal, context))).toEqual(expectedVersions);
+  });
 });
 
 describe('switchHolidayOff', () => {

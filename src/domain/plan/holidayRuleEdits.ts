@@ -20,6 +20,8 @@ export type HolidayRuleEdit = {
   appliesFrom: number | null;
 };
 
+type HolidayRuleRemoval = { holidayId: string; ruleId: string; appliesFrom: number | null };
+
 export function getHolidayTerms(rule: HolidayRule): HolidayTerms {
   const { dateRule, assignment, split, visitTimes } = rule;
   return { dateRule, assignment, split, visitTimes };
@@ -84,14 +86,37 @@ export function applyHolidayRuleEdit(
   return updateHoliday(plan, holidayId, { rules });
 }
 
-/** Ends the rule before `appliesFrom`, or deletes it when none of its years would remain. */
+/**
+ * The previous version of a rule that the removal deletes whole, or null. An edit stores a new
+ * version directly after the row that it ends.
+ */
+export function findResumedRule(
+  holiday: StoredHoliday,
+  removed: StoredHolidayRule,
+  appliesFrom: number | null,
+): StoredHolidayRule | null {
+  const { firstYear } = removed;
+  if (firstYear === null || (appliesFrom ?? firstYear) > firstYear) return null;
+  const previous = holiday.rules[holiday.rules.indexOf(removed) - 1];
+  return previous?.lastYear === firstYear - 1 ? previous : null;
+}
+
+/**
+ * Ends the rule before `appliesFrom`. When none of its years would remain, deletes it and extends
+ * its previous version over them.
+ */
 export function removeHolidayRule(
   plan: StoredPlan,
-  { holidayId, ruleId, appliesFrom }: Omit<HolidayRuleEdit, 'terms'>,
+  removal: HolidayRuleRemoval,
   context: WriteContext,
 ): StoredPlan {
-  const rules = getHoliday(plan, holidayId).rules.flatMap((rule) =>
-    rule.id === ruleId ? keepYearsBefore(rule, appliesFrom, context) : [rule],
-  );
-  return updateHoliday(plan, holidayId, { rules });
+  const holiday = getHoliday(plan, removal.holidayId);
+  const removed = getRule(holiday, removal.ruleId);
+  const resumed = findResumedRule(holiday, removed, removal.appliesFrom);
+  const rules = holiday.rules.flatMap((rule) => {
+    if (rule === removed) return keepYearsBefore(rule, removal.appliesFrom, context);
+    if (rule !== resumed) return [rule];
+    return [updateStored(rule, { ...rule, lastYear: removed.lastYear }, context)];
+  });
+  return updateHoliday(plan, holiday.id, { rules });
 }

@@ -56,12 +56,14 @@ describe('the year form', () => {
 
   test('rejects nights that a period of another year has', () => {
     const draft = { period: { ...period, year: 2027, startDate: '2027-01-03' }, weeks: null };
-    expect(listCodes(schema, { drafts: [draft] })).toEqual(['periodOverlap']);
+    expect(listCodes(schema, { name: 'Winter break', drafts: [draft] })).toEqual(['periodOverlap']);
   });
 
   test('rejects week 53 in a year that lacks it', () => {
     const range = { startDate: '2027-12-27', endDate: '2028-01-02' };
     const draft = { period: { ...period, ...range, year: 2027 }, weeks: createWeeksRule(53, 53) };
-    expect(listCodes(schema, { drafts: [draft] })).toEqual(['periodOutsideYear']);
+    expect(listCodes(schema, { name: 'Winter break', drafts: [draft] })).toEqual([
+      'periodOutsideYear',
+    ]);
   });
 });

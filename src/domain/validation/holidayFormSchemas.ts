@@ -1,10 +1,10 @@
 import { type, type Type } from 'arktype';
 import { listYears } from '../dates/listYears';
 import type { WeeksRule } from '../holidays/dateRules';
+import { listUnsplitYears } from '../holidays/splitDates';
 import type { HolidayTerms } from '../plan/holidayRuleEdits';
 import { getFirstYearBounds } from '../plan/holidayRuleYears';
 import { getDateRuleRange } from '../schedule/getDateRuleRange';
-import { listSplitDays } from '../schedule/splitNights';
 import type { Holiday, HolidayPeriod, HolidayRule } from '../schedule/types';
 import { nameSchema } from './fieldSchemas';
 import { holidayPeriodSchema } from './holidayPeriodSchema';
@@ -28,15 +28,11 @@ export type HolidayRuleValues = {
 /** While `weeks` is set, the period's dates are entered as weeks and derive from it. */
 export type PeriodDraft = { period: HolidayPeriod; weeks: WeeksRule | null };
 
-export type HolidayYearValues = { drafts: PeriodDraft[] };
+export type HolidayYearValues = { name: string; drafts: PeriodDraft[] };
 
 /** False for a split date that falls on no night after the first in any year. */
-function hasUsableSplit({ dateRule, split }: HolidayTerms): boolean {
-  if (split?.type !== 'fixed_date') return true;
-  return SAMPLE_YEARS.some((year) => {
-    const range = getDateRuleRange(dateRule, year);
-    return range && listSplitDays(range, split).some((splitDay) => splitDay > range.startDay);
-  });
+function hasUsableSplit(terms: HolidayTerms): boolean {
+  return listUnsplitYears(terms, SAMPLE_YEARS).length < SAMPLE_YEARS.length;
 }
 
 export function createHolidayRuleFormSchema(
@@ -72,7 +68,7 @@ export function createHolidayYearFormSchema(
       rejectValue(traversal, 'periodOutsideYear', 'startWeek'),
   );
   const draftSchema = type({ period: holidayPeriodSchema, weeks: weeksSchema.or('null') });
-  return type({ drafts: draftSchema.array() }).narrow(({ drafts }, traversal) =>
+  return type({ name: nameSchema, drafts: draftSchema.array() }).narrow(({ drafts }, traversal) =>
     drafts.every(({ period }, index) => {
       const earlierPeriods = drafts.slice(0, index).map((draft) => draft.period);
       const code = findPeriodViolation(holiday.kind, period, [

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { HeaderButton } from '../../../components/HeaderButton';
@@ -73,6 +74,12 @@ export function AddHolidayScreen({ route }: StaticScreenProps<{ year: number }>)
           title={t('holidays.add.own')}
           subtitle={t('holidays.add.ownDescription')}
           onPress={() => openForm({ year })}
+        />
+        <ListRow
+          leading={<IconTile icon={CalendarDays} />}
+          title={t('holidays.add.oneYear', { year })}
+          subtitle={t('holidays.add.oneYearDescription')}
+          onPress={() => navigation.dispatch(StackActions.replace('HolidayYearForm', { year }))}
         />
       </ListCard>
       <Section title={t('holidays.add.suggested')}>

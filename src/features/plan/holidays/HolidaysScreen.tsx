@@ -36,6 +36,8 @@ export function HolidaysScreen(): ReactElement {
 
   return (
     <StackScreen
+      // An added holiday is near the top of the list, and a new key scrolls back there.
+      key={plan.holidays.length}
       title={t('holidays.title')}
       headerRight={
         <IconButton icon={Plus} label={t('holidays.add.title')} onPress={openAddHoliday} />

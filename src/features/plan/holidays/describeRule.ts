@@ -95,6 +95,15 @@ export function describeSharing(
   );
 }
 
+/** "Week 9: Always Sam". */
+export function describeRule(
+  terms: HolidayTerms,
+  names: Record<ParentSlot, string>,
+  localization: Localization,
+): string {
+  return `${describeDateRule(terms.dateRule, localization)}: ${describeSharing(terms, names, localization)}`;
+}
+
 /** Undefined for a rule that has neither a first nor a last year. */
 export function describeYears(
   { firstYear, lastYear }: HolidayRule,

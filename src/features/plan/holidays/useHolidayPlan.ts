@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { usePlanWrite } from '../../../components/usePlanWrite';
 import { getHoliday } from '../../../domain/plan/holidayListEdits';
 import type { StoredHoliday, StoredPlan } from '../../../domain/schedule/storedTypes';
+import { useServices } from '../../../services';
 import { usePlan } from '../../../state/useFamily';
 import { useRequiredChild } from '../../../state/useSelectedChild';
 
@@ -17,4 +18,18 @@ export function useHolidayPlan(): HolidayPlan {
 export function useHoliday(plan: StoredPlan, holidayId: string): StoredHoliday {
   const [initialHoliday] = useState(() => getHoliday(plan, holidayId));
   return plan.holidays.find(({ id }) => id === holidayId) ?? initialHoliday;
+}
+
+/** The holiday as it was when a form opened. Without `holidayId`, a custom one that is not stored yet. */
+export function useFormHoliday(
+  plan: StoredPlan,
+  { holidayId, name = '' }: { holidayId?: string; name?: string },
+): StoredHoliday {
+  const { createId } = useServices();
+  const [holiday] = useState<StoredHoliday>(() =>
+    holidayId
+      ? getHoliday(plan, holidayId)
+      : { id: createId(), kind: 'custom', name, rules: [], periods: [] },
+  );
+  return holiday;
 }

@@ -25,6 +25,8 @@ const PRESET_ICONS: Record<HolidayPresetId, IconGlyph> = {
   newYear: PartyPopper,
   mothersDay: Heart,
   fathersDay: Heart,
+  mothersDayWeekend: Heart,
+  fathersDayWeekend: Heart,
   thanksgiving: Utensils,
   springBreak: Flower,
   independenceDay: Flag,

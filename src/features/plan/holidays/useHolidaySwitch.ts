@@ -13,7 +13,7 @@ import { isNewRule } from '../../../domain/plan/holidayRuleYears';
 import type { StoredHoliday } from '../../../domain/schedule/storedTypes';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useToday } from '../../../state/useClock';
-import { describeDateRule, describeSharing } from './describeRule';
+import { describeRule } from './describeRule';
 import { useHolidayPlan } from './useHolidayPlan';
 
 /** Switches `holiday` on or off after a confirmation. Without an earlier rule, on opens the form. */
@@ -31,10 +31,7 @@ export function useHolidaySwitch(holiday: StoredHoliday, year: number): (isOn: b
       navigation.navigate('HolidayRuleForm', { holidayId: holiday.id, year });
       return;
     }
-    const lines = listLastRules(holiday).map(
-      (rule) =>
-        `${describeDateRule(rule.dateRule, localization)}: ${describeSharing(rule, names, localization)}`,
-    );
+    const lines = listLastRules(holiday).map((rule) => describeRule(rule, names, localization));
     const isConfirmed = await requestConfirmation({
       title: t('holidays.switchOn.title', { year: getSwitchOnYear(holiday, today) }),
       message: lines.join('\n'),

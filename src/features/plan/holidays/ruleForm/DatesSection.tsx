@@ -30,7 +30,8 @@ export function DatesSection({
   year,
   getError,
   onChange,
-}: TermsFieldProps): ReactElement {
+  footnote,
+}: TermsFieldProps & { footnote: string | undefined }): ReactElement {
   const { t, formatDate } = useLocalization();
   const resolveRange = useDayResolver(useRequiredChild());
   const { dateRule } = terms;
@@ -59,7 +60,7 @@ export function DatesSection({
   }
 
   return (
-    <Section title={t('holidays.form.when')}>
+    <Section title={t('holidays.form.when')} footnote={footnote}>
       <ListCard>
         <SelectField
           label={t('holidays.form.dateType')}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { NumberField } from '../../../../components/pickers/NumberField';
+import type { HolidayRule } from '../../../../domain/schedule/types';
 import { useLocalization } from '../../../../i18n/useLocalization';
 import { ChipGroup } from '../../../../ui/ChipGroup';
 import { FieldRow } from '../../../../ui/FieldRow';
@@ -12,7 +13,8 @@ type FirstYearFieldsProps = {
   suggestedYear: number;
   minYear: number;
   maxYear: number;
-  isAddedRule: boolean;
+  /** Null for an added rule. */
+  openedRule: HolidayRule | null;
   error: string | undefined;
   onChange: (year: number | null) => void;
 };
@@ -22,18 +24,22 @@ export function FirstYearFields({
   suggestedYear,
   minYear,
   maxYear,
-  isAddedRule,
+  openedRule,
   error,
   onChange,
 }: FirstYearFieldsProps): ReactElement {
   const { t } = useLocalization();
   const label = t('rotation.appliesFrom.label');
-  const allDatesHint = t(
-    isAddedRule ? 'holidays.form.allDatesHint' : 'holidays.form.correctionHint',
-  );
+
+  function describeAllDates(): string {
+    if (openedRule === null) return t('holidays.form.allDatesHint');
+    if (openedRule.firstYear === null) return t('holidays.form.correctionHint');
+    return t('holidays.form.correctionFromYearHint', { year: openedRule.firstYear });
+  }
+
   return (
     <ListCard>
-      <FieldRow label={label} hint={value === null ? allDatesHint : undefined}>
+      <FieldRow label={label} hint={value === null ? describeAllDates() : undefined}>
         <ChipGroup
           label={label}
           options={[

@@ -2,18 +2,22 @@ import { StackActions, useNavigation, type StaticScreenProps } from '@react-navi
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { FormScreen } from '../../../../components/FormScreen';
-import { FormTextField } from '../../../../components/FormTextField';
 import { MoreOptions } from '../../../../components/MoreOptions';
+import { useParentLabels } from '../../../../components/ParentsProvider';
 import { useConfirmation } from '../../../../components/useConfirmation';
 import { useErrorMessage } from '../../../../components/useErrorMessage';
 import { getFirstYearBounds } from '../../../../domain/plan/holidayRuleYears';
+import type { StoredHolidayRule } from '../../../../domain/schedule/storedTypes';
 import { useLocalization } from '../../../../i18n/useLocalization';
+import { Banner } from '../../../../ui/Banner';
 import { Button } from '../../../../ui/Button';
 import { AffectedChildren } from '../../AffectedChildren';
 import { describeDateRule } from '../describeRule';
+import { HolidayNameField } from '../fields/HolidayNameField';
 import { useFieldErrors } from '../fields/useFieldErrors';
 import { DatesSection } from './DatesSection';
 import { DaytimeFields } from './DaytimeFields';
+import { describeRemoval } from './describeRemoval';
 import { FirstYearFields } from './FirstYearFields';
 import { RulePreview } from './RulePreview';
 import { SharingSection } from './SharingSection';
@@ -28,8 +32,9 @@ export function HolidayRuleFormScreen({
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const getErrorMessage = useErrorMessage();
-  const { form, plan, holiday, openedRule, appliesFrom, exampleYear, saveRule, removeRule } =
-    useHolidayRuleForm(route.params);
+  const { names } = useParentLabels();
+  const ruleForm = useHolidayRuleForm(route.params);
+  const { form, plan, holiday, openedRule, appliesFrom, exampleYear } = ruleForm;
   const { field: termsField } = useController({ control: form.control, name: 'terms' });
   const firstYear = useController({ control: form.control, name: 'appliesFrom' });
   const getError = useFieldErrors(form.control, 'terms');
@@ -42,6 +47,9 @@ export function HolidayRuleFormScreen({
   const bounds = getFirstYearBounds(holiday, openedRule);
   const isCustom = holiday.kind === 'custom';
   const offersOneYear = !isCustom && holiday.rules.length === 0;
+  const isFirstSummerBlock = holiday.kind === 'summer' && holiday.rules.length === 0;
+  // A ready-made holiday has its dates, so the parent is the first question.
+  const isReadyMade = route.params.terms !== undefined;
   const fieldProps: TermsFieldProps = {
     kind: holiday.kind,
     terms,
@@ -55,7 +63,7 @@ export function HolidayRuleFormScreen({
       {...bounds}
       value={appliesFrom}
       suggestedYear={exampleYear}
-      isAddedRule={openedRule === null}
+      openedRule={openedRule}
       error={firstYearError}
       onChange={firstYear.field.onChange}
     />
@@ -64,19 +72,16 @@ export function HolidayRuleFormScreen({
     (!isDaytimeCommon && getError('visitTimes.startTime', 'visitTimes.endTime') !== undefined) ||
     (!isFirstYearCommon && firstYearError !== undefined);
 
-  async function confirmRemoval(): Promise<boolean> {
+  async function confirmRemoval(rule: StoredHolidayRule): Promise<boolean> {
     if (!(await form.trigger('appliesFrom'))) return false;
     const isConfirmed = await requestConfirmation({
       title: t('holidays.form.removeTitle', {
-        dates: describeDateRule(openedRule?.dateRule ?? terms.dateRule, localization),
+        dates: describeDateRule(rule.dateRule, localization),
       }),
-      message:
-        appliesFrom === null
-          ? t('holidays.form.removeAllDates')
-          : t('holidays.form.removeFromYear', { year: appliesFrom }),
+      message: describeRemoval({ holiday, rule, appliesFrom }, names, localization),
       confirmLabel: t('common.remove'),
     });
-    return isConfirmed && removeRule();
+    return isConfirmed && ruleForm.removeRule(rule.id);
   }
 
   function openYearForm(): void {
@@ -89,28 +94,29 @@ export function HolidayRuleFormScreen({
     <FormScreen
       title={localization.getHolidayName(holiday) || t('holidays.form.newTitle')}
       form={form}
-      onSave={saveRule}
+      onSave={ruleForm.saveRule}
       deleteAction={
-        openedRule ? { label: t('holidays.form.remove'), onPress: confirmRemoval } : undefined
+        openedRule
+          ? { label: t('holidays.form.remove'), onPress: () => confirmRemoval(openedRule) }
+          : undefined
       }
     >
       <AffectedChildren planId={plan.id} />
-      {isCustom && (
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('holidays.form.name')}
-          autoCapitalize="sentences"
-          returnKeyType="done"
-        />
+      {isCustom && <HolidayNameField control={form.control} name="name" />}
+      {isReadyMade && <SharingSection {...fieldProps} />}
+      <DatesSection
+        {...fieldProps}
+        footnote={isFirstSummerBlock ? t('holidays.form.firstBlockHint') : undefined}
+      />
+      {ruleForm.isPostponed && (
+        <Banner tone="info" message={t('holidays.form.postponed', { year: appliesFrom })} />
       )}
-      <DatesSection {...fieldProps} />
       {isDaytimeCommon && <DaytimeFields {...fieldProps} />}
-      <SharingSection {...fieldProps} />
+      {!isReadyMade && <SharingSection {...fieldProps} />}
       <RulePreview
         holiday={holiday}
         terms={terms}
-        firstYear={exampleYear}
+        firstYear={ruleForm.firstPreviewYear}
         lastYear={bounds.maxYear}
         rotations={plan.rotations}
       />

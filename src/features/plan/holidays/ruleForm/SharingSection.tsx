@@ -3,6 +3,8 @@ import { ParentField } from '../../../../components/ParentField';
 import { useParentLabels } from '../../../../components/ParentsProvider';
 import { DateField } from '../../../../components/pickers/DateField';
 import { SelectField } from '../../../../components/pickers/SelectField';
+import { listYears } from '../../../../domain/dates/listYears';
+import { abbreviateNames } from '../../../../domain/family/abbreviateNames';
 import { getOtherParent } from '../../../../domain/family/parentSlot';
 import { getExampleRange, getMonthDay } from '../../../../domain/holidays/fitDateRule';
 import {
@@ -10,14 +12,23 @@ import {
   getAssignedParent,
   getAssignmentMode,
 } from '../../../../domain/holidays/holidayAssignment';
-import { findSplitDate, getMiddleDate } from '../../../../domain/holidays/splitDates';
+import {
+  findSplitDate,
+  getMiddleDate,
+  listUnsplitYears,
+} from '../../../../domain/holidays/splitDates';
 import { useLocalization } from '../../../../i18n/useLocalization';
+import { Banner } from '../../../../ui/Banner';
 import { ListCard } from '../../../../ui/ListCard';
 import { Section } from '../../../../ui/Section';
 import type { TermsFieldProps } from './termsFieldProps';
 
 const ASSIGNMENT_MODES = ['alternate', 'fixed', 'previous_night'] as const;
 const SPLIT_TYPES = ['none', 'half', 'fixed_date', 'weekly'] as const;
+const CHILDHOOD_YEAR_COUNT = 18;
+const HINT_NAME_LENGTH = 20;
+
+type SplitType = (typeof SPLIT_TYPES)[number];
 
 export function SharingSection({
   kind,
@@ -32,8 +43,24 @@ export function SharingSection({
   const mode = getAssignmentMode(assignment);
   const parent = assignment === 'previous_night' ? null : getAssignedParent(assignment, year);
   const range = getExampleRange(terms.dateRule, year);
-  // A year's own Christmas dates hold one split, so they could not take over a weekly one.
-  const splitTypes = SPLIT_TYPES.filter((type) => type !== 'weekly' || kind !== 'christmas');
+  const [unsplitYear] = listUnsplitYears(terms, listYears(year, CHILDHOOD_YEAR_COUNT));
+
+  function isSplitOffered(type: SplitType): boolean {
+    if (type === split?.type) return true;
+    // A year's own Christmas dates hold one split, so they could not take over a weekly one.
+    if (type === 'weekly') return kind !== 'christmas';
+    // Easter moves by up to five weeks, so a fixed date would miss it in most years.
+    return type !== 'fixed_date' || terms.dateRule.type !== 'easter';
+  }
+
+  function describeAlternation(): string {
+    const shortNames = abbreviateNames(names, HINT_NAME_LENGTH);
+    const evenYearParent = assignment === 'alternate_even_A' ? 'A' : 'B';
+    return t('holidays.form.alternation', {
+      evenName: shortNames[evenYearParent],
+      oddName: shortNames[getOtherParent(evenYearParent)],
+    });
+  }
 
   function getQuestion(): string {
     const holiday = t(`holidays.inQuestion.${kind}`);
@@ -42,7 +69,7 @@ export function SharingSection({
     return t(split ? 'holidays.form.whoFirstInYear' : 'holidays.form.whoInYear', { holiday, year });
   }
 
-  function changeSplitType(type: (typeof SPLIT_TYPES)[number]): void {
+  function changeSplitType(type: SplitType): void {
     if (type === split?.type) return;
     if (type === 'fixed_date')
       onChange({ split: { type, monthDay: getMonthDay(getMiddleDate(range)) } });
@@ -68,14 +95,7 @@ export function SharingSection({
         {parent !== null && (
           <ParentField
             label={getQuestion()}
-            hint={
-              mode === 'alternate'
-                ? t('holidays.form.nextYear', {
-                    name: names[getOtherParent(parent)],
-                    year: year + 1,
-                  })
-                : undefined
-            }
+            hint={mode === 'alternate' ? describeAlternation() : undefined}
             value={parent}
             onChange={(slot) => onChange({ assignment: createAssignment(mode, slot, year) })}
           />
@@ -83,7 +103,7 @@ export function SharingSection({
         {terms.visitTimes === null && (
           <SelectField
             label={t('holidays.form.split')}
-            options={splitTypes.map((value) => ({
+            options={SPLIT_TYPES.filter(isSplitOffered).map((value) => ({
               value,
               label: t(`holidays.form.splits.${value}`),
               hint: t(`holidays.form.splitExamples.${value}`),
@@ -102,6 +122,9 @@ export function SharingSection({
           />
         )}
       </ListCard>
+      {unsplitYear !== undefined && getError('split') === undefined && (
+        <Banner tone="warning" message={t('holidays.form.unsplitYear', { year: unsplitYear })} />
+      )}
     </Section>
   );
 }

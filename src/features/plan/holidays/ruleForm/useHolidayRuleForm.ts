@@ -1,19 +1,17 @@
 import { arktypeResolver } from '@hookform/resolvers/arktype';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { getYear } from '../../../../domain/dates/localDate';
+import { getExampleYears, type ExampleYears } from '../../../../domain/holidays/getExampleYears';
 import { suggestTerms } from '../../../../domain/holidays/suggestDates';
-import {
-  addCustomHoliday,
-  getHoliday,
-  updateHoliday,
-} from '../../../../domain/plan/holidayListEdits';
+import { saveCustomHoliday } from '../../../../domain/plan/holidayListEdits';
 import {
   applyHolidayRuleEdit,
   getHolidayTerms,
   removeHolidayRule,
   type HolidayTerms,
 } from '../../../../domain/plan/holidayRuleEdits';
-import { getDefaultFirstYear, getFirstYearBounds } from '../../../../domain/plan/holidayRuleYears';
+import { getDefaultFirstYear } from '../../../../domain/plan/holidayRuleYears';
 import type {
   StoredHoliday,
   StoredHolidayRule,
@@ -24,9 +22,8 @@ import {
   type HolidayRuleValues,
 } from '../../../../domain/validation/holidayFormSchemas';
 import { useLocalization } from '../../../../i18n/useLocalization';
-import { useServices } from '../../../../services';
 import { useToday } from '../../../../state/useClock';
-import { useHolidayPlan } from '../useHolidayPlan';
+import { useFormHoliday, useHolidayPlan } from '../useHolidayPlan';
 
 export type HolidayRuleFormParams = {
   /** The year that the user was looking at. */
@@ -40,7 +37,7 @@ export type HolidayRuleFormParams = {
   terms?: HolidayTerms;
 };
 
-type HolidayRuleForm = {
+type HolidayRuleForm = ExampleYears & {
   form: UseFormReturn<HolidayRuleValues>;
   /** The plan, holiday and rule as they were when the form opened. */
   plan: StoredPlan;
@@ -48,23 +45,18 @@ type HolidayRuleForm = {
   openedRule: StoredHolidayRule | null;
   /** The chosen or default first year, or null for all dates. */
   appliesFrom: number | null;
-  /** The year that the fields ask about: the viewed one, or the nearest that the edit affects. */
-  exampleYear: number;
+  /** True when the default first year leaves out the viewed year, because its dates have begun. */
+  isPostponed: boolean;
   saveRule: (values: HolidayRuleValues) => Promise<boolean>;
-  removeRule: () => Promise<boolean>;
+  removeRule: (ruleId: string) => Promise<boolean>;
 };
 
 export function useHolidayRuleForm(params: HolidayRuleFormParams): HolidayRuleForm {
   const { getHolidayName } = useLocalization();
-  const { createId } = useServices();
   const { plan: currentPlan, writePlan } = useHolidayPlan();
   const today = useToday();
   const [plan] = useState(currentPlan);
-  const [holiday] = useState<StoredHoliday>(() =>
-    params.holidayId
-      ? getHoliday(plan, params.holidayId)
-      : { id: createId(), kind: 'custom', name: params.name ?? '', rules: [], periods: [] },
-  );
+  const holiday = useFormHoliday(plan, params);
   const openedRule = holiday.rules.find(({ id }) => id === params.ruleId) ?? null;
   const [schema] = useState(() => createHolidayRuleFormSchema(holiday, openedRule));
   const form = useForm<HolidayRuleValues>({
@@ -82,32 +74,34 @@ export function useHolidayRuleForm(params: HolidayRuleFormParams): HolidayRuleFo
     chosenYear === 'default'
       ? getDefaultFirstYear(plan, openedRule, terms.dateRule, today)
       : chosenYear;
-  const { maxYear } = getFirstYearBounds(holiday, openedRule);
-  const firstAffectedYear = appliesFrom ?? openedRule?.firstYear ?? params.year;
-  const target = { holidayId: holiday.id, ruleId: openedRule?.id ?? null, appliesFrom };
-
-  function applyName(editedPlan: StoredPlan, name: string): StoredPlan {
-    if (holiday.kind !== 'custom') return editedPlan;
-    if (params.holidayId) return updateHoliday(editedPlan, holiday.id, { name });
-    return addCustomHoliday(editedPlan, holiday.id, name);
-  }
+  const editedYears = {
+    firstYear: appliesFrom ?? openedRule?.firstYear ?? null,
+    lastYear: openedRule?.lastYear ?? null,
+  };
+  const target = { holidayId: holiday.id, appliesFrom };
 
   return {
+    ...getExampleYears(holiday, editedYears, params.year, getYear(today)),
     form,
     plan,
     holiday,
     openedRule,
     appliesFrom,
-    exampleYear: Math.min(Math.max(params.year, firstAffectedYear), maxYear),
+    isPostponed:
+      chosenYear === 'default' &&
+      appliesFrom !== null &&
+      appliesFrom > Math.max(params.year, openedRule?.firstYear ?? params.year),
     saveRule: (values) =>
       writePlan((editedPlan, context) =>
         applyHolidayRuleEdit(
-          applyName(editedPlan, values.name),
-          { ...target, terms: values.terms },
+          saveCustomHoliday(editedPlan, holiday, values.name),
+          { ...target, ruleId: openedRule?.id ?? null, terms: values.terms },
           context,
         ),
       ),
-    removeRule: () =>
-      writePlan((editedPlan, context) => removeHolidayRule(editedPlan, target, context)),
+    removeRule: (ruleId) =>
+      writePlan((editedPlan, context) =>
+        removeHolidayRule(editedPlan, { ...target, ruleId }, context),
+      ),
   };
 }

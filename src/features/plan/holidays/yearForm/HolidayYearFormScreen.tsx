@@ -6,7 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { FormScreen } from '../../../../components/FormScreen';
 import { useConfirmation } from '../../../../components/useConfirmation';
 import { suggestFirstPeriod, suggestNextPeriod } from '../../../../domain/holidays/suggestDates';
-import { getHoliday } from '../../../../domain/plan/holidayListEdits';
+import { saveCustomHoliday } from '../../../../domain/plan/holidayListEdits';
 import {
   listPeriodYears,
   listYearPeriods,
@@ -26,22 +26,24 @@ import { useRequiredChild } from '../../../../state/useSelectedChild';
 import { Button } from '../../../../ui/Button';
 import { Section } from '../../../../ui/Section';
 import { AffectedChildren } from '../../AffectedChildren';
+import { HolidayNameField } from '../fields/HolidayNameField';
 import { useFieldErrors } from '../fields/useFieldErrors';
 import { OccurrenceBands } from '../OccurrenceBands';
-import { useHolidayPlan } from '../useHolidayPlan';
+import { useFormHoliday, useHolidayPlan } from '../useHolidayPlan';
 import { createPeriodDraft, PeriodCard } from './PeriodCard';
 
-/** One year's own dates, opened with the dates that the year has now. */
+/** One year's own dates, opened with those that it has now. Without `holidayId`, it creates a custom holiday. */
 export function HolidayYearFormScreen({
   route,
-}: StaticScreenProps<{ holidayId: string; year: number }>): ReactElement {
-  const { holidayId, year } = route.params;
+}: StaticScreenProps<{ holidayId?: string; year: number }>): ReactElement {
+  const { year } = route.params;
   const { t, getHolidayName } = useLocalization();
   const requestConfirmation = useConfirmation();
   const resolveRange = useDayResolver(useRequiredChild());
   const today = useToday();
   const { plan, writePlan } = useHolidayPlan();
-  const [holiday] = useState(() => getHoliday(plan, holidayId));
+  const holiday = useFormHoliday(plan, route.params);
+  const name = getHolidayName(holiday);
   const [schema] = useState(() => createHolidayYearFormSchema(holiday, year));
   const yearPeriods = listYearPeriods(holiday, year, plan.rotations);
   const initialPeriods =
@@ -49,6 +51,7 @@ export function HolidayYearFormScreen({
   const form = useForm<HolidayYearValues>({
     resolver: arktypeResolver(schema),
     defaultValues: {
+      name,
       drafts: initialPeriods.map((period) => createPeriodDraft(holiday.kind, period)),
     },
   });
@@ -59,12 +62,15 @@ export function HolidayYearFormScreen({
     .map(({ period }) => period)
     .filter((period) => holidayPeriodSchema.allows(period));
   const lastPeriod = drafts.at(-1)?.period;
-  const name = getHolidayName(holiday);
 
   function saveYear(values: HolidayYearValues): Promise<boolean> {
     const periods = values.drafts.map(({ period }) => period);
     return writePlan((current, context) =>
-      setYearPeriods(current, { holidayId, year, periods }, context),
+      setYearPeriods(
+        saveCustomHoliday(current, holiday, values.name),
+        { holidayId: holiday.id, year, periods },
+        context,
+      ),
     );
   }
 
@@ -75,12 +81,12 @@ export function HolidayYearFormScreen({
       message: t(hasRule ? 'holidays.yearForm.resetToRule' : 'holidays.yearForm.resetToRotation'),
       confirmLabel: t('common.remove'),
     });
-    return isConfirmed && saveYear({ drafts: [] });
+    return isConfirmed && saveYear({ name, drafts: [] });
   }
 
   return (
     <FormScreen
-      title={t('holidays.yearForm.title', { name, year })}
+      title={t('holidays.yearForm.title', { name: name || t('holidays.form.newTitle'), year })}
       form={form}
       onSave={saveYear}
       deleteAction={
@@ -90,6 +96,9 @@ export function HolidayYearFormScreen({
       }
     >
       <AffectedChildren planId={plan.id} />
+      {holiday.kind === 'custom' && holiday.rules.length === 0 && (
+        <HolidayNameField control={form.control} name="name" />
+      )}
       <Section footnote={t('holidays.yearForm.explanation', { year })}>
         <OccurrenceBands occurrences={validPeriods.map(getPeriodOccurrence)} />
       </Section>
