@@ -53,8 +53,6 @@ export type HapticType = 'selection' | 'success' | 'error';
 export type TimePickerProps = {
   label: string;
   value: LocalTime;
-  /** `value` as the user's region writes it. */
-  valueText: string;
   uses24HourClock: boolean;
   colorScheme: ColorScheme;
   onChange: (time: LocalTime) => void;

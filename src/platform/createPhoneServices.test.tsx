@@ -1,6 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
 import { Alert, Appearance, Button, Platform } from 'react-native';
 import { createPhoneServices } from './createPhoneServices';
 
@@ -20,7 +22,9 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'nb', regionCode: 'NO' }],
   getCalendars: () => [mockCalendar()],
 }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: jest.fn(() => null) }));
 jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-status-bar', () => ({ StatusBar: jest.fn(() => null) }));
 
 const { getDeviceLocale, playHaptic, requestConfirmation, SystemBars, TimePicker } =
   createPhoneServices();
@@ -96,7 +100,6 @@ describe('TimePicker', () => {
       <TimePicker
         label="Handover time"
         value="02:30"
-        valueText="02:30"
         uses24HourClock
         colorScheme="light"
         onChange={onChange}
@@ -131,4 +134,24 @@ test.each([
     <SystemBars preferredColorScheme={preference} colorScheme="dark" backgroundColor="#141316" />,
   );
   expect(setColorSchemeSpy).toHaveBeenCalledWith(expectedScheme);
+});
+
+describe.each([
+  ['status bar', StatusBar],
+  ['navigation bar', NavigationBar],
+])('the Android %s', (_, bar) => {
+  test.each([
+    ['light', 'dark'],
+    ['dark', 'light'],
+  ] as const)('in the %s theme has %s icons', async (colorScheme, expectedStyle) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await render(
+      <SystemBars
+        preferredColorScheme={null}
+        colorScheme={colorScheme}
+        backgroundColor="#141316"
+      />,
+    );
+    expect(bar).toHaveBeenLastCalledWith({ style: expectedStyle }, undefined);
+  });
 });

@@ -62,6 +62,7 @@ export function EmptyState({
         variant="heading"
         fontSize={21}
         lineHeight={27}
+        maxFontSizeMultiplier={1.4}
         role="heading"
         textAlign="center"
         marginTop="s"

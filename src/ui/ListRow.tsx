@@ -1,13 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Icon } from './Icon';
-import { Row } from './Row';
 import { joinLabels, RowContent, type RowContentProps } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ListRowProps = RowContentProps & {
-  /** Short text before the chevron. */
+type ListRowProps = Omit<RowContentProps, 'detail'> & {
+  /** Short text before the chevron, in place of `trailing`. */
   value?: string;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
@@ -16,25 +15,18 @@ type ListRowProps = RowContentProps & {
 };
 
 export function ListRow({ value, onPress, label, trailing, ...props }: ListRowProps): ReactElement {
-  const accessories = (
-    <Row maxWidth="50%">
-      {value ? (
-        <Text variant="control" textAlign="right">
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
-      {onPress && <Icon icon={ChevronRight} size={18} color="textMuted" />}
-    </Row>
-  );
-  const content = <RowContent {...props} trailing={accessories} />;
-  if (!onPress) return content;
+  const detail = value ? <Text variant="control">{value}</Text> : trailing;
+  if (!onPress) return <RowContent {...props} detail={detail} />;
   return (
     <Touchable
       label={label ?? joinLabels(props.overline, props.title, props.subtitle, value)}
       onPress={onPress}
     >
-      {content}
+      <RowContent
+        {...props}
+        detail={detail}
+        trailing={<Icon icon={ChevronRight} size={18} color="textMuted" />}
+      />
     </Touchable>
   );
 }

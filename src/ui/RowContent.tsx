@@ -3,12 +3,16 @@ import { Box } from './Box';
 import { Row } from './Row';
 import { Text } from './Text';
 
+const MIN_TITLE_WIDTH = 112;
+
 export type RowContentProps = {
   title: string;
   overline?: string;
   subtitle?: string;
   /** Truncates `subtitle`; unlimited by default. */
   subtitleLineCount?: number;
+  /** Stands after the title, or below it when large text leaves the title too little width. */
+  detail?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** A setting's label is lighter than an item's name. */
@@ -22,6 +26,7 @@ export function RowContent({
   overline,
   subtitle,
   subtitleLineCount,
+  detail,
   leading,
   trailing,
   titleVariant = 'row',
@@ -30,17 +35,20 @@ export function RowContent({
   return (
     <Row minHeight={56} paddingHorizontal="l" paddingVertical="m" gap="m">
       {leading}
-      <Box flex={1}>
-        {overline ? <Text variant="caption">{overline}</Text> : null}
-        <Text variant={titleVariant} color={isDestructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <Row flex={1} flexWrap="wrap" columnGap="m" rowGap="none">
+        <Box flexGrow={1} flexShrink={1} flexBasis={MIN_TITLE_WIDTH}>
+          {overline ? <Text variant="caption">{overline}</Text> : null}
+          <Text variant={titleVariant} color={isDestructive ? 'danger' : 'text'}>
+            {title}
           </Text>
-        ) : null}
-      </Box>
+          {subtitle ? (
+            <Text variant="secondary" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Box>
+        {detail}
+      </Row>
       {trailing}
     </Row>
   );

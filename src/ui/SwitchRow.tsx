@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
-import { LIGHT_COLORS } from './colors';
+import { Platform, Switch, type SwitchProps } from 'react-native';
 import { RowContent } from './RowContent';
-import { useTheme } from './theme';
+import { useTheme, type Theme } from './theme';
+
+/** The thumb lies inside the track on iOS. On Android it overhangs, so it must contrast with the card. */
+function getSwitchColors({ colors }: Theme, isOn: boolean): SwitchProps {
+  if (Platform.OS === 'ios') {
+    return { trackColor: { true: colors.text }, thumbColor: isOn ? colors.textInverse : undefined };
+  }
+  return {
+    trackColor: { false: colors.border, true: colors.outline },
+    thumbColor: isOn ? colors.text : colors.outline,
+  };
+}
 
 type SwitchRowProps = {
   label: string;
@@ -19,7 +29,7 @@ export function SwitchRow({
   onChange,
   isDisabled,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
   return (
     <RowContent
       title={label}
@@ -32,8 +42,7 @@ export function SwitchRow({
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
-          trackColor={{ false: colors.outline, true: colors.text }}
-          thumbColor={value ? colors.textInverse : LIGHT_COLORS.surface}
+          {...getSwitchColors(theme, value)}
         />
       }
     />

@@ -35,7 +35,6 @@ export function TimeField({ value, onChange, onClear, ...field }: TimeFieldProps
       <TimePicker
         label={field.label}
         value={value}
-        valueText={text}
         uses24HourClock={uses24HourClock}
         colorScheme={colorScheme}
         onChange={onChange}

@@ -8,7 +8,6 @@ export const common = {
   back: 'Back',
   delete: 'Delete',
   remove: 'Remove',
-  clear: 'Clear',
   today: 'Today',
   tryAgain: 'Try again',
   notSet: 'Not set',

@@ -11,7 +11,6 @@ export const common: typeof english = {
   back: 'Tilbake',
   delete: 'Slett',
   remove: 'Fjern',
-  clear: 'Tøm',
   today: 'I dag',
   tryAgain: 'Prøv igjen',
   notSet: 'Ikke valgt',
