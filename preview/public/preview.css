@@ -38,7 +38,7 @@ textarea:focus {
 
 /* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']:checked) {
-  background-color: var(--textInverse) !important;
+  background-color: var(--text) !important;
 }
 
 #splash {
