@@ -11,7 +11,7 @@ test('setup steps', async ({ app, page, t, names }) => {
   await page.getByRole('textbox', { name: t('common.parent.B') }).fill(names.B);
   const firstPalette = page.getByRole('radiogroup').first();
   await firstPalette.getByRole('radio', { name: t('common.colors.apricot') }).click();
-  await app.capture('setup-parents-equal-colors', { isFullHeight: true });
+  await app.capture('setup-parents-equal-colors');
 
   await firstPalette.getByRole('radio', { name: t('common.colors.teal') }).click();
   await app.capture('setup-parents');

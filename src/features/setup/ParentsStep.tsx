@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { ParentFields } from '../../components/ParentFields';
 import type { ParentProfiles } from '../../components/ParentsProvider';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -15,11 +15,13 @@ type ParentsStepProps = { form: UseFormReturn<ParentProfiles>; onContinue: () =>
 export function ParentsStep({ form, onContinue }: ParentsStepProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const { errors } = useFormState({ control: form.control });
   return (
     <SetupStep
       step={1}
       title={t('setup.parents.title')}
       subtitle={t('setup.parents.subtitle')}
+      hasError={errors.B?.color !== undefined}
       primaryAction={{ label: t('setup.continue'), onPress: onContinue }}
       secondaryAction={{
         label: t('setup.parents.restore'),

@@ -34,19 +34,13 @@ export function RotationStep({
   );
   const parent = tonight?.plannedParent;
 
-  const summary = findDraftViolation(draft) ? (
-    <Text variant="secondary" color="danger" textAlign="center" paddingBottom="s">
-      {t('common.checkFields')}
-    </Text>
-  ) : (
-    parent && (
-      <Row justifyContent="center" paddingBottom="s">
-        <ParentSwatch slot={parent} />
-        <Text variant="secondary" color="text" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {t('setup.rotation.tonight', { name: names[parent] })}
-        </Text>
-      </Row>
-    )
+  const summary = parent && (
+    <Row justifyContent="center" paddingBottom="s">
+      <ParentSwatch slot={parent} />
+      <Text variant="secondary" color="text" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        {t('setup.rotation.tonight', { name: names[parent] })}
+      </Text>
+    </Row>
   );
 
   return (
@@ -55,6 +49,7 @@ export function RotationStep({
       title={t('setup.rotation.title')}
       subtitle={t('setup.rotation.subtitle')}
       summary={summary}
+      hasError={findDraftViolation(draft) !== null}
       primaryAction={{ label: t('setup.rotation.finish'), onPress: onFinish }}
       onBack={onBack}
     >

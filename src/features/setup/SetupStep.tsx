@@ -30,6 +30,8 @@ type SetupStepProps = {
   secondaryAction?: Action;
   /** Stays above the primary button. */
   summary?: ReactNode;
+  /** Replaces `summary` with a notice, for a field's message that may be scrolled out of view. */
+  hasError?: boolean;
   onBack?: () => void;
   children: ReactNode;
 };
@@ -41,6 +43,7 @@ export function SetupStep({
   primaryAction,
   secondaryAction,
   summary,
+  hasError = false,
   onBack,
   children,
 }: SetupStepProps): ReactElement {
@@ -86,10 +89,16 @@ export function SetupStep({
           paddingHorizontal="l"
           paddingVertical="s"
           borderColor="border"
-          borderTopWidth={summary ? 1 : 0}
+          borderTopWidth={summary || hasError ? 1 : 0}
           style={{ marginBottom: insets.bottom }}
         >
-          {summary}
+          {hasError ? (
+            <Text variant="secondary" color="danger" textAlign="center" paddingBottom="s">
+              {t('common.checkFields')}
+            </Text>
+          ) : (
+            summary
+          )}
           <Button {...primaryAction} />
           {secondaryAction && <Button variant="plain" isCompact {...secondaryAction} />}
         </Box>
