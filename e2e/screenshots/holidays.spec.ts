@@ -58,6 +58,8 @@ test('ready-made holidays', async ({ app, t }) => {
   await app.capture('holiday-form-daytime', FULL_HEIGHT);
 
   await app.pressButton(t('common.save'));
+  await app.capture('holidays-added');
+
   await pressRow(app, t('holidays.presets.mothersDay'));
   await app.capture('holiday-daytime', FULL_HEIGHT);
 
@@ -130,6 +132,13 @@ test('Easter', async ({ app, page, t }) => {
 
   await app.pressButton(new RegExp(`^${t('holidays.summary.easter')}`));
   await app.capture('holiday-form-easter', FULL_HEIGHT);
+});
+
+test('first summer block', async ({ app, t }) => {
+  await app.launch('minimal');
+  await openHolidays(app, t);
+  await pressRow(app, t('common.holidayKinds.summer'));
+  await app.capture('holiday-form-summer', FULL_HEIGHT);
 });
 
 test('summer blocks', async ({ app, t }) => {

@@ -12,6 +12,7 @@ import type { Localization } from '../../../i18n/createLocalization';
 
 /** A leap year, so that 29 February is written as it was entered. */
 const EXAMPLE_YEAR = 2028;
+const MAX_EASTER_BREAK_OFFSET_DAYS = 10;
 
 export const ORDINALS = [
   { value: 1, key: 'first' },
@@ -42,6 +43,14 @@ export function describeNthWeekday(rule: NthWeekdayRule, localization: Localizat
   });
 }
 
+/** "39 days after Easter Sunday". A start in or next to Holy Week is just "Follows Easter". */
+function describeEasterOffset(offsetDays: number, { t }: Localization): string {
+  const dayCount = Math.abs(offsetDays);
+  if (dayCount <= MAX_EASTER_BREAK_OFFSET_DAYS) return t('holidays.summary.easter');
+  const key = offsetDays < 0 ? 'holidays.summary.beforeEaster' : 'holidays.summary.afterEaster';
+  return t(key, { dayCount });
+}
+
 export function describeDateRule(dateRule: HolidayDateRule, localization: Localization): string {
   const { t, formatDateRange } = localization;
   const range = getExampleRange(dateRule, EXAMPLE_YEAR);
@@ -59,7 +68,7 @@ export function describeDateRule(dateRule: HolidayDateRule, localization: Locali
     case 'fixed_dates':
       return formatDateRange(range, 'dayMonth');
     case 'easter':
-      return joinDetails(t('holidays.summary.easter'), nights);
+      return joinDetails(describeEasterOffset(dateRule.startOffsetDays, localization), nights);
     case 'nth_weekday':
       return joinDetails(describeNthWeekday(dateRule, localization), nights);
   }

@@ -43,7 +43,7 @@ export function FirstYearFields({
         <ChipGroup
           label={label}
           options={[
-            { value: true, label: t('holidays.form.fromYear') },
+            { value: true, label: String(value ?? suggestedYear) },
             { value: false, label: t('rotation.appliesFrom.allDates') },
           ]}
           value={value !== null}

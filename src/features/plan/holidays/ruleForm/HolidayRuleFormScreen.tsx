@@ -12,7 +12,6 @@ import { useLocalization } from '../../../../i18n/useLocalization';
 import { Banner } from '../../../../ui/Banner';
 import { Button } from '../../../../ui/Button';
 import { AffectedChildren } from '../../AffectedChildren';
-import { describeDateRule } from '../describeRule';
 import { HolidayNameField } from '../fields/HolidayNameField';
 import { useFieldErrors } from '../fields/useFieldErrors';
 import { DatesSection } from './DatesSection';
@@ -75,9 +74,7 @@ export function HolidayRuleFormScreen({
   async function confirmRemoval(rule: StoredHolidayRule): Promise<boolean> {
     if (!(await form.trigger('appliesFrom'))) return false;
     const isConfirmed = await requestConfirmation({
-      title: t('holidays.form.removeTitle', {
-        dates: describeDateRule(rule.dateRule, localization),
-      }),
+      title: t('holidays.form.removeTitle'),
       message: describeRemoval({ holiday, rule, appliesFrom }, names, localization),
       confirmLabel: t('common.remove'),
     });
