@@ -9,7 +9,6 @@ import {
 } from '../../../test/support/scheduleBuilders';
 import { resolveDays } from '../schedule/resolveDays';
 import { buildMonthLayout, getMonthGridRange } from './buildMonthLayout';
-import { findRuns } from './findRuns';
 
 function buildRows(month, firstWeekday, plan = buildPlan()) {
   return buildMonthLayout(month, firstWeekday, (range) => resolveDays(plan, [], range)).rows;
@@ -29,6 +28,34 @@ test('the grid range fills the first and last row', () => {
     startDate: '2026-12-27',
     endDate: '2027-02-06',
   });
+});
+
+test('each row holds the next 7 dates', () => {
+  const { cells } = buildRows('2027-03', 1)[4];
+  expect(cells.map((cell) => cell.dayOfMonth)).toEqual([29, 30, 31, 1, 2, 3, 4]);
+});
+
+test('numbers the rows by consecutive weeks', () => {
+  expect(buildRows('2027-05', 1).map((row) => row.weekNumber)).toEqual([17, 18, 19, 20, 21, 22]);
+});
+
+test.each([
+  [4, 53],
+  [5, 1],
+])('a row from weekday %i that holds 1 January 2027 is week %i', (firstWeekday, expectedWeek) => {
+  expect(buildRows('2027-01', firstWeekday)[0].weekNumber).toBe(expectedWeek);
+});
+
+test('a band is closed where its stay ends with the row', () => {
+  const plan = buildCyclePlan(buildCustomCycle('AAAAAAA BBBBBBB', '2027-03-01'));
+  expect(buildRows('2027-03', 1, plan)[1].bands).toEqual([
+    { parent: 'B', startColumn: 0, columnCount: 7, isStayStart: true, isStayEnd: true },
+  ]);
+});
+
+test('a row of dates without a plan has one band without a parent', () => {
+  const [row] = buildRows('2027-03', 1, buildPlan({ rotations: [] }));
+  expect(row.bands).toMatchObject([{ parent: null, columnCount: 7 }]);
 });
 
 test('marks the cells of the neighboring month', () => {
@@ -74,12 +101,4 @@ test('a daytime holiday has a span', () => {
   });
   const [row] = buildRows('2027-03', 1, buildPlan({ holidays: [holiday] }));
   expect(row.holidaySpans).toEqual([{ holiday, startColumn: 6, columnCount: 1 }]);
-});
-
-test('findRuns groups only adjacent equal values', () => {
-  expect(findRuns([1, 3, 2, 5], (value) => value % 2)).toEqual([
-    { value: 1, startIndex: 0, length: 2 },
-    { value: 0, startIndex: 2, length: 1 },
-    { value: 1, startIndex: 3, length: 1 },
-  ]);
 });

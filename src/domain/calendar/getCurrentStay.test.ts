@@ -51,6 +51,24 @@ test('names the parent of the coming night on a handover day without a time', ()
   });
 });
 
+test.each([
+  ['a handover day with a time', '16:00', '2027-01-11'],
+  ['an ordinary day without one', null, '2027-01-12'],
+])('does not report an unknown handover time on %s', (_, handoverTime, date) => {
+  expect(getStay(buildWeeklyPlan(handoverTime), date, '07:00').isHandoverTimeUnknown).toBe(false);
+});
+
+test('finds a handover on the next day', () => {
+  expect(getStay(buildWeeklyPlan(null), '2027-01-10', '07:00').nextHandover.date).toBe(
+    '2027-01-11',
+  );
+});
+
+test('does not look more than two years ahead', () => {
+  const deviations = [buildDeviation('2029-01-12', '2029-01-12')];
+  expect(getStay(buildPlan(), '2027-01-11', '07:00', deviations).nextHandover).toBeNull();
+});
+
 test('has no next handover when one parent has every night', () => {
   expect(getStay(buildPlan(), '2027-01-11', '07:00').nextHandover).toBeNull();
 });

@@ -44,3 +44,29 @@ test('a row without hasHolidayPills has no pill', () => {
 
   expect(positionRowLabels(row, false).pills).toEqual([]);
 });
+
+test('a holiday that ends with the neighboring month has no pill', () => {
+  const holidaySpans = [{ holiday: EASTER, startColumn: 0, columnCount: 3 }];
+
+  expect(positionRowLabels(createRow({ holidaySpans, neighborCount: 3 }), true).pills).toEqual([]);
+});
+
+test('a band without a parent has no name', () => {
+  const row = { ...createRow({}), bands: [{ parent: null, startColumn: 0, columnCount: 7 }] };
+
+  expect(positionRowLabels(row, true).names).toEqual([]);
+});
+
+test.each([
+  ['ignores a pill that ends before it', { startColumn: 0, columnCount: 3 }, 4],
+  ['fits in the one column before a pill', { startColumn: 4, columnCount: 2 }, 1],
+])('a name from column 3 %s', (_, span, expectedColumnCount) => {
+  const row = {
+    ...createRow({ holidaySpans: [{ holiday: EASTER, ...span }] }),
+    bands: [{ parent: 'A', startColumn: 3, columnCount: 4 }],
+  };
+
+  expect(positionRowLabels(row, true).names).toMatchObject([
+    { columnCount: expectedColumnCount, isAbovePill: false },
+  ]);
+});

@@ -1,4 +1,4 @@
-import { containsDate, countDates, intersectRanges } from './dateRange';
+import { containsDate, countDates, getDayRange, intersectRanges } from './dateRange';
 
 const range = { startDate: '2027-01-10', endDate: '2027-01-20' };
 
@@ -23,4 +23,8 @@ test.each([
   ['2027-01-21', '2027-01-31', null],
 ])('the intersection with %s to %s is %j', (startDate, endDate, expectedRange) => {
   expect(intersectRanges(range, { startDate, endDate })).toEqual(expectedRange);
+});
+
+test('getDayRange starts and ends on the date', () => {
+  expect(getDayRange('2027-01-10')).toEqual({ startDate: '2027-01-10', endDate: '2027-01-10' });
 });

@@ -13,6 +13,7 @@ test.each([
   ['BAAA', 'B'],
   ['AABB', 'B'],
   ['BBAA', 'A'],
+  ['ABAB', 'B'],
 ])('suggests for the planned nights %s parent %s', (pattern, expectedParent) => {
   const days = resolveRange(buildCyclePlan(buildCustomCycle(pattern)), '2027-01-04', '2027-01-07');
 

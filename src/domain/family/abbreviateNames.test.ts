@@ -9,6 +9,17 @@ describe('abbreviateNames', () => {
     expect(abbreviateNames({ A: 'Alex Johnson', B: 'Sam' }, 6).A).toBe('Alex');
   });
 
+  test.each([
+    ['Jo Ann', 'Jo Ann'],
+    ['Marian Smith', 'Marian'],
+  ])('fills maxLength exactly with %s as %s', (name, expectedLabel) => {
+    expect(abbreviateNames({ A: name, B: 'Sam' }, 6).A).toBe(expectedLabel);
+  });
+
+  test('extends only the longer name when one name starts the other', () => {
+    expect(abbreviateNames({ A: 'Kim', B: 'Kim Larsen' }, 6)).toEqual({ A: 'Kim', B: 'Kim…L' });
+  });
+
   test('truncates a long word with an ellipsis', () => {
     expect(abbreviateNames({ A: 'Alexandra', B: 'Sam' }, 6).A).toBe('Alexa…');
   });
@@ -28,6 +39,7 @@ describe('abbreviateNames', () => {
 test.each([
   ['alex', 'Øyvind', { A: 'A', B: 'Ø' }],
   ['Mum', 'Mark', { A: 'Mu', B: 'Ma' }],
+  [' alex', '', { A: 'A', B: '' }],
   ['Kim', 'Kim', { A: 'K1', B: 'K2' }],
   ['👩🏽‍🦱 Mum', '🇳🇴 Dad', { A: '👩🏽‍🦱', B: '🇳🇴' }],
 ])('the initials of %s and %s are %j', (A, B, expectedInitials) => {

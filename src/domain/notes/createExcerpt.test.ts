@@ -14,6 +14,14 @@ describe('markMatches', () => {
       { text: 'then', isMatch: false },
     ]);
   });
+
+  test('marks a word that contains only one of the search words', () => {
+    expect(markMatches('fever', ['fever', 'cough'])).toEqual([{ text: 'fever', isMatch: true }]);
+  });
+
+  test('marks nothing without search words', () => {
+    expect(markMatches('fever', [])).toEqual([{ text: 'fever', isMatch: false }]);
+  });
 });
 
 describe('createExcerpt', () => {
@@ -31,6 +39,14 @@ describe('createExcerpt', () => {
 
   test('ends after 40 words', () => {
     expect(getExcerptText('a '.repeat(41), [])).toBe(`${'a '.repeat(40)}…`);
+  });
+
+  test('has no ellipsis after exactly 40 words', () => {
+    expect(createExcerpt('a '.repeat(40), [])).toHaveLength(40);
+  });
+
+  test('replaces even one skipped word with an unmarked ellipsis', () => {
+    expect(createExcerpt('a b c d fever', ['fever'])[0]).toEqual({ text: '…', isMatch: false });
   });
 
   test('is empty for empty text', () => {

@@ -4,6 +4,12 @@ import {
   ONE_WEEK_ROTATION,
   WEDNESDAY_VISIT,
 } from '../../../test/support/planFixtures';
+import {
+  buildCustomCycle,
+  buildHoliday,
+  buildPeriod,
+  buildRotation,
+} from '../../../test/support/scheduleBuilders';
 import { findPastChanges } from './findPastChanges';
 
 const TODAY = '2027-03-10';
@@ -38,6 +44,32 @@ test('looks further back for an earlier deviation', () => {
   const newPlan = createPlanWithRows({ rotations: [swappedRotation] });
   const child = { name: 'Emma', deviations: [createDeviation('2026-06-01', '2026-06-01', 'A')] };
   expect(findPastChanges(plan, newPlan, [child], TODAY)?.pastDayCount).toBe(798);
+});
+
+describe('the earliest date', () => {
+  const alwaysA = buildRotation(buildCustomCycle('A'));
+  const alwaysB = buildRotation(buildCustomCycle('B'));
+  const earlyDate = '2026-06-03';
+
+  test.each([
+    ['creation date', { createdAt: `${earlyDate}T09:00:00+02:00` }],
+    ['rotation start', { rotations: [{ ...alwaysA, startDate: earlyDate }] }],
+    ['rotation version', { rotations: [alwaysA, { ...alwaysA, validFrom: earlyDate }] }],
+    ['visit rule', { visitRules: [{ ...WEDNESDAY_VISIT, startDate: earlyDate }] }],
+    [
+      'holiday period',
+      {
+        holidays: [
+          buildHoliday({ periods: [buildPeriod(earlyDate, earlyDate, { firstParent: 'A' })] }),
+        ],
+      },
+    ],
+  ])('can be a %s in 2026', (_, fields) => {
+    const oldPlan = { ...createPlanWithRows({ rotations: [alwaysA] }), ...fields };
+    const newPlan = createPlanWithRows({ rotations: [alwaysB] });
+    // 365 days each of 2025 and 2026, then 1 January to 9 March.
+    expect(findPastChanges(oldPlan, newPlan, [emma], TODAY)?.pastDayCount).toBe(798);
+  });
 });
 
 test('counts future deviation days that stop counting, and names only their child', () => {

@@ -9,6 +9,7 @@ import {
   applyRotationEdit,
   findRotationEditViolation,
   getDefaultRotationAppliesFrom,
+  previewRotationEdit,
   removeRotation,
 } from './rotationEdits';
 
@@ -57,6 +58,10 @@ describe('getDefaultRotationAppliesFrom', () => {
     ['has not begun', 'rotation-2'],
   ])('is in place for a version that %s', (_, rotationId) => {
     expect(getDefaultRotationAppliesFrom(threeVersionPlan, rotationId, TODAY, TODAY)).toBeNull();
+  });
+
+  test('is today for an added version', () => {
+    expect(getDefaultRotationAppliesFrom(plan, null, '2027-01-04', TODAY)).toBe(TODAY);
   });
 
   test('is all dates for the first rotation of a plan', () => {
@@ -117,6 +122,21 @@ describe('applyRotationEdit', () => {
     expect(applyRotationEdit(plan, edit, context)).toBe(plan);
   });
 
+  test('adds no version that repeats the one in force on appliesFrom', () => {
+    const edit = { rotationId: null, rotation: alwaysB, appliesFrom: TODAY };
+    expect(applyRotationEdit(threeVersionPlan, edit, context)).toBe(threeVersionPlan);
+  });
+
+  test('adds a version on its own validFrom when appliesFrom is null', () => {
+    const edit = {
+      rotationId: null,
+      rotation: { ...alwaysB, validFrom: TODAY },
+      appliesFrom: null,
+    };
+    const { rotations } = applyRotationEdit(plan, edit, context);
+    expect(rotations.map(({ validFrom }) => validFrom)).toEqual([null, TODAY]);
+  });
+
   test('gives the first rotation of a plan no validFrom', () => {
     const edit = { rotationId: null, rotation: alwaysB, appliesFrom: TODAY };
     const { rotations } = applyRotationEdit(createPlanWithRows({ rotations: [] }), edit, context);
@@ -154,7 +174,34 @@ describe('removeRotation', () => {
     expect(resolveNights(editedPlan, '2027-01-04', '2027-01-06')).toBe('BBB');
   });
 
+  test('leaves the first row untouched when a later one is removed', () => {
+    const { rotations } = removeRotation(threeVersionPlan, 'rotation-2', context);
+    expect(rotations[0].updatedAt).toBe('2027-01-04T09:00:00+01:00');
+  });
+
   test('keeps the only version', () => {
     expect(removeRotation(plan, 'rotation-0', context)).toBe(plan);
+  });
+});
+
+describe('previewRotationEdit', () => {
+  const rotation = { ...alwaysB, validFrom: '2027-08-16' };
+
+  test.each([
+    [
+      'adds a version on appliesFrom',
+      '2027-10-01',
+      [null, '2027-02-01', '2027-09-01', '2027-10-01'],
+    ],
+    ['replaces the opened version for all dates', null, [null, '2027-02-01', '2027-08-16']],
+    [
+      'replaces a version that starts on appliesFrom',
+      '2027-02-01',
+      [null, '2027-02-01', '2027-09-01'],
+    ],
+  ])('%s', (_, appliesFrom, expectedValidFroms) => {
+    const edit = { rotationId: 'rotation-2', rotation, appliesFrom };
+    const rotations = previewRotationEdit(threeVersionPlan, edit);
+    expect(rotations.map(({ validFrom }) => validFrom)).toEqual(expectedValidFroms);
   });
 });

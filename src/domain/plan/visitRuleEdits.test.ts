@@ -25,8 +25,19 @@ describe('getDefaultVisitAppliesFrom', () => {
     ['today for a rule in force', {}, TODAY],
     ['the edited start date when that is in the future', { startDate: '2027-04-01' }, '2027-04-01'],
     ['in place when the edited end date has passed', { endDate: '2027-03-08' }, null],
+    ['today when the edited end date is today', { endDate: TODAY }, TODAY],
   ])('is %s', (_, changes, expected) => {
     expect(getDefaultVisitAppliesFrom(plan, createEdit(changes), TODAY)).toBe(expected);
+  });
+
+  test('is in place for a plan created today', () => {
+    const newPlan = createPlanWithRows({ visitRules: [WEDNESDAY_VISIT] }, TODAY);
+    expect(getDefaultVisitAppliesFrom(newPlan, createEdit({}), TODAY)).toBeNull();
+  });
+
+  test('is in place for an added rule', () => {
+    const edit = { visitRuleId: null, visitRule: WEDNESDAY_VISIT };
+    expect(getDefaultVisitAppliesFrom(plan, edit, TODAY)).toBeNull();
   });
 
   test('is in place for a rule that has not begun', () => {
@@ -70,6 +81,36 @@ describe('applyVisitRuleEdit', () => {
     ]);
   });
 
+  test('keeps a last visit that falls on the end date', () => {
+    const edit = createEdit({ parent: 'A', endDate: '2027-03-10' });
+    expect(applyVisitRuleEdit(plan, edit, context).visitRules[1].startDate).toBe('2027-03-10');
+  });
+
+  test('starts the new row on an edited start date after appliesFrom', () => {
+    const edit = createEdit({ startDate: '2027-04-01' });
+    expect(applyVisitRuleEdit(plan, edit, context).visitRules[1].startDate).toBe('2027-04-01');
+  });
+
+  test('appends an added rule', () => {
+    const edit = { ...createEdit({ parent: 'A' }), visitRuleId: null };
+    expect(applyVisitRuleEdit(plan, edit, context).visitRules).toMatchObject([
+      { parent: 'B' },
+      { parent: 'A', startDate: '2027-01-06' },
+    ]);
+  });
+
+  test('throws when appliesFrom is after the end date', () => {
+    const edit = createEdit({ endDate: '2027-03-08' });
+    expect(() => applyVisitRuleEdit(plan, edit, context)).toThrow(
+      'appliesFrom 2027-03-09 is after',
+    );
+  });
+
+  test('throws for an unknown visitRuleId', () => {
+    const edit = { ...createEdit({}), visitRuleId: 'missing' };
+    expect(() => applyVisitRuleEdit(plan, edit, context)).toThrow('visitRuleId missing is not in');
+  });
+
   test('returns the same plan for an unedited form', () => {
     expect(applyVisitRuleEdit(plan, createEdit({}), context)).toBe(plan);
   });
@@ -80,11 +121,22 @@ test('an appliesFrom after the end date is outside the version', () => {
   expect(findVisitEditViolation(plan, edit)).toBe('appliesFromOutsideVersion');
 });
 
-test('stopVisitRule ends the rule on the day before', () => {
-  const { visitRules } = stopVisitRule(plan, 'visit-0', TODAY, context);
-  expect(visitRules).toMatchObject([{ endDate: '2027-03-08' }]);
+test('an added rule has no version to be outside of', () => {
+  expect(findVisitEditViolation(plan, { ...createEdit({}), visitRuleId: null })).toBeNull();
 });
 
-test('removeVisitRule deletes the row', () => {
-  expect(removeVisitRule(plan, 'visit-0').visitRules).toEqual([]);
+test.each([
+  [null, '2027-03-08'],
+  ['2027-06-30', '2027-03-08'],
+  ['2027-03-09', '2027-03-08'],
+  ['2027-02-28', '2027-02-28'],
+])('a rule with endDate %s, stopped on 9 March, ends on %s', (endDate, expectedEndDate) => {
+  const oldPlan = createPlanWithRows({ visitRules: [{ ...WEDNESDAY_VISIT, endDate }] });
+  const { visitRules } = stopVisitRule(oldPlan, 'visit-0', TODAY, context);
+  expect(visitRules).toMatchObject([{ endDate: expectedEndDate }]);
+});
+
+test('removeVisitRule deletes only that row', () => {
+  const oldPlan = createPlanWithRows({ visitRules: [WEDNESDAY_VISIT, WEDNESDAY_VISIT] });
+  expect(removeVisitRule(oldPlan, 'visit-0').visitRules).toMatchObject([{ id: 'visit-1' }]);
 });

@@ -1,5 +1,12 @@
 import { createPlanWithRows, WEDNESDAY_VISIT } from '../../../test/support/planFixtures';
-import { buildCustomCycle, buildRotation } from '../../../test/support/scheduleBuilders';
+import {
+  buildCustomCycle,
+  buildHoliday,
+  buildHolidayRule,
+  buildPlan,
+  buildRotation,
+} from '../../../test/support/scheduleBuilders';
+import { createFixedDatesRule } from '../holidays/dateRules';
 import { createDefaultVisitRule, listUpcomingVisitDates } from './visitRuleForm';
 
 const plan = createPlanWithRows();
@@ -14,15 +21,65 @@ test.each([
 test.each([
   ['AAB', 'B'],
   ['ABB', 'A'],
+  ['AB', 'B'],
 ])('a new visit under the pattern %s is with %s', (pattern, expectedParent) => {
   const unequalPlan = createPlanWithRows({ rotations: [buildRotation(buildCustomCycle(pattern))] });
   expect(createDefaultVisitRule(unequalPlan, '2027-03-10').parent).toBe(expectedParent);
 });
 
-test('upcoming visits stop at the end date and skip the weeks of the visiting parent', () => {
-  const visitRule = { ...WEDNESDAY_VISIT, endDate: '2027-03-31' };
-  expect(listUpcomingVisitDates(plan, visitRule, '2027-03-10')).toEqual([
-    '2027-03-17',
-    '2027-03-31',
-  ]);
+test('a new visit is weekly from 17:00 to 19:00', () => {
+  expect(createDefaultVisitRule(plan, '2027-03-10')).toMatchObject({
+    intervalWeeks: 1,
+    startTime: '17:00',
+    endTime: '19:00',
+  });
+});
+
+test('a new visit without a rotation is with B', () => {
+  expect(createDefaultVisitRule(createPlanWithRows({ rotations: [] }), '2027-03-10').parent).toBe(
+    'B',
+  );
+});
+
+describe('listUpcomingVisitDates', () => {
+  const marchVisit = { ...WEDNESDAY_VISIT, endDate: '2027-03-31' };
+
+  test('skips the weeks of the visiting parent', () => {
+    expect(listUpcomingVisitDates(plan, marchVisit, '2027-03-10')).toEqual([
+      '2027-03-17',
+      '2027-03-31',
+    ]);
+  });
+
+  test.each([
+    ['2027-03-10', '2027-05-26'],
+    ['2027-03-11', '2027-06-02'],
+  ])('covers 12 weeks from %s, to the visit on %s', (date, expectedLastDate) => {
+    expect(listUpcomingVisitDates(buildPlan(), WEDNESDAY_VISIT, date).at(-1)).toBe(
+      expectedLastDate,
+    );
+  });
+
+  test('counts the 12 weeks from a later start date', () => {
+    const visitRule = { ...WEDNESDAY_VISIT, startDate: '2027-09-01' };
+    expect(listUpcomingVisitDates(buildPlan(), visitRule, '2027-03-10')).toHaveLength(12);
+  });
+
+  test.each([
+    ['skips the dates of a holiday', null, ['2027-03-31']],
+    [
+      'leaves out the visits of a daytime holiday',
+      { startTime: '09:00', endTime: '12:00' },
+      ['2027-03-24', '2027-03-31'],
+    ],
+  ])('%s', (_, visitTimes, expectedDates) => {
+    const rule = buildHolidayRule(createFixedDatesRule('03-24', '03-25'), {
+      assignment: 'B',
+      visitTimes,
+    });
+    const holidayPlan = buildPlan({ holidays: [buildHoliday({ rules: [rule] })] });
+    expect(
+      listUpcomingVisitDates(holidayPlan, { ...marchVisit, startDate: '2027-03-24' }, '2027-03-10'),
+    ).toEqual(expectedDates);
+  });
 });

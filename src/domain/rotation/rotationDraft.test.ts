@@ -1,15 +1,20 @@
 import { createPlanWithRows, ONE_WEEK_ROTATION } from '../../../test/support/planFixtures';
+import { buildCustomCycle, buildRotation } from '../../../test/support/scheduleBuilders';
 import { getCyclePattern, swapParents } from './cycleOperations';
 import {
   createDefaultDraft,
   createDraft,
+  findDraftViolation,
   followAppliesFrom,
+  getDraftName,
+  getTemplateCycle,
+  hasRareOptions,
+  type RotationDraft,
   selectCustomGrid,
   selectTemplate,
   setCycleLength,
   setStartDate,
   toRotation,
-  type RotationDraft,
 } from './rotationDraft';
 import { parsePattern } from './templates';
 
@@ -33,6 +38,32 @@ test('the default is one week each from the Monday of this week', () => {
 test('an unedited draft converts back to the stored rotation', () => {
   const [storedRotation] = createPlanWithRows().rotations;
   expect(toRotation(createDraft(storedRotation, '2027-03-10'), null)).toEqual(ONE_WEEK_ROTATION);
+});
+
+test.each([
+  [null, '2027-03-05'],
+  ['2027-02-01', '2027-03-05'],
+  ['2027-09-01', '2027-08-27'],
+])('with validFrom %s and Friday handovers, templates start on %s', (validFrom, expectedDate) => {
+  const rotation = { ...ONE_WEEK_ROTATION, handoverWeekday: 5, validFrom };
+  expect(createDraft(rotation, '2027-03-10').chosenDate).toBe(expectedDate);
+});
+
+test('a stored pattern that matches no template opens on the custom grid', () => {
+  const rotation = buildRotation(buildCustomCycle('AAB'));
+  expect(createDraft(rotation, '2027-03-10').customGrid).toEqual({
+    cycleLength: 3,
+    removedNights: [],
+  });
+});
+
+test('the nights of a template on the custom grid are named custom', () => {
+  expect(getDraftName(selectCustomGrid(selectTemplate(draft, 'fourThree')))).toBe('custom');
+});
+
+test('a start date does not move a cycle that follows the calendar', () => {
+  const parityDraft = selectTemplate(draft, 'evenOddWeeks');
+  expect(setStartDate(parityDraft, '2027-03-12').cycle).toEqual(parityDraft.cycle);
 });
 
 test('the handover weekday follows the start date', () => {
@@ -79,6 +110,30 @@ test('choosing another template keeps the parent with the most nights, whoever s
   expect(getNights(selectTemplate({ ...draft, cycle }, 'fourThree'))).toBe('AAAABBB');
 });
 
+test('choosing the current template changes nothing', () => {
+  expect(selectTemplate(draft, 'oneWeek')).toBe(draft);
+});
+
+test('the current template is offered with its edits', () => {
+  expect(getTemplateCycle({ ...draft, cycle: ONE_WEEK_ROTATION }, 'oneWeek')).toBe(
+    ONE_WEEK_ROTATION,
+  );
+});
+
+test('choosing even and odd weeks keeps a handover weekday that follows the start date', () => {
+  const fridayDraft = setStartDate(draft, '2027-03-12');
+  expect(selectTemplate(fridayDraft, 'evenOddWeeks').cycle).toMatchObject({ handoverWeekday: 5 });
+});
+
+test('choosing two weeks each takes the handover weekday from the chosen date', () => {
+  const wednesdayDraft = followAppliesFrom(storedDraft, '2027-09-01');
+  expect(selectTemplate(wednesdayDraft, 'twoWeeks').cycle).toMatchObject({ handoverWeekday: 3 });
+});
+
+test('choosing even and odd weeks after a pattern hands over on Monday', () => {
+  expect(selectTemplate(customDraft, 'evenOddWeeks').cycle).toMatchObject({ handoverWeekday: 1 });
+});
+
 test('returning to the stored template restores the stored cycle', () => {
   const browsedDraft = selectTemplate(storedDraft, 'twoTwoThree');
   expect(selectTemplate(browsedDraft, 'oneWeek')).toEqual(storedDraft);
@@ -92,6 +147,12 @@ test('returning to the stored template keeps a start date that the user set', ()
 describe('followAppliesFrom', () => {
   test.each([
     ['keeps the start date of the stored rotation', storedDraft, '2027-01-04'],
+    ['moves the start date of a first rotation', draft, '2027-09-01'],
+    [
+      'keeps a start date that the user set before choosing a template',
+      selectTemplate(setStartDate(draft, '2027-04-05'), 'twoWeeks'),
+      '2027-04-05',
+    ],
     [
       'moves the start date of a chosen template',
       selectTemplate(storedDraft, 'twoTwoThree'),
@@ -113,4 +174,45 @@ test('nights cut off by a shorter cycle return when it grows again', () => {
 
 test.each([0, 57, 1.5, NaN])('a cycle length of %s leaves the nights alone', (cycleLength) => {
   expect(getNights(setCycleLength(customDraft, cycleLength))).toBe('AAAAAAABBBBBBB');
+});
+
+test('the custom grid keeps the start date of the current cycle', () => {
+  expect(selectCustomGrid(storedDraft).cycle).toMatchObject({ startDate: '2027-01-04' });
+});
+
+test('choosing the custom grid again changes nothing', () => {
+  expect(selectCustomGrid(customDraft)).toBe(customDraft);
+});
+
+test('added nights go to the parent of the last night', () => {
+  const shortDraft = selectCustomGrid({ ...draft, cycle: buildCustomCycle('AAB') });
+  expect(getNights(setCycleLength(shortDraft, 5))).toBe('AABBB');
+});
+
+test('a template has no cycle length to set', () => {
+  const templateDraft = selectTemplate(draft, 'fourThree');
+  expect(setCycleLength(templateDraft, 10)).toBe(templateDraft);
+});
+
+test.each([
+  ['the default', draft, null],
+  ['a cycle length of 56', setCycleLength(customDraft, 56), null],
+  ['a cycle length of 57', setCycleLength(customDraft, 57), 'cycleLengthOutOfRange'],
+  ['a start in 1989', setStartDate(draft, '1989-12-31'), 'dateOutOfRange'],
+])('findDraftViolation for %s', (_, editedDraft, expectedCode) => {
+  expect(findDraftViolation(editedDraft)).toBe(expectedCode);
+});
+
+describe('hasRareOptions', () => {
+  const weekendCycle = selectTemplate(draft, 'oddWeekends').cycle;
+
+  test.each([
+    [false, 'the default', {}],
+    [true, 'a handover time', { handoverTime: '16:00' }],
+    [true, 'its own handover weekday', { cycle: { ...ONE_WEEK_ROTATION, handoverWeekday: 5 } }],
+    [false, 'weekends counted by Friday', { cycle: weekendCycle }],
+    [true, 'full weekends', { cycle: { ...weekendCycle, weekendBasis: 'full_weekend' } }],
+  ])('is %s for %s', (expectedResult, _, fields) => {
+    expect(hasRareOptions({ ...draft, ...fields })).toBe(expectedResult);
+  });
 });

@@ -41,3 +41,8 @@ test.each([EVEN_WEEK_DATE, ODD_WEEK_DATE])('toggling twice on %s restores the dr
   const draft = createNineFiveDraft(date);
   expect(toggleWeekNumbers(toggleWeekNumbers(draft, date), date)).toEqual(draft);
 });
+
+test('a pattern of 7 nights is not converted', () => {
+  const draft = selectTemplate(createDefaultDraft(EVEN_WEEK_DATE), 'fourThree');
+  expect(toggleWeekNumbers(draft, EVEN_WEEK_DATE)).toBe(draft);
+});

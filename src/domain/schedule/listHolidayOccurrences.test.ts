@@ -115,6 +115,9 @@ describe('dates', () => {
 describe('assignments', () => {
   test.each([
     ['A', 2027, 'A'],
+    ['A', 2028, 'A'],
+    ['B', 2027, 'B'],
+    ['alternate_even_A', 2026, 'A'],
     ['B', 2028, 'B'],
     ['alternate_even_A', 2028, 'A'],
     ['alternate_even_A', 2027, 'B'],
@@ -137,6 +140,11 @@ describe('assignments', () => {
     expect(getRuleOccurrence(previousNightRule, 2027, rotations).parts[0].parent).toBe('B');
   });
 
+  test('previous_night takes the parent of the one night before the occurrence', () => {
+    const rotations = [buildRotation(buildCustomCycle('BAAAAAA', '2027-01-04'))];
+    expect(getRuleOccurrence(previousNightRule, 2027, rotations).parts[0].parent).toBe('B');
+  });
+
   test('previous_night gives no occurrence without a rotation', () => {
     expect(getRuleOccurrence(previousNightRule, 2027, [])).toBeNull();
   });
@@ -150,6 +158,7 @@ describe('splits', () => {
 
   test.each([
     ['07-01', ['B 2027-07-01 2027-07-01']],
+    ['07-02', ['B 2027-07-01 2027-07-01', 'A 2027-07-02 2027-07-02']],
     ['07-04', ['B 2027-07-01 2027-07-02', 'A 2027-07-03 2027-07-04']],
     ['07-05', ['B 2027-07-01 2027-07-03', 'A 2027-07-04 2027-07-05']],
   ])('half of 07-01 to %s rounds up for the first parent', (endMonthDay, expectedParts) => {
@@ -177,6 +186,16 @@ describe('splits', () => {
     },
   );
 
+  test('a fixed date that an occurrence contains twice splits it once', () => {
+    const rule = buildHolidayRule(buildWeeks(1, 53), {
+      split: { type: 'fixed_date', monthDay: '12-30' },
+    });
+    expect(formatParts(getRuleOccurrence(rule, 2026, []))).toEqual([
+      'B 2025-12-29 2025-12-29',
+      'A 2025-12-30 2027-01-03',
+    ]);
+  });
+
   test('a period changes parent on its splitDate', () => {
     const period = buildPeriod('2025-12-20', '2026-01-01', { splitDate: '2025-12-27' });
     expect(formatParts(getPeriodOccurrence(period))).toEqual([
@@ -198,6 +217,11 @@ describe('listHolidayOccurrences', () => {
       '2027-07-05',
       '2027-07-26',
     ]);
+  });
+
+  test('names the rule of an occurrence as its origin', () => {
+    const [occurrence] = listHolidayOccurrences(holiday, 2027, []);
+    expect(occurrence.origin).toEqual({ type: 'rule', rule: holiday.rules[1] });
   });
 
   test('replaces all rule occurrences with the periods of that year', () => {

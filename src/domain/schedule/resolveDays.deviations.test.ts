@@ -29,6 +29,10 @@ test('a date on which the actual parent is the planned one is no deviation', () 
   expect(days.map((day) => day.isDeviation)).toEqual([true, false, true]);
 });
 
+test('a date outside every deviation is no deviation', () => {
+  expect(resolveDate(buildPlan(), '2027-01-08', deviations).isDeviation).toBe(false);
+});
+
 test('a handover is a change of effective parent', () => {
   const days = resolveRange(buildPlan(), '2027-01-04', '2027-01-09', deviations);
   expect(days.filter((day) => day.isHandover).map((day) => day.date)).toEqual([

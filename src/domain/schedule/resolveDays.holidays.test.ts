@@ -74,6 +74,11 @@ describe('coverage', () => {
     expect(resolveNights(plan, '2027-02-27', '2027-03-01')).toBe('-B-');
   });
 
+  test('a previous_night rule covers nothing without a rotation', () => {
+    const plan = buildHolidayPlan({ rules: [buildFixedRule('07-01', '07-02', 'previous_night')] });
+    expect(resolveNights(plan, '2027-07-01', '2027-07-02')).toBe('--');
+  });
+
   test('a Monday holiday extends the weekend through Sunday night', () => {
     const dateRule = {
       type: 'nth_weekday',

@@ -147,6 +147,12 @@ describe('weekends of the month', () => {
     expect(resolveNights(plan, '2027-07-30', '2027-07-31')).toBe('AA');
   });
 
+  test('counts a full weekend by its Saturday when its Sunday is the 8th', () => {
+    expect(
+      listDatesWithB(buildWeekendPlan([1], 'full_weekend'), '2027-08-01', '2027-08-31'),
+    ).toEqual(['2027-08-06', '2027-08-07']);
+  });
+
   test('starts a 1st full weekend on the last Friday of the previous month', () => {
     expect(resolveNights(buildWeekendPlan([1], 'full_weekend'), '2027-04-29', '2027-05-02')).toBe(
       'ABBA',

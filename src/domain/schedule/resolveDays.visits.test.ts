@@ -39,6 +39,12 @@ test.each([
   expect(listVisitDates(plan, '2027-01-01', '2027-01-31')).toEqual(expectedDates);
 });
 
+test('a visit needs no rotation', () => {
+  expect(listVisitDates({ ...weeklyPlan, rotations: [] }, '2027-01-13', '2027-01-13')).toEqual([
+    '2027-01-13',
+  ]);
+});
+
 test('a visit changes no night', () => {
   expect(resolveNights(weeklyPlan, '2027-01-12', '2027-01-14')).toBe('AAA');
 });
@@ -68,8 +74,8 @@ test('sorts visits by start time, end time and parent', () => {
   const plan = buildPlan({
     rotations: [buildRotation(buildCustomCycle('AB'))],
     visitRules: [
-      buildVisitRule('2027-01-13', { parent: 'A', startTime: '10:00', endTime: '11:00' }),
       buildVisitRule('2027-01-13', { parent: 'B', startTime: '09:00', endTime: '13:00' }),
+      buildVisitRule('2027-01-13', { parent: 'A', startTime: '10:00', endTime: '11:00' }),
       buildVisitRule('2027-01-13', { parent: 'A', startTime: '09:00', endTime: '13:00' }),
       buildVisitRule('2027-01-13', { parent: 'B', startTime: '09:00', endTime: '12:00' }),
     ],

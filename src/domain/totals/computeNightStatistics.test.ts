@@ -53,3 +53,21 @@ test.each([
     expectedNights,
   );
 });
+
+test('a single night is a longest stay', () => {
+  const deviations = [buildDeviation('2027-01-08', '2027-01-08')];
+  expect(computeJanuary(buildPlan(), deviations).longestStays.B.nightCount).toBe(1);
+});
+
+test('counts a range of one Friday as a weekend night', () => {
+  const days = resolveRange(plan, '2027-01-08', '2027-01-08');
+  expect(computeNightStatistics(days).weekendNights).toEqual({ A: 0, B: 1 });
+});
+
+test('counts no holiday night on dates without a plan', () => {
+  expect(computeJanuary(buildPlan({ rotations: [] })).holidayNights).toEqual({ A: 0, B: 0 });
+});
+
+test('has no nights per month for an empty range', () => {
+  expect(computeNightStatistics([]).nightsPerMonth).toBeNull();
+});

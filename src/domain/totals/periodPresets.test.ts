@@ -16,3 +16,9 @@ test.each([
 ])('the preset of 2026-01-01 to %s is %s', (endDate, expectedPreset) => {
   expect(findPreset({ startDate: '2026-01-01', endDate }, '2027-03-10')).toBe(expectedPreset);
 });
+
+test('a range that only ends like a preset has no preset', () => {
+  expect(
+    findPreset({ startDate: '2026-01-02', endDate: '2026-12-31' }, '2027-03-10'),
+  ).toBeUndefined();
+});

@@ -46,6 +46,10 @@ test.each([
     { A: 6.3, B: 93.7 },
   ],
   [
+    { A: 5, B: 0 },
+    { A: 100, B: 0 },
+  ],
+  [
     { A: 0, B: 5 },
     { A: 0, B: 100 },
   ],
@@ -117,6 +121,10 @@ describe('summarizeDeviations', () => {
         plannedParents: ['A'],
       },
     ]);
+  });
+
+  test('is empty for a period without days', () => {
+    expect(summarizeDeviations(deviations, [])).toEqual([]);
   });
 
   test('omits deviations outside the period', () => {

@@ -1,11 +1,6 @@
-import { type } from 'arktype';
+import { listValidationErrors } from '../../../test/support/listValidationErrors';
 import { buildDeviation } from '../../../test/support/scheduleBuilders';
 import { deviationFormSchema, swapFormSchema } from './deviationFormSchemas';
-
-function listErrors(result: unknown) {
-  if (!(result instanceof type.errors)) return [];
-  return [...result].map(({ path, message }) => `${path.join('.')}: ${message}`);
-}
 
 describe('deviationFormSchema', () => {
   const values = { ...buildDeviation('2027-01-01', '2027-01-01'), childIds: ['emma'] };
@@ -16,7 +11,7 @@ describe('deviationFormSchema', () => {
     ['a comment of 500 emoji', { comment: '🦄'.repeat(500) }],
     ['a comment of 500 characters after trimming', { comment: ` ${'a'.repeat(500)}\n` }],
   ])('accepts %s', (_, fields) => {
-    expect(listErrors(deviationFormSchema({ ...values, ...fields }))).toEqual([]);
+    expect(listValidationErrors(deviationFormSchema, { ...values, ...fields })).toEqual([]);
   });
 
   test.each([
@@ -25,7 +20,9 @@ describe('deviationFormSchema', () => {
     ['a comment of 501 characters', { comment: 'a'.repeat(501) }, 'comment: commentTooLong'],
     ['no child', { childIds: [] }, 'childIds: childRequired'],
   ])('rejects %s', (_, fields, expectedError) => {
-    expect(listErrors(deviationFormSchema({ ...values, ...fields }))).toEqual([expectedError]);
+    expect(listValidationErrors(deviationFormSchema, { ...values, ...fields })).toEqual([
+      expectedError,
+    ]);
   });
 });
 
@@ -39,12 +36,17 @@ describe('swapFormSchema', () => {
   };
 
   test('accepts adjacent ranges', () => {
-    expect(listErrors(swapFormSchema(values))).toEqual([]);
+    expect(listValidationErrors(swapFormSchema, values)).toEqual([]);
   });
 
   test.each([
     ['no given nights', { givenRange: null }, 'givenRange.endDate: nightsRequired'],
     ['no received nights', { receivedRange: null }, 'receivedRange.endDate: nightsRequired'],
+    [
+      'given nights in 1989',
+      { givenRange: { startDate: '1989-12-31', endDate: '1990-01-01' } },
+      'givenRange.startDate: dateOutOfRange',
+    ],
     [
       'ranges that share one night',
       { receivedRange: { startDate: '2027-03-07', endDate: '2027-03-09' } },
@@ -58,6 +60,6 @@ describe('swapFormSchema', () => {
     ['a comment of 501 characters', { comment: 'a'.repeat(501) }, 'comment: commentTooLong'],
     ['no child', { childIds: [] }, 'childIds: childRequired'],
   ])('rejects %s', (_, fields, expectedError) => {
-    expect(listErrors(swapFormSchema({ ...values, ...fields }))).toEqual([expectedError]);
+    expect(listValidationErrors(swapFormSchema, { ...values, ...fields })).toEqual([expectedError]);
   });
 });

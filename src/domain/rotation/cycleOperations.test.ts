@@ -1,0 +1,69 @@
+import { buildCustomCycle } from '../../../test/support/scheduleBuilders';
+import {
+  alignCycle,
+  findMajorityParent,
+  getCyclePattern,
+  getCycleShares,
+  getFirstParent,
+  getFirstWeekday,
+  shiftByWeek,
+  swapParents,
+  toggleNight,
+} from './cycleOperations';
+import { createTemplateCycle, parsePattern } from './templates';
+
+test('swapParents gives every night to the other parent', () => {
+  expect(swapParents(buildCustomCycle('AAAABBA'))).toEqual(buildCustomCycle('BBBBAAB'));
+});
+
+test.each([
+  ['AAAABBA AAAAAAA', 'AAAAAAA AAAABBA'],
+  ['BAA', 'ABA'],
+])('shiftByWeek moves the nights of %s seven days later', (pattern, expectedPattern) => {
+  expect(shiftByWeek(buildCustomCycle(pattern))).toEqual(buildCustomCycle(expectedPattern));
+});
+
+test.each([
+  ['2027-03-10', '2027-03-10'],
+  ['2027-03-12', '2027-03-10'],
+  ['2027-02-28', '2027-02-26'],
+])('alignCycle to %s starts a 3-night cycle from 1 March on %s', (date, startDate) => {
+  expect(alignCycle(buildCustomCycle('AAB', '2027-03-01'), date)).toEqual(
+    buildCustomCycle('AAB', startDate),
+  );
+});
+
+test('alignCycle leaves a cycle without a start date alone', () => {
+  const cycle = createTemplateCycle('evenOddWeeks', '2027-03-01');
+  expect(alignCycle(cycle, '2027-03-10')).toBe(cycle);
+});
+
+test('toggleNight gives only that night to the other parent', () => {
+  expect(toggleNight(buildCustomCycle('AAB'), 1)).toEqual(buildCustomCycle('ABB'));
+});
+
+test('the pattern of two weeks each has 28 nights', () => {
+  expect(getCyclePattern(createTemplateCycle('twoWeeks', '2027-03-01'))).toEqual(
+    parsePattern('AAAAAAA AAAAAAA BBBBBBB BBBBBBB'),
+  );
+});
+
+test('the first parent has the first night', () => {
+  expect(getFirstParent(buildCustomCycle('BAA'))).toBe('B');
+});
+
+test.each([
+  ['AAB', 'A'],
+  ['ABB', 'B'],
+  ['AB', null],
+])('the majority parent of %s is %s', (pattern, expectedParent) => {
+  expect(findMajorityParent(buildCustomCycle(pattern))).toBe(expectedParent);
+});
+
+test('the shares of a repeating pattern are rounded from one cycle', () => {
+  expect(getCycleShares(buildCustomCycle('ABBBBBBB'))).toEqual({ A: 13, B: 87 });
+});
+
+test('weekends of the month start on Friday', () => {
+  expect(getFirstWeekday(createTemplateCycle('oddWeekends', '2027-03-01'))).toBe(5);
+});
