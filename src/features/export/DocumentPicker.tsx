@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services';
 import { Card } from '../../ui/Card';
@@ -10,15 +10,13 @@ import { DocumentThumbnail } from './DocumentThumbnail';
 import { DOCUMENT_TYPES, type DocumentType } from './exportSettings';
 
 /** Three tiles fit a row of a phone at the default text size, and fewer under large text. */
-const MIN_TILE_WIDTH = 96;
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 96 } });
 
 type DocumentPickerProps = { value: DocumentType; onChange: (documentType: DocumentType) => void };
 
 export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactElement {
   const { t } = useLocalization();
   const { playHaptic } = useServices();
-  const { fontScale } = useWindowDimensions();
-  const tileStyle = { flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale };
 
   function selectDocument(documentType: DocumentType): void {
     playHaptic('selection');
@@ -42,7 +40,7 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
             label={name}
             aria-checked={isSelected}
             onPress={() => selectDocument(documentType)}
-            style={tileStyle}
+            style={styles.tile}
           >
             <Card
               flexGrow={1}
