@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform, Switch, type SwitchProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, type SwitchProps } from 'react-native';
+import { Row } from './Row';
 import { RowContent } from './RowContent';
 import { useTheme, type Theme } from './theme';
+
+const styles = StyleSheet.create({ label: { flex: 1 } });
 
 /** The thumb lies inside the track on iOS. On Android it overhangs, so it must contrast with the card. */
 function getSwitchColors({ colors }: Theme, isOn: boolean): SwitchProps {
@@ -31,20 +34,25 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const theme = useTheme();
   return (
-    <RowContent
-      title={label}
-      titleVariant="label"
-      subtitle={hint}
-      trailing={
-        <Switch
-          // Unlike View and Pressable, Switch does not translate `aria-label` for the native view.
-          accessibilityLabel={label}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          {...getSwitchColors(theme, value)}
-        />
-      }
-    />
+    <Row gap="none" paddingRight="l">
+      {/* The platform's switch is under 44 points high, so its label toggles it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <RowContent title={label} titleVariant="label" subtitle={hint} />
+      </Pressable>
+      <Switch
+        // Unlike View and Pressable, Switch does not translate `aria-label` for the native view.
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        {...getSwitchColors(theme, value)}
+      />
+    </Row>
   );
 }
