@@ -16,7 +16,6 @@ import { createPageDriver } from './createPageDriver';
 const LAUNCH_TIMEOUT_MS = 60_000;
 
 type Settings = {
-  baseURL: string | undefined;
   localeTag: LocaleTag;
   hasLongNames: boolean;
   localization: Localization;
@@ -120,11 +119,10 @@ export class PreviewApp {
 
   private async storeScenario(scenario: Scenario) {
     const bytes = createScenarioBytes(await initSqlJs(), scenario);
-    const entry = { name: DATABASE_STORAGE_KEY, value: Buffer.from(bytes).toString('base64') };
-    const { origin } = new URL(this.settings.baseURL ?? '');
-    await this.page
-      .context()
-      .setStorageState({ cookies: [], origins: [{ origin, localStorage: [entry] }] });
+    const entry = { key: DATABASE_STORAGE_KEY, value: Buffer.from(bytes).toString('base64') };
+    // Any document of the preview's origin can write its storage; this one does not start the app.
+    await this.page.goto('/preview.css');
+    await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), entry);
   }
 
   private async waitForLaunch() {

@@ -35,14 +35,14 @@ export const test = baseTest.extend<VariantOptions & Fixtures>({
   t: ({ localization }, provide) => provide(localization.t),
   names: ({ hasLongNames }, provide) => provide(hasLongNames ? LONG_NAMES : SHORT_NAMES),
 
-  app: async ({ page, baseURL, localeTag, hasLongNames, localization }, provide) => {
+  app: async ({ page, localeTag, hasLongNames, localization }, provide) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
       if (message.type() === 'error') errors.push(message.text());
     });
 
-    await provide(new PreviewApp(page, { baseURL, localeTag, hasLongNames, localization }));
+    await provide(new PreviewApp(page, { localeTag, hasLongNames, localization }));
 
     const unexpectedErrors = errors.filter(
       (error) => !EXPECTED_ERROR_PATTERNS.some((pattern) => pattern.test(error)),
