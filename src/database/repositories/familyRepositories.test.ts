@@ -114,10 +114,15 @@ describe('after setup', () => {
     expect(countChildRecords(database, emma.id)).toEqual({ noteCount: 1, deviationCount: 1 });
   });
 
-  test('deleting a child deletes its records and its selection', () => {
+  test('deleting a child deletes its records', () => {
     deleteChild(database, emma.id);
 
     expect(countChildRecords(database, emma.id)).toEqual({ noteCount: 0, deviationCount: 0 });
+  });
+
+  test('deleting the selected child clears the selection', () => {
+    deleteChild(database, emma.id);
+
     expect(getPreferences(database).selectedChildId).toBeNull();
   });
 

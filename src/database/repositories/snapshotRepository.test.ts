@@ -114,12 +114,19 @@ test('a note deleted after a restore stays deleted after undo', () => {
   expect(listNoteIds()).toEqual(['original']);
 });
 
-test('deleting a snapshot leaves the current data', () => {
+test('a deleted snapshot is not listed', () => {
   restoreBackup(database, backup, now);
 
   deleteSnapshot(database, listSnapshots(database)[0].id);
 
   expect(listSnapshots(database)).toEqual([]);
+});
+
+test('deleting a snapshot leaves the current data', () => {
+  restoreBackup(database, backup, now);
+
+  deleteSnapshot(database, listSnapshots(database)[0].id);
+
   expect(readAllData(database)).toEqual(backup.data);
 });
 

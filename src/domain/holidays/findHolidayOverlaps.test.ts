@@ -48,6 +48,31 @@ describe('findHolidayOverlaps', () => {
     ).toEqual([]);
   });
 
+  test('sorts the overlaps by start date', () => {
+    const overlaps = listOverlaps([summer, birthday, createDayHoliday('Party', '07-06')], 2027);
+    expect(overlaps.map(([, overriddenName]) => overriddenName)).toEqual(['Party', 'Birthday']);
+  });
+
+  test('includes the January nights of the Christmas of that year', () => {
+    const rule = createHolidayRule(createFixedDatesRule('12-20', '01-02'), 'A', {
+      firstYear: 2027,
+    });
+    const holidays = [createDayHoliday('New Year', '01-01'), createHoliday('christmas', [rule])];
+    expect(listOverlaps(holidays, 2027)).toEqual([
+      ['New Year', 'christmas', '2028-01-01', '2028-01-01'],
+    ]);
+  });
+
+  test('finds an overlap with a week 1 that starts in December', () => {
+    const holidays = [
+      createDayHoliday('New Year', '12-31'),
+      createHoliday('winter', [createWeekRule(1, 1, 'A', { firstYear: 2026 })]),
+    ];
+    expect(listOverlaps(holidays, 2025)).toEqual([
+      ['New Year', 'winter', '2025-12-31', '2025-12-31'],
+    ]);
+  });
+
   test('finds an overlap with the Christmas of the year before', () => {
     const rule = createHolidayRule(createFixedDatesRule('12-20', '01-02'), 'A', { lastYear: 2026 });
     const holidays = [createDayHoliday('New Year', '01-01'), createHoliday('christmas', [rule])];
@@ -64,5 +89,24 @@ describe('findBlockOverlap', () => {
   ])('between weeks 27 to 29 and a block from week %i is %j', (startWeek, expectedOverlap) => {
     const holiday = { ...summer, rules: [...summer.rules, createWeekRule(startWeek, 32, 'B')] };
     expect(findBlockOverlap(listHolidayOccurrences(holiday, 2027, []))).toEqual(expectedOverlap);
+  });
+
+  test('finds an overlap between later blocks', () => {
+    const holiday = {
+      ...summer,
+      rules: [createWeekRule(25, 25, 'B'), ...summer.rules, createWeekRule(29, 29, 'B')],
+    };
+    expect(findBlockOverlap(listHolidayOccurrences(holiday, 2027, []))?.startDate).toBe(
+      '2027-07-19',
+    );
+  });
+
+  test('ignores a daytime rule', () => {
+    const visitTimes = { startTime: '09:00', endTime: '19:00' };
+    const holiday = {
+      ...summer,
+      rules: [...summer.rules, createWeekRule(28, 28, 'B', { visitTimes })],
+    };
+    expect(findBlockOverlap(listHolidayOccurrences(holiday, 2027, []))).toBeNull();
   });
 });

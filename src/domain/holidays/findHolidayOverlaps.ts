@@ -31,7 +31,6 @@ export function findHolidayOverlaps(plan: Plan, year: number): HolidayOverlap[] 
   const overlaps = plan.holidays.flatMap((holiday) =>
     [year - 1, year, year + 1]
       .flatMap((occurrenceYear) => listHolidayOccurrences(holiday, occurrenceYear, plan.rotations))
-      .filter((occurrence) => occurrence.year === year || hasOverlap(occurrence, yearRange))
       .flatMap((occurrence) =>
         findOccurrenceOverlaps(plan, holiday, occurrence).filter(
           (overlap) => occurrence.year === year || hasOverlap(overlap, yearRange),

@@ -9,6 +9,7 @@ test('gives the first half the odd night', () => {
 });
 
 test.each([
+  ['12-20', '2027-12-20'],
   ['12-27', '2027-12-27'],
   ['01-02', '2028-01-02'],
 ])('finds %s on %s in a range across New Year', (monthDay, expectedDate) => {
@@ -20,4 +21,8 @@ test('lists the years in which the weeks have moved off the split date', () => {
   const split = { type: 'fixed_date', monthDay: '02-26' };
   const terms = { ...createTerms(createWeeksRule(8, 8)), split };
   expect(listUnsplitYears(terms, [2027, 2028, 2029, 2030])).toEqual([2029, 2030]);
+});
+
+test('lists no year for terms without a split on a date', () => {
+  expect(listUnsplitYears(createTerms(createWeeksRule(8, 8)), [2027])).toEqual([]);
 });

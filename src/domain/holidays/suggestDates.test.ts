@@ -27,6 +27,51 @@ test('suggests the following weeks with the opposite alternation for a second bl
 });
 
 test.each([
+  ['A', 'B'],
+  ['B', 'A'],
+  ['alternate_even_B', 'alternate_even_A'],
+  ['previous_night', 'previous_night'],
+])('after a block with assignment %s suggests %s', (assignment, expectedAssignment) => {
+  const holiday = createHoliday('summer', [createWeekRule(27, 28, assignment)]);
+  expect(suggestTerms(holiday, 2027, TODAY).assignment).toBe(expectedAssignment);
+});
+
+test.each([
+  [null, null],
+  ['2027-07-12', { type: 'half' }],
+])('repeats weeks with splitDate %s under the split %j', (splitDate, expectedSplit) => {
+  const holiday = createHoliday('summer', [], [{ ...period, splitDate }]);
+  expect(suggestTerms(holiday, 2027, TODAY).split).toEqual(expectedSplit);
+});
+
+test('repeats the period of the last year that has one', () => {
+  const earlierPeriod = { ...period, year: 2026, startDate: '2026-08-03', endDate: '2026-08-09' };
+  const holiday = createHoliday('summer', [], [earlierPeriod, period]);
+  expect(suggestTerms(holiday, 2027, TODAY).dateRule).toMatchObject({ startWeek: 27, endWeek: 28 });
+});
+
+test.each([
+  [2026, 27],
+  [2027, 30],
+])('with a period in 2027 and a rule until %i suggests week %i', (lastYear, expectedWeek) => {
+  const holiday = createHoliday('summer', [createWeekRule(30, 30, 'A', { lastYear })], [period]);
+  expect(suggestTerms(holiday, 2028, TODAY).dateRule.startWeek).toBe(expectedWeek);
+});
+
+test.each([
+  [{ type: 'half' }, '2028-07-07'],
+  [{ type: 'fixed_date', monthDay: '07-05' }, '2028-07-05'],
+])('turns the split %j of week 27 into the splitDate %s', (split, expectedDate) => {
+  const holiday = createHoliday('summer', [createWeekRule(27, 27, 'A', { split })]);
+  expect(suggestFirstPeriod(holiday, 2028, TODAY).splitDate).toBe(expectedDate);
+});
+
+test.each([2027, 2028])('suggests A first in %i for a previous_night rule', (year) => {
+  const holiday = createHoliday('summer', [createWeekRule(27, 27, 'previous_night')]);
+  expect(suggestFirstPeriod(holiday, year, TODAY).firstParent).toBe('A');
+});
+
+test.each([
   [null, 'B'],
   ['2027-07-12', 'A'],
 ])(

@@ -1,6 +1,12 @@
 import { createCustomHoliday, createHoliday } from '../../../preview/scenarios/builders';
 import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
-import { deleteCustomHoliday, reorderHolidays, saveCustomHoliday } from './holidayListEdits';
+import {
+  deleteCustomHoliday,
+  getChristmas,
+  getHoliday,
+  reorderHolidays,
+  saveCustomHoliday,
+} from './holidayListEdits';
 
 const plan = createHolidayPlan([
   createCustomHoliday('Birthday', []),
@@ -41,4 +47,16 @@ test('reorders the holidays', () => {
 
 test('returns the same plan for the same order', () => {
   expect(reorderHolidays(plan, ['Birthday', 'christmas', 'summer'])).toBe(plan);
+});
+
+test('getHoliday throws for an unknown holidayId', () => {
+  expect(() => getHoliday(plan, 'missing')).toThrow('holidayId missing is not in plan');
+});
+
+test('getChristmas finds the holiday by its kind', () => {
+  expect(getChristmas(plan).id).toBe('christmas');
+});
+
+test('getChristmas throws for a plan without it', () => {
+  expect(() => getChristmas(createHolidayPlan([]))).toThrow('has no holiday of kind christmas');
 });

@@ -1,13 +1,33 @@
 import { createHoliday, createWeekRule } from '../../../preview/scenarios/builders';
 import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
 import { createContextOn } from '../../../test/support/planFixtures';
-import { listYearPeriods, setYearPeriods } from './holidayPeriodEdits';
+import {
+  canHavePeriods,
+  listPeriodYears,
+  listYearPeriods,
+  setYearPeriods,
+} from './holidayPeriodEdits';
 
 const context = createContextOn('2027-03-10');
 
 function createPeriod(startDate, endDate, firstParent, splitDate = null) {
   return { year: Number(startDate.slice(0, 4)), startDate, endDate, firstParent, splitDate };
 }
+
+test.each([
+  [null, true],
+  [{ startTime: '09:00', endTime: '19:00' }, false],
+])('canHavePeriods with a second rule of visitTimes %j is %s', (visitTimes, expectedResult) => {
+  const rules = [createWeekRule(8, 8, 'A'), createWeekRule(9, 9, 'B', { visitTimes })];
+  expect(canHavePeriods(createHoliday('winter', rules))).toBe(expectedResult);
+});
+
+test('listPeriodYears lists each year once, ascending', () => {
+  const periods = ['2028-07-01', '2027-07-01', '2028-08-01'].map((date) =>
+    createPeriod(date, date, 'A'),
+  );
+  expect(listPeriodYears(createHoliday('summer', [], periods))).toEqual([2027, 2028]);
+});
 
 describe('listYearPeriods', () => {
   test('gives a rule that splits in half as one period with a split date', () => {
@@ -50,6 +70,13 @@ describe('setYearPeriods', () => {
   test('replaces the periods of the year', () => {
     const edited = { ...period2026, firstParent: 'A' };
     expect(setPeriods(2026, [edited]).holidays[0].periods).toMatchObject([edited]);
+  });
+
+  test('keeps the row of an unedited period beside an added one', () => {
+    const added = createPeriod('2026-03-09', '2026-03-15', 'A');
+    expect(setPeriods(2026, [period2026, added]).holidays[0].periods[0]).toBe(
+      plan.holidays[0].periods[0],
+    );
   });
 
   test('removes the periods of the year when given none', () => {

@@ -1,21 +1,19 @@
-import { type } from 'arktype';
+import {
+  createCustomHoliday,
+  createFixedDates,
+  createHoliday,
+  createWeekRule,
+} from '../../../preview/scenarios/builders';
+import { listValidationErrors } from '../../../test/support/listValidationErrors';
 import { holidayPeriodSchema } from './holidayPeriodSchema';
 import { holidayRuleSchema } from './holidayRuleSchema';
 import { holidayListSchema, holidaySchema } from './holidaySchema';
-import { toValidationCode } from './validationCode';
 
 const WEEKS = { type: 'iso_weeks', startWeek: 8, endWeek: 8, startOffsetDays: 0 };
 const EASTER = { type: 'easter', startOffsetDays: -8, endOffsetDays: 1 };
 const NTH_WEEKDAY = { ...EASTER, type: 'nth_weekday', month: 5, weekday: 1, ordinal: -1 };
 const DAYTIME = { startTime: '09:00', endTime: '19:00' };
-const RULE = {
-  firstYear: null,
-  lastYear: null,
-  dateRule: WEEKS,
-  assignment: 'A',
-  split: null,
-  visitTimes: null,
-};
+const RULE = createWeekRule(8, 8, 'A');
 const PERIOD = {
   year: 2027,
   startDate: '2027-12-20',
@@ -23,19 +21,6 @@ const PERIOD = {
   firstParent: 'A',
   splitDate: null,
 };
-
-function listErrors(result) {
-  if (!(result instanceof type.errors)) return [];
-  return [...result].map((error) => `${error.path.join('.')}: ${toValidationCode(error.message)}`);
-}
-
-function createFixedDates(startMonthDay, endMonthDay) {
-  return { type: 'fixed_dates', startMonthDay, endMonthDay };
-}
-
-function createHoliday(kind, fields = {}) {
-  return { kind, name: null, rules: [], periods: [], ...fields };
-}
 
 describe('holidayRuleSchema', () => {
   test.each([
@@ -49,7 +34,7 @@ describe('holidayRuleSchema', () => {
     createFixedDates('04-01', '09-30'),
     createFixedDates('10-01', '03-31'),
   ])('accepts the date rule %j', (dateRule) => {
-    expect(listErrors(holidayRuleSchema({ ...RULE, dateRule }))).toEqual([]);
+    expect(listValidationErrors(holidayRuleSchema, { ...RULE, dateRule })).toEqual([]);
   });
 
   test.each([
@@ -68,8 +53,8 @@ describe('holidayRuleSchema', () => {
     [createFixedDates('04-01', '10-01'), 'endMonthDay: fixedDatesTooLong'],
     [createFixedDates('10-01', '04-01'), 'endMonthDay: fixedDatesTooLong'],
   ])('rejects the date rule %j with %s', (dateRule, expectedError) => {
-    const result = holidayRuleSchema({ ...RULE, dateRule });
-    expect(listErrors(result)).toEqual([`dateRule.${expectedError}`]);
+    const errors = listValidationErrors(holidayRuleSchema, { ...RULE, dateRule });
+    expect(errors).toEqual([`dateRule.${expectedError}`]);
   });
 
   test.each([
@@ -78,7 +63,7 @@ describe('holidayRuleSchema', () => {
     { visitTimes: { startTime: '09:00', endTime: '09:01' } },
     { split: { type: 'fixed_date', monthDay: '12-28' } },
   ])('accepts %j', (fields) => {
-    expect(listErrors(holidayRuleSchema({ ...RULE, ...fields }))).toEqual([]);
+    expect(listValidationErrors(holidayRuleSchema, { ...RULE, ...fields })).toEqual([]);
   });
 
   test.each([
@@ -87,8 +72,13 @@ describe('holidayRuleSchema', () => {
     [{ firstYear: 2028, lastYear: 2027 }, 'lastYear: lastYearBeforeFirstYear'],
     [{ visitTimes: { ...DAYTIME, endTime: '09:00' } }, 'visitTimes.endTime: endTimeNotAfterStart'],
     [{ visitTimes: DAYTIME, split: { type: 'half' } }, 'split: daytimeHolidayWithNights'],
+    [{ visitTimes: { ...DAYTIME, endTime: '24:00' } }, 'visitTimes.endTime: invalidValue'],
+    [{ split: { type: 'fixed_date', monthDay: '02-30' } }, 'split.monthDay: invalidValue'],
+    [{ split: { type: 'daily' } }, 'split.type: invalidValue'],
   ])('rejects %j with %s', (fields, expectedError) => {
-    expect(listErrors(holidayRuleSchema({ ...RULE, ...fields }))).toEqual([expectedError]);
+    expect(listValidationErrors(holidayRuleSchema, { ...RULE, ...fields })).toEqual([
+      expectedError,
+    ]);
   });
 });
 
@@ -99,7 +89,7 @@ describe('holidayPeriodSchema', () => {
     { splitDate: '2027-12-21' },
     { splitDate: '2028-01-01' },
   ])('accepts %j', (fields) => {
-    expect(listErrors(holidayPeriodSchema({ ...PERIOD, ...fields }))).toEqual([]);
+    expect(listValidationErrors(holidayPeriodSchema, { ...PERIOD, ...fields })).toEqual([]);
   });
 
   test.each([
@@ -109,62 +99,93 @@ describe('holidayPeriodSchema', () => {
     [{ splitDate: '2028-01-02' }, 'splitDate: splitOutsidePeriod'],
     [{ year: 2100 }, 'year: yearOutOfRange'],
   ])('rejects %j with %s', (fields, expectedError) => {
-    expect(listErrors(holidayPeriodSchema({ ...PERIOD, ...fields }))).toEqual([expectedError]);
+    expect(listValidationErrors(holidayPeriodSchema, { ...PERIOD, ...fields })).toEqual([
+      expectedError,
+    ]);
   });
 });
 
 describe('holidaySchema', () => {
-  function createPeriod(startDate, endDate) {
+  function createPeriodOf2027(startDate, endDate) {
     return { ...PERIOD, startDate, endDate };
   }
 
   test.each([
-    ['christmas', [createPeriod('2027-11-01', '2027-12-26')]],
-    ['christmas', [createPeriod('2028-01-31', '2028-01-31')]],
-    ['winter', [createPeriod('2027-12-31', '2028-01-05')]],
+    ['christmas', [createPeriodOf2027('2027-11-01', '2027-12-26')]],
+    ['christmas', [createPeriodOf2027('2028-01-31', '2028-01-31')]],
+    ['winter', [createPeriodOf2027('2027-12-31', '2028-01-05')]],
     [
       'summer',
-      [createPeriod('2027-07-01', '2027-07-07'), createPeriod('2027-07-08', '2027-07-09')],
+      [
+        createPeriodOf2027('2027-07-01', '2027-07-07'),
+        createPeriodOf2027('2027-07-08', '2027-07-09'),
+      ],
     ],
   ])('accepts %s with the periods %j', (kind, periods) => {
-    expect(listErrors(holidaySchema(createHoliday(kind, { periods })))).toEqual([]);
+    expect(listValidationErrors(holidaySchema, createHoliday(kind, [], periods))).toEqual([]);
   });
 
   test.each([
-    ['christmas', createPeriod('2027-10-31', '2027-12-26'), 'christmasStartOutOfRange'],
-    ['christmas', createPeriod('2028-02-01', '2028-02-02'), 'christmasStartOutOfRange'],
-    ['winter', createPeriod('2028-01-01', '2028-01-05'), 'periodOutsideYear'],
+    ['christmas', createPeriodOf2027('2027-10-31', '2027-12-26'), 'christmasStartOutOfRange'],
+    ['christmas', createPeriodOf2027('2028-02-01', '2028-02-02'), 'christmasStartOutOfRange'],
+    ['winter', createPeriodOf2027('2028-01-01', '2028-01-05'), 'periodOutsideYear'],
   ])('rejects %s with the period %j as %s', (kind, period, expectedCode) => {
-    const result = holidaySchema(createHoliday(kind, { periods: [period] }));
-    expect(listErrors(result)).toEqual([`periods.0.startDate: ${expectedCode}`]);
+    const errors = listValidationErrors(holidaySchema, createHoliday(kind, [], [period]));
+    expect(errors).toEqual([`periods.0.startDate: ${expectedCode}`]);
+  });
+
+  test.each([
+    [
+      'a Christmas period in each of two years',
+      'christmas',
+      [],
+      [PERIOD, { ...PERIOD, year: 2028, startDate: '2028-12-20', endDate: '2029-01-01' }],
+    ],
+    ['a period beside an overnight rule', 'winter', [RULE], [PERIOD]],
+    ['a daytime rule without periods', 'winter', [{ ...RULE, visitTimes: DAYTIME }], []],
+    [
+      'a winter break from Friday',
+      'winter',
+      [{ ...RULE, dateRule: { ...WEEKS, startOffsetDays: -3 } }],
+      [],
+    ],
+    ['a summer block from Monday', 'summer', [RULE], []],
+    [
+      'a summer block of fixed dates',
+      'summer',
+      [{ ...RULE, dateRule: createFixedDates('07-01', '07-14') }],
+      [],
+    ],
+  ])('accepts %s', (_, kind, rules, periods) => {
+    expect(listValidationErrors(holidaySchema, createHoliday(kind, rules, periods))).toEqual([]);
   });
 
   test('rejects periods that share one night', () => {
-    const periods = [PERIOD, createPeriod('2027-12-10', '2027-12-20')];
-    const result = holidaySchema(createHoliday('winter', { periods }));
-    expect(listErrors(result)).toEqual(['periods.1.startDate: periodOverlap']);
+    const periods = [PERIOD, createPeriodOf2027('2027-12-10', '2027-12-20')];
+    const errors = listValidationErrors(holidaySchema, createHoliday('winter', [], periods));
+    expect(errors).toEqual(['periods.1.startDate: periodOverlap']);
   });
 
   test('rejects a second Christmas period in one year', () => {
-    const periods = [PERIOD, createPeriod('2027-12-01', '2027-12-02')];
-    const result = holidaySchema(createHoliday('christmas', { periods }));
-    expect(listErrors(result)).toEqual(['periods.1.startDate: christmasYearTaken']);
+    const periods = [PERIOD, createPeriodOf2027('2027-12-01', '2027-12-02')];
+    const errors = listValidationErrors(holidaySchema, createHoliday('christmas', [], periods));
+    expect(errors).toEqual(['periods.1.startDate: christmasYearTaken']);
   });
 
   test('rejects a period of a daytime holiday', () => {
-    const fields = { rules: [{ ...RULE, visitTimes: DAYTIME }], periods: [PERIOD] };
-    const result = holidaySchema(createHoliday('winter', fields));
-    expect(listErrors(result)).toEqual(['periods: daytimeHolidayWithNights']);
+    const rules = [RULE, { ...RULE, visitTimes: DAYTIME }];
+    const errors = listValidationErrors(holidaySchema, createHoliday('winter', rules, [PERIOD]));
+    expect(errors).toEqual(['periods: daytimeHolidayWithNights']);
   });
 
   test('rejects a summer block that starts before Monday', () => {
     const rules = [{ ...RULE, dateRule: { ...WEEKS, startOffsetDays: -3 } }];
-    const result = holidaySchema(createHoliday('summer', { rules }));
-    expect(listErrors(result)).toEqual(['rules.0.dateRule.startOffsetDays: invalidValue']);
+    const errors = listValidationErrors(holidaySchema, createHoliday('summer', rules));
+    expect(errors).toEqual(['rules.0.dateRule.startOffsetDays: invalidValue']);
   });
 
   test('trims a custom name before checking its length', () => {
-    const result = holidaySchema(createHoliday('custom', { name: ` ${'x'.repeat(40)} ` }));
+    const result = holidaySchema(createCustomHoliday(` ${'x'.repeat(40)} `, []));
     expect(result.name).toHaveLength(40);
   });
 
@@ -174,27 +195,39 @@ describe('holidaySchema', () => {
     ['custom', 'x'.repeat(41), 'nameTooLong'],
     ['easter', 'Easter', 'invalidValue'],
   ])('rejects %s named %j as %s', (kind, name, expectedCode) => {
-    const result = holidaySchema(createHoliday(kind, { name }));
-    expect(listErrors(result)).toEqual([`name: ${expectedCode}`]);
+    const errors = listValidationErrors(holidaySchema, { ...createHoliday(kind, []), name });
+    expect(errors).toEqual([`name: ${expectedCode}`]);
   });
 });
 
 describe('holidayListSchema', () => {
   const builtInHolidays = ['christmas', 'winter', 'autumn', 'easter', 'summer'].map((kind) =>
-    createHoliday(kind),
+    createHoliday(kind, []),
   );
 
   test('accepts several custom holidays', () => {
-    const custom = createHoliday('custom', { name: 'Birthday' });
-    expect(listErrors(holidayListSchema([custom, custom, ...builtInHolidays]))).toEqual([]);
+    const custom = createCustomHoliday('Birthday', []);
+    expect(listValidationErrors(holidayListSchema, [custom, custom, ...builtInHolidays])).toEqual(
+      [],
+    );
   });
 
   test('rejects a second holiday of a built-in kind', () => {
-    const result = holidayListSchema([...builtInHolidays, createHoliday('easter')]);
-    expect(listErrors(result)).toEqual(['5.kind: holidayKindTaken']);
+    const errors = listValidationErrors(holidayListSchema, [
+      ...builtInHolidays,
+      createHoliday('easter', []),
+    ]);
+    expect(errors).toEqual(['5.kind: holidayKindTaken']);
+  });
+
+  test('rejects a duplicate directly after the first holiday', () => {
+    const holidays = [createHoliday('christmas', []), ...builtInHolidays];
+    expect(listValidationErrors(holidayListSchema, holidays)).toEqual(['1.kind: holidayKindTaken']);
   });
 
   test('rejects a list that lacks a built-in kind', () => {
-    expect(listErrors(holidayListSchema(builtInHolidays.slice(1)))).toEqual([': invalidValue']);
+    expect(listValidationErrors(holidayListSchema, builtInHolidays.slice(1))).toEqual([
+      ': invalidValue',
+    ]);
   });
 });
