@@ -1,8 +1,14 @@
-import { parsePattern } from '../../src/domain/rotation/templates';
-import type { Holiday, HolidayDateRule, Rotation } from '../../src/domain/schedule/types';
+import { MONDAY, SUNDAY, THURSDAY } from '../../src/domain/dates/weeks';
 import {
+  createFixedDatesRule,
+  createNthWeekdayRule,
+  LAST_ORDINAL,
+} from '../../src/domain/holidays/dateRules';
+import { parsePattern } from '../../src/domain/rotation/templates';
+import type { Holiday, Rotation } from '../../src/domain/schedule/types';
+import {
+  createCustomCycle,
   createCustomHoliday,
-  createFixedDates,
   createHoliday,
   createHolidayRule,
   createRotation,
@@ -10,31 +16,13 @@ import {
   createWeekRule,
 } from './builders';
 
-const MONDAY = 1;
-const THURSDAY = 4;
-const SUNDAY = 7;
-const LAST = -1;
-
 function createCycle(letters: string, validFrom: string | null = null): Rotation {
-  const startDate = validFrom ?? '2027-01-04';
-  return createRotation(
-    { type: 'custom', startDate, pattern: parsePattern(letters) },
-    { validFrom },
-  );
-}
-
-function createNthWeekday(
-  ordinal: number,
-  weekday: number,
-  month: number,
-  [startOffsetDays, endOffsetDays]: [number, number],
-): HolidayDateRule {
-  return { type: 'nth_weekday', month, weekday, ordinal, startOffsetDays, endOffsetDays };
+  return createRotation(createCustomCycle(letters, validFrom ?? undefined), { validFrom });
 }
 
 /** Extends the weekend through Sunday night. */
 function createMondayHoliday(name: string, ordinal: number, month: number): Holiday {
-  const dateRule = createNthWeekday(ordinal, MONDAY, month, [-1, -1]);
+  const dateRule = createNthWeekdayRule(ordinal, MONDAY, month, [-1, -1]);
   return createCustomHoliday(name, [createHolidayRule(dateRule, 'previous_night')]);
 }
 
@@ -43,7 +31,7 @@ export const norwegian = createScenario({
   rotations: [createCycle('AABABBA AABAAAA')],
   holidays: [
     createHoliday('christmas', [
-      createHolidayRule(createFixedDates('12-22', '01-01'), 'alternate_even_A'),
+      createHolidayRule(createFixedDatesRule('12-22', '01-01'), 'alternate_even_A'),
     ]),
     createHoliday('winter', [createWeekRule(8, 8, 'alternate_even_A')]),
     createHoliday('autumn', [createWeekRule(40, 40, 'alternate_even_B')]),
@@ -93,28 +81,28 @@ export const texas = createScenario({
   ],
   holidays: [
     createCustomHoliday('Mother’s Day weekend', [
-      createHolidayRule(createNthWeekday(2, SUNDAY, 5, [-2, -1]), 'A'),
+      createHolidayRule(createNthWeekdayRule(2, SUNDAY, 5, [-2, -1]), 'A'),
     ]),
     createCustomHoliday('Father’s Day weekend', [
-      createHolidayRule(createNthWeekday(3, SUNDAY, 6, [-2, -1]), 'B'),
+      createHolidayRule(createNthWeekdayRule(3, SUNDAY, 6, [-2, -1]), 'B'),
     ]),
     createCustomHoliday('Thanksgiving', [
-      createHolidayRule(createNthWeekday(4, THURSDAY, 11, [-1, 2]), 'alternate_even_A'),
+      createHolidayRule(createNthWeekdayRule(4, THURSDAY, 11, [-1, 2]), 'alternate_even_A'),
     ]),
     createCustomHoliday('Spring break', [
-      createHolidayRule(createNthWeekday(2, MONDAY, 3, [-3, 5]), 'alternate_even_B'),
+      createHolidayRule(createNthWeekdayRule(2, MONDAY, 3, [-3, 5]), 'alternate_even_B'),
     ]),
     createMondayHoliday('Martin Luther King Day weekend', 3, 1),
     createMondayHoliday('Presidents’ Day weekend', 3, 2),
-    createMondayHoliday('Memorial Day weekend', LAST, 5),
+    createMondayHoliday('Memorial Day weekend', LAST_ORDINAL, 5),
     createMondayHoliday('Labor Day weekend', 1, 9),
     createMondayHoliday('Columbus Day weekend', 2, 10),
     createHoliday('christmas', [
-      createHolidayRule(createFixedDates('12-18', '01-02'), 'alternate_even_B', {
+      createHolidayRule(createFixedDatesRule('12-18', '01-02'), 'alternate_even_B', {
         split: { type: 'fixed_date', monthDay: '12-28' },
       }),
     ]),
-    createHoliday('summer', [createHolidayRule(createFixedDates('07-01', '07-30'), 'B')]),
+    createHoliday('summer', [createHolidayRule(createFixedDatesRule('07-01', '07-30'), 'B')]),
   ],
 });
 
@@ -133,7 +121,7 @@ export const utah = createScenario({
   ],
   holidays: [
     createCustomHoliday('Mother’s Day', [
-      createHolidayRule(createNthWeekday(2, SUNDAY, 5, [0, 0]), 'A', {
+      createHolidayRule(createNthWeekdayRule(2, SUNDAY, 5, [0, 0]), 'A', {
         visitTimes: { startTime: '09:00', endTime: '19:00' },
       }),
     ]),

@@ -3,7 +3,7 @@ import type { FamilyData } from '../../src/domain/family/FamilyData';
 import type { Plan } from '../../src/domain/schedule/types';
 import { listStays } from '../../src/domain/totals/listStays';
 import type { TestApp } from '../support/renderApp';
-import { resolveDate, resolveRange } from '../support/scheduleBuilders';
+import { resolveDate, resolveRange } from '../support/resolveRange';
 import {
   enterDanishAgreement,
   enterEqualTimeAgreement,

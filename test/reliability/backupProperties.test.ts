@@ -10,7 +10,11 @@ import { listChildren } from '../../src/database/repositories/childRepository';
 import { listDeviations } from '../../src/database/repositories/deviationRepository';
 import { getPlan } from '../../src/database/repositories/planRepository';
 import { resolveDays } from '../../src/domain/schedule/resolveDays';
-import { createDeviation, createFamilyData, createNote } from '../support/createFamilyData';
+import {
+  createFamilyData,
+  createStoredDeviation,
+  createStoredNote,
+} from '../support/createFamilyData';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { familyArbitrary } from './familyArbitrary';
 
@@ -66,7 +70,7 @@ describe('round trip', () => {
 });
 
 test('a NUL character does not cut off the text of a restored note', () => {
-  const data = createFamilyData({ notes: [createNote({ body: 'Before\u0000 and after' })] });
+  const data = createFamilyData({ notes: [createStoredNote({ body: 'Before\u0000 and after' })] });
 
   restoreBackup(target, parseBackup(serializeBackup({ createdAt: now, data })), now);
 
@@ -76,10 +80,10 @@ test('a NUL character does not cut off the text of a restored note', () => {
 describe('corruption', () => {
   const data = createFamilyData({
     deviations: [
-      createDeviation(),
-      createDeviation({ id: 'second', startDate: '2027-01-08', endDate: '2027-01-09' }),
+      createStoredDeviation(),
+      createStoredDeviation({ id: 'second', startDate: '2027-01-08', endDate: '2027-01-09' }),
     ],
-    notes: [createNote(), createNote({ id: 'second', title: '', body: 'Blåbær' })],
+    notes: [createStoredNote(), createStoredNote({ id: 'second', title: '', body: 'Blåbær' })],
   });
   const text = serializeBackup({ createdAt: now, data });
 

@@ -9,15 +9,17 @@ import {
 } from '../../src/database/repositories/noteDraftRepository';
 import { deleteNote, saveNote } from '../../src/database/repositories/noteRepository';
 import { deleteSnapshot } from '../../src/database/repositories/snapshotRepository';
-import { createFamilyData, createNote } from '../support/createFamilyData';
+import { createFamilyData, createStoredNote } from '../support/createFamilyData';
 import { openTestConnection } from '../support/createTestDatabase';
 import { dumpDatabase } from '../support/dumpDatabase';
 
 const now = '2027-03-10T09:00:00+01:00';
 /** Long enough to fill overflow pages. */
 const body = 'Confidential '.repeat(380).trim();
-const note = createNote({ id: 'private', title: 'Confidential', body });
-const otherNotes = Array.from({ length: 40 }, (_, index) => createNote({ id: `note-${index}` }));
+const note = createStoredNote({ id: 'private', title: 'Confidential', body });
+const otherNotes = Array.from({ length: 40 }, (_, index) =>
+  createStoredNote({ id: `note-${index}` }),
+);
 const data = createFamilyData({ notes: [note, ...otherNotes] });
 const draft = { noteId: note.id, childId: note.childId, date: note.date, title: '', body };
 let database;

@@ -27,7 +27,11 @@ import {
   restoreSnapshot,
 } from '../../src/database/repositories/snapshotRepository';
 import { copyPlan } from '../../src/domain/plan/copyPlan';
-import { createDeviation, createFamilyData, createNote } from '../support/createFamilyData';
+import {
+  createFamilyData,
+  createStoredDeviation,
+  createStoredNote,
+} from '../support/createFamilyData';
 import { openTestConnection } from '../support/createTestDatabase';
 import { dumpDatabase } from '../support/dumpDatabase';
 import { MIGRATIONS_WITH_REBUILD } from './rebuildMigration';
@@ -42,8 +46,8 @@ const planCopy = copyPlan(plan, { createId: () => `copy-${++idCount}` });
 const draft = { noteId: null, childId: child.id, date: '2027-03-10', title: '', body: 'Half' };
 const backup = { createdAt: now, data: createFamilyData({ deviations: [] }) };
 const swap = [
-  createDeviation({ id: 'given', startDate: '2027-02-01', endDate: '2027-02-02' }),
-  createDeviation({ id: 'received', startDate: '2027-02-08', endDate: '2027-02-09' }),
+  createStoredDeviation({ id: 'given', startDate: '2027-02-01', endDate: '2027-02-02' }),
+  createStoredDeviation({ id: 'received', startDate: '2027-02-08', endDate: '2027-02-09' }),
 ];
 
 /** Leaves a row in every table. */
@@ -111,7 +115,7 @@ test.each([
   ['savePlan', savePlan, [{ ...plan, holidays: [...plan.holidays].reverse() }]],
   ['saveDeviations', saveDeviations, [swap]],
   ['deleteDeviations', deleteDeviations, [['deviation-trip']]],
-  ['saveNote', saveNote, [createNote({ id: 'new' })]],
+  ['saveNote', saveNote, [createStoredNote({ id: 'new' })]],
   ['deleteNote', deleteNote, ['note-dentist']],
   ['saveNoteDraft', saveNoteDraft, [{ ...draft, body: 'Half a note' }]],
   ['deleteNoteDraft', deleteNoteDraft, [null]],

@@ -11,7 +11,7 @@ import { readAllData } from '../../src/database/readAllData';
 import { listNoteDrafts } from '../../src/database/repositories/noteDraftRepository';
 import { listNotes } from '../../src/database/repositories/noteRepository';
 import { restoreSnapshot } from '../../src/database/repositories/snapshotRepository';
-import { createFamilyData, createNote } from '../support/createFamilyData';
+import { createFamilyData, createStoredNote } from '../support/createFamilyData';
 import { createTestDatabase, openTestConnection } from '../support/createTestDatabase';
 import { dumpDatabase } from '../support/dumpDatabase';
 import { MIGRATIONS_WITH_REBUILD } from './rebuildMigration';
@@ -89,7 +89,7 @@ describe('the frozen database of version 1', () => {
   test('has searchable notes', () => {
     const query = { childId: 'child-emma', searchText: 'DENTIST', offset: 0, limit: 10 };
 
-    expect(listNotes(database, query)).toEqual([createNote()]);
+    expect(listNotes(database, query)).toEqual([createStoredNote()]);
   });
 
   test('keeps its draft', () => {

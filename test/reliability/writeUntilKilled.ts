@@ -3,7 +3,11 @@
 import { restoreBackup } from '../../src/database/backup/restoreBackup';
 import { prepareDatabase } from '../../src/database/prepareDatabase';
 import { saveDeviations } from '../../src/database/repositories/deviationRepository';
-import { createDeviation, createFamilyData, createNote } from '../support/createFamilyData';
+import {
+  createFamilyData,
+  createStoredDeviation,
+  createStoredNote,
+} from '../support/createFamilyData';
 import { openFileDatabase } from './openFileDatabase';
 
 const [filePath, statementPrefix, occurrence] = process.argv.slice(2);
@@ -19,10 +23,10 @@ prepareDatabase(database);
 // A small cache makes SQLite write uncommitted pages to the file, which reopening must roll back.
 connection.exec('PRAGMA cache_size = 1');
 
-const notes = Array.from({ length: 500 }, (_, index) => createNote({ id: `note-${index}` }));
+const notes = Array.from({ length: 500 }, (_, index) => createStoredNote({ id: `note-${index}` }));
 restoreBackup(database, { createdAt: now, data: createFamilyData({ notes, deviations: [] }) }, now);
 saveDeviations(database, [
-  createDeviation({ id: 'given', startDate: '2027-02-01', endDate: '2027-02-02' }),
-  createDeviation({ id: 'received', startDate: '2027-02-08', endDate: '2027-02-09' }),
+  createStoredDeviation({ id: 'given', startDate: '2027-02-01', endDate: '2027-02-02' }),
+  createStoredDeviation({ id: 'received', startDate: '2027-02-08', endDate: '2027-02-09' }),
 ]);
 database.run('SELECT 1');

@@ -1,3 +1,11 @@
+import {
+  createDeviation,
+  createNote,
+  createPeriod,
+  createVisitRule,
+  createWeekRule,
+  ONE_WEEK_ROTATION,
+} from '../../preview/scenarios/builders';
 import type { FamilyData } from '../../src/domain/family/FamilyData';
 import type { Note } from '../../src/domain/family/types';
 import type { StoredDeviation, StoredPlan } from '../../src/domain/schedule/storedTypes';
@@ -5,27 +13,21 @@ import type { StoredDeviation, StoredPlan } from '../../src/domain/schedule/stor
 const createdAt = '2026-09-01T09:00:00+02:00';
 const timestamps = { createdAt, updatedAt: '2026-10-01T18:30:00+02:00' };
 
-export function createNote(fields: Partial<Note> = {}): Note {
+export function createStoredNote(fields: Partial<Note> = {}): Note {
   return {
     id: 'note-dentist',
     childId: 'child-emma',
-    date: '2027-01-12',
-    title: 'Dentist',
-    body: 'No cavities. Next check in June.',
+    ...createNote('2027-01-12', 'Dentist', 'No cavities. Next check in June.'),
     ...timestamps,
     ...fields,
   };
 }
 
-export function createDeviation(fields: Partial<StoredDeviation> = {}): StoredDeviation {
+export function createStoredDeviation(fields: Partial<StoredDeviation> = {}): StoredDeviation {
   return {
     id: 'deviation-trip',
     childId: 'child-emma',
-    startDate: '2027-01-05',
-    endDate: '2027-01-07',
-    actualParent: 'B',
-    reason: 'agreed',
-    comment: 'Work trip',
+    ...createDeviation('2027-01-05', '2027-01-07', 'B', { reason: 'agreed', comment: 'Work trip' }),
     ...timestamps,
     ...fields,
   };
@@ -37,16 +39,7 @@ function createFullPlan(): StoredPlan {
     id: 'plan-emma',
     createdAt,
     rotations: [
-      {
-        id: 'rotation-weekly',
-        type: 'one_week',
-        startDate: '2027-01-04',
-        startParent: 'A',
-        handoverWeekday: 1,
-        validFrom: null,
-        handoverTime: null,
-        ...timestamps,
-      },
+      { id: 'rotation-weekly', ...ONE_WEEK_ROTATION, ...timestamps },
       {
         id: 'rotation-custom',
         type: 'custom',
@@ -84,11 +77,7 @@ function createFullPlan(): StoredPlan {
         periods: [
           {
             id: 'period-christmas',
-            year: 2026,
-            startDate: '2026-12-20',
-            endDate: '2027-01-01',
-            firstParent: 'B',
-            splitDate: '2026-12-27',
+            ...createPeriod('2026-12-20', '2027-01-01', 'B', { splitDate: '2026-12-27' }),
             ...timestamps,
           },
         ],
@@ -100,12 +89,7 @@ function createFullPlan(): StoredPlan {
         rules: [
           {
             id: 'rule-winter',
-            firstYear: null,
-            lastYear: null,
-            dateRule: { type: 'iso_weeks', startWeek: 8, endWeek: 8, startOffsetDays: 0 },
-            assignment: 'alternate_even_A',
-            split: { type: 'half' },
-            visitTimes: null,
+            ...createWeekRule(8, 8, 'alternate_even_A', { split: { type: 'half' } }),
             ...timestamps,
           },
         ],
@@ -118,12 +102,7 @@ function createFullPlan(): StoredPlan {
     visitRules: [
       {
         id: 'visit-wednesday',
-        parent: 'B',
-        startDate: '2027-01-06',
-        endDate: null,
-        intervalWeeks: 2,
-        startTime: '17:30',
-        endTime: '20:30',
+        ...createVisitRule('2027-01-06', { intervalWeeks: 2 }),
         ...timestamps,
       },
     ],
@@ -141,8 +120,8 @@ export function createFamilyData(fields: Partial<FamilyData> = {}): FamilyData {
       { id: 'child-emma', planId: 'plan-emma', name: 'Emma', birthDate: '2019-04-02', createdAt },
     ],
     plans: [createFullPlan()],
-    deviations: [createDeviation()],
-    notes: [createNote()],
+    deviations: [createStoredDeviation()],
+    notes: [createStoredNote()],
     preferences: {
       selectedChildId: 'child-emma',
       language: null,

@@ -1,13 +1,13 @@
 import {
-  createDeviation,
   createFamilyData,
-  createNote,
+  createStoredDeviation,
+  createStoredNote,
 } from '../../../test/support/createFamilyData';
 import { parseBackup } from './parseBackup';
 import { serializeBackup } from './serializeBackup';
 
 const createdAt = '2027-03-01T20:15:00+01:00';
-const data = createFamilyData({ notes: [createNote({ body: 'Blåbær 🫐\nog "øre"' })] });
+const data = createFamilyData({ notes: [createStoredNote({ body: 'Blåbær 🫐\nog "øre"' })] });
 const text = serializeBackup({ createdAt, data });
 const indentedText = JSON.stringify(JSON.parse(text), null, '\t');
 
@@ -90,9 +90,13 @@ test.each([
 });
 
 test('refuses deviations that overlap, in any order', () => {
-  const later = createDeviation({ id: 'later', startDate: '2027-01-07', endDate: '2027-01-09' });
+  const later = createStoredDeviation({
+    id: 'later',
+    startDate: '2027-01-07',
+    endDate: '2027-01-09',
+  });
 
-  expect(getProblem(serializeFamily({ deviations: [later, createDeviation()] }))).toEqual({
+  expect(getProblem(serializeFamily({ deviations: [later, createStoredDeviation()] }))).toEqual({
     type: 'brokenRule',
     code: 'deviationOverlap',
     record: { type: 'deviation', number: 1, label: '2027-01-07' },
@@ -100,13 +104,17 @@ test('refuses deviations that overlap, in any order', () => {
 });
 
 test('accepts deviations on adjacent dates', () => {
-  const next = createDeviation({ id: 'next', startDate: '2027-01-08', endDate: '2027-01-09' });
+  const next = createStoredDeviation({
+    id: 'next',
+    startDate: '2027-01-08',
+    endDate: '2027-01-09',
+  });
 
-  expect(getProblem(serializeFamily({ deviations: [createDeviation(), next] }))).toBeNull();
+  expect(getProblem(serializeFamily({ deviations: [createStoredDeviation(), next] }))).toBeNull();
 });
 
 test('refuses a note of an unknown child', () => {
-  const fileText = serializeFamily({ notes: [createNote({ childId: 'other' })] });
+  const fileText = serializeFamily({ notes: [createStoredNote({ childId: 'other' })] });
 
   expect(getProblem(fileText)).toMatchObject({ code: 'unknownChild', record: { type: 'note' } });
 });
@@ -119,7 +127,7 @@ test('refuses a plan that no child uses', () => {
 });
 
 test('refuses to write a backup that is too large to restore', () => {
-  const notes = Array(10_500).fill(createNote({ body: 'x'.repeat(5000) }));
+  const notes = Array(10_500).fill(createStoredNote({ body: 'x'.repeat(5000) }));
 
   expect(() => serializeFamily({ notes })).toThrow('is above the limit of 52428800');
 });

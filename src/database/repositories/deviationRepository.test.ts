@@ -1,4 +1,4 @@
-import { createDeviation, createFamilyData } from '../../../test/support/createFamilyData';
+import { createFamilyData, createStoredDeviation } from '../../../test/support/createFamilyData';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { insertChild } from './childRepository';
 import { deleteDeviations, listDeviations, saveDeviations } from './deviationRepository';
@@ -17,8 +17,8 @@ function listIds(childId = 'child-emma') {
 
 test('lists deviations by start date', () => {
   saveDeviations(database, [
-    createDeviation({ id: 'after', startDate: '2027-01-08', endDate: '2027-01-08' }),
-    createDeviation({ id: 'before', startDate: '2027-01-04', endDate: '2027-01-04' }),
+    createStoredDeviation({ id: 'after', startDate: '2027-01-08', endDate: '2027-01-08' }),
+    createStoredDeviation({ id: 'before', startDate: '2027-01-04', endDate: '2027-01-04' }),
   ]);
 
   expect(listIds()).toEqual(['before', 'deviation-trip', 'after']);
@@ -30,13 +30,13 @@ test.each([
   ['2027-01-06', '2027-01-06'],
   ['2027-01-01', '2027-01-31'],
 ])('rejects %s to %s as an overlap', (startDate, endDate) => {
-  const deviation = createDeviation({ id: 'new', startDate, endDate });
+  const deviation = createStoredDeviation({ id: 'new', startDate, endDate });
 
   expect(() => saveDeviations(database, [deviation])).toThrow(overlapError);
 });
 
 test('an edited deviation does not collide with itself', () => {
-  const edited = createDeviation({ endDate: '2027-01-09', reason: null });
+  const edited = createStoredDeviation({ endDate: '2027-01-09', reason: null });
 
   saveDeviations(database, [edited]);
 
@@ -45,16 +45,16 @@ test('an edited deviation does not collide with itself', () => {
 
 test('stores none of two new deviations that overlap each other', () => {
   const dates = { startDate: '2027-02-01', endDate: '2027-02-02' };
-  const deviations = ['first', 'second'].map((id) => createDeviation({ id, ...dates }));
+  const deviations = ['first', 'second'].map((id) => createStoredDeviation({ id, ...dates }));
 
   expect(() => saveDeviations(database, deviations)).toThrow(overlapError);
   expect(listIds()).toEqual(['deviation-trip']);
 });
 
 test('a deviation can take the dates that another leaves in the same save', () => {
-  const moved = createDeviation({ startDate: '2027-02-01', endDate: '2027-02-02' });
+  const moved = createStoredDeviation({ startDate: '2027-02-01', endDate: '2027-02-02' });
 
-  saveDeviations(database, [createDeviation({ id: 'new' }), moved]);
+  saveDeviations(database, [createStoredDeviation({ id: 'new' }), moved]);
 
   expect(listIds()).toEqual(['new', 'deviation-trip']);
 });
@@ -62,13 +62,17 @@ test('a deviation can take the dates that another leaves in the same save', () =
 test('a sibling can have a deviation on the same dates', () => {
   insertChild(database, { ...createFamilyData().children[0], id: 'child-noah' }, null);
 
-  saveDeviations(database, [createDeviation({ id: 'new', childId: 'child-noah' })]);
+  saveDeviations(database, [createStoredDeviation({ id: 'new', childId: 'child-noah' })]);
 
   expect(listIds('child-noah')).toEqual(['new']);
 });
 
 test('deletes only the given deviations', () => {
-  const other = createDeviation({ id: 'other', startDate: '2027-02-01', endDate: '2027-02-02' });
+  const other = createStoredDeviation({
+    id: 'other',
+    startDate: '2027-02-01',
+    endDate: '2027-02-02',
+  });
   saveDeviations(database, [other]);
 
   deleteDeviations(database, ['deviation-trip']);
@@ -83,11 +87,11 @@ test.each([
   ['367 nights', { endDate: '2028-01-06' }, 'stay_range'],
   ['a comment of 501 characters', { comment: 'x'.repeat(501) }, 'comment_length'],
 ])('the schema rejects %s', (_, fields, expectedMessage) => {
-  expect(() => saveDeviations(database, [createDeviation(fields)])).toThrow(expectedMessage);
+  expect(() => saveDeviations(database, [createStoredDeviation(fields)])).toThrow(expectedMessage);
 });
 
 test('the schema accepts 366 nights and a comment of 500 emoji', () => {
-  const longest = createDeviation({ endDate: '2028-01-05', comment: '🙂'.repeat(500) });
+  const longest = createStoredDeviation({ endDate: '2028-01-05', comment: '🙂'.repeat(500) });
 
   saveDeviations(database, [longest]);
 

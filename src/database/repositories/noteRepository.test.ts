@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { createFamilyData, createNote } from '../../../test/support/createFamilyData';
+import { createFamilyData, createStoredNote } from '../../../test/support/createFamilyData';
 import { createTestDatabase, openTestConnection } from '../../../test/support/createTestDatabase';
 import { prepareDatabase } from '../prepareDatabase';
 import { getNoteDraft, listNoteDrafts, saveNoteDraft } from './noteDraftRepository';
@@ -13,10 +13,10 @@ import {
 } from './noteRepository';
 
 const notes = [
-  createNote({ id: 'ear', date: '2027-01-31', title: 'Øre', body: 'Vondt i natt' }),
-  createNote({ id: 'cafe', date: '2027-01-01', title: '', body: 'Café, 100% happy' }),
-  createNote({ id: 'dentist', date: '2027-01-31' }),
-  createNote({ id: 'skiing', date: '2027-02-01', title: 'Skiing', body: '' }),
+  createStoredNote({ id: 'ear', date: '2027-01-31', title: 'Øre', body: 'Vondt i natt' }),
+  createStoredNote({ id: 'cafe', date: '2027-01-01', title: '', body: 'Café, 100% happy' }),
+  createStoredNote({ id: 'dentist', date: '2027-01-31' }),
+  createStoredNote({ id: 'skiing', date: '2027-02-01', title: 'Skiing', body: '' }),
 ];
 const january = { startDate: '2027-01-01', endDate: '2027-01-31' };
 const firstPage = { childId: 'child-emma', searchText: '', offset: 0, limit: 50 };
@@ -107,7 +107,7 @@ describe('drafts', () => {
   });
 
   test('saving a new note deletes only the draft of the new note', () => {
-    saveNote(database, createNote({ id: 'new' }));
+    saveNote(database, createStoredNote({ id: 'new' }));
 
     expect(listDraftNoteIds()).toEqual(['ear']);
   });

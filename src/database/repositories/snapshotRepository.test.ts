@@ -1,4 +1,4 @@
-import { createFamilyData, createNote } from '../../../test/support/createFamilyData';
+import { createFamilyData, createStoredNote } from '../../../test/support/createFamilyData';
 import { createTestDatabase } from '../../../test/support/createTestDatabase';
 import { restoreBackup } from '../backup/restoreBackup';
 import { readAllData } from '../readAllData';
@@ -9,7 +9,9 @@ import { updatePreferences } from './preferencesRepository';
 import { deleteSnapshot, listSnapshots, restoreSnapshot } from './snapshotRepository';
 
 const now = '2027-03-10T09:00:00+01:00';
-const originalData = createFamilyData({ notes: [createNote({ id: 'original' }), createNote()] });
+const originalData = createFamilyData({
+  notes: [createStoredNote({ id: 'original' }), createStoredNote()],
+});
 const backup = {
   createdAt: '2027-02-01T20:00:00+01:00',
   data: createFamilyData({ deviations: [] }),
@@ -97,7 +99,7 @@ test('undo leaves the replaced data as the only snapshot', () => {
 
 test('a note written between a restore and its undo can be brought back', () => {
   restoreBackup(database, backup, now);
-  saveNote(database, createNote({ id: 'written-later' }));
+  saveNote(database, createStoredNote({ id: 'written-later' }));
   restoreSnapshotAt(0);
 
   restoreSnapshotAt(0);
@@ -141,7 +143,7 @@ describe('backup status', () => {
   });
 
   test('a write is a change', () => {
-    saveNote(database, createNote({ id: 'new' }));
+    saveNote(database, createStoredNote({ id: 'new' }));
 
     expect(getBackupStatus(database)).toEqual({ lastBackupAt: backup.createdAt, hasChanges: true });
   });

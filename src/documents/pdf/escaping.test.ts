@@ -1,7 +1,7 @@
 import { createDeviation } from '../../../preview/scenarios/builders';
 import { full } from '../../../preview/scenarios/full';
 import { createDocumentSource } from '../../../test/support/createDocumentSource';
-import { createNote } from '../../../test/support/createFamilyData';
+import { createStoredNote } from '../../../test/support/createFamilyData';
 import { buildMonthPdf } from '../month/buildMonthPdf';
 import { buildReportPdf } from '../report/buildReportPdf';
 import { buildYearPdf } from '../year/buildYearPdf';
@@ -17,7 +17,11 @@ const source = createDocumentSource({
     },
   ],
 });
-const note = createNote({ childId: source.child.id, title: '<script>title', body: '<script>body' });
+const note = createStoredNote({
+  childId: source.child.id,
+  title: '<script>title',
+  body: '<script>body',
+});
 
 const monthOptions = {
   startMonth: '2027-03',

@@ -1,7 +1,7 @@
 import { createDeviation, createScenario } from '../../../preview/scenarios/builders';
 import { full } from '../../../preview/scenarios/full';
 import { createDocumentSource } from '../../../test/support/createDocumentSource';
-import { createNote } from '../../../test/support/createFamilyData';
+import { createStoredNote } from '../../../test/support/createFamilyData';
 import { getPrintedText, listTableRows } from '../../../test/support/readPdfHtml';
 import { buildReportPdf, type ReportPdfOptions } from './buildReportPdf';
 
@@ -124,7 +124,7 @@ describe('notes', () => {
 
   test('are printed with their title and body', () => {
     const html = buildHtml({
-      notes: [createNote({ childId, title: 'Dentist', body: 'No cavities.' })],
+      notes: [createStoredNote({ childId, title: 'Dentist', body: 'No cavities.' })],
     });
 
     expect(listTableRows(html).slice(-2)).toEqual([
@@ -137,11 +137,11 @@ describe('notes', () => {
     ['of a sibling', { childId: 'child-2' }],
     ['outside the period', { childId, date: '2027-03-01' }],
   ])('%s are left out', (_, fields) => {
-    expect(buildHtml({ notes: [createNote(fields)] })).toBe(buildHtml());
+    expect(buildHtml({ notes: [createStoredNote(fields)] })).toBe(buildHtml());
   });
 
   test('longer than a page are printed in full', () => {
-    const html = buildHtml({ notes: [createNote({ childId, body: '§\n'.repeat(2500) })] });
+    const html = buildHtml({ notes: [createStoredNote({ childId, body: '§\n'.repeat(2500) })] });
 
     expect(html.match(/§/g)).toHaveLength(2500);
   });

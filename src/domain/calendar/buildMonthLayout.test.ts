@@ -1,16 +1,15 @@
-import { createFixedDates } from '../../../preview/scenarios/builders';
 import {
-  buildCustomCycle,
-  buildCyclePlan,
-  buildHoliday,
-  buildHolidayRule,
-  buildPeriod,
-  buildPlan,
-} from '../../../test/support/scheduleBuilders';
+  createCustomCycle,
+  createCustomHoliday,
+  createHolidayRule,
+  createPeriod,
+} from '../../../preview/scenarios/builders';
+import { createCyclePlan, createSchedulePlan } from '../../../test/support/planFixtures';
+import { createFixedDatesRule } from '../holidays/dateRules';
 import { resolveDays } from '../schedule/resolveDays';
 import { buildMonthLayout, getMonthGridRange } from './buildMonthLayout';
 
-function buildRows(month, firstWeekday, plan = buildPlan()) {
+function buildRows(month, firstWeekday, plan = createSchedulePlan()) {
   return buildMonthLayout(month, firstWeekday, (range) => resolveDays(plan, [], range)).rows;
 }
 
@@ -47,14 +46,14 @@ test.each([
 });
 
 test('a band is closed where its stay ends with the row', () => {
-  const plan = buildCyclePlan(buildCustomCycle('AAAAAAA BBBBBBB', '2027-03-01'));
+  const plan = createCyclePlan(createCustomCycle('AAAAAAA BBBBBBB', '2027-03-01'));
   expect(buildRows('2027-03', 1, plan)[1].bands).toEqual([
     { parent: 'B', startColumn: 0, columnCount: 7, isStayStart: true, isStayEnd: true },
   ]);
 });
 
 test('a row of dates without a plan has one band without a parent', () => {
-  const [row] = buildRows('2027-03', 1, buildPlan({ rotations: [] }));
+  const [row] = buildRows('2027-03', 1, createSchedulePlan({ rotations: [] }));
   expect(row.bands).toMatchObject([{ parent: null, columnCount: 7 }]);
 });
 
@@ -78,7 +77,7 @@ test.each([1, 6, 7])(
 );
 
 test('a band is open where its stay continues on another row', () => {
-  const plan = buildCyclePlan(buildCustomCycle('AABBAAA', '2027-03-01'));
+  const plan = createCyclePlan(createCustomCycle('AABBAAA', '2027-03-01'));
   expect(buildRows('2027-03', 1, plan)[0].bands).toEqual([
     { parent: 'A', startColumn: 0, columnCount: 2, isStayStart: false, isStayEnd: true },
     { parent: 'B', startColumn: 2, columnCount: 2, isStayStart: true, isStayEnd: true },
@@ -87,18 +86,20 @@ test('a band is open where its stay continues on another row', () => {
 });
 
 test('a holiday span continues across its split', () => {
-  const holiday = buildHoliday({
-    periods: [buildPeriod('2027-03-02', '2027-03-05', { splitDate: '2027-03-04' })],
-  });
-  const [row] = buildRows('2027-03', 1, buildPlan({ holidays: [holiday] }));
+  const holiday = createCustomHoliday(
+    'Break',
+    [],
+    [createPeriod('2027-03-02', '2027-03-05', 'B', { splitDate: '2027-03-04' })],
+  );
+  const [row] = buildRows('2027-03', 1, createSchedulePlan({ holidays: [holiday] }));
   expect(row.holidaySpans).toEqual([{ holiday, startColumn: 1, columnCount: 4 }]);
 });
 
 test('a daytime holiday has a span', () => {
   const visitTimes = { startTime: '09:00', endTime: '19:00' };
-  const holiday = buildHoliday({
-    rules: [buildHolidayRule(createFixedDates('03-07', '03-07'), { visitTimes })],
-  });
-  const [row] = buildRows('2027-03', 1, buildPlan({ holidays: [holiday] }));
+  const holiday = createCustomHoliday('Break', [
+    createHolidayRule(createFixedDatesRule('03-07', '03-07'), 'B', { visitTimes }),
+  ]);
+  const [row] = buildRows('2027-03', 1, createSchedulePlan({ holidays: [holiday] }));
   expect(row.holidaySpans).toEqual([{ holiday, startColumn: 6, columnCount: 1 }]);
 });

@@ -1,6 +1,6 @@
-import { createDeviation } from '../../../test/support/createFamilyData';
+import { createDeviation } from '../../../preview/scenarios/builders';
+import { createStoredDeviation } from '../../../test/support/createFamilyData';
 import { createContextOn } from '../../../test/support/planFixtures';
-import { buildDeviation } from '../../../test/support/scheduleBuilders';
 import {
   createDeviationRows,
   getDeviationFields,
@@ -10,13 +10,13 @@ import {
 
 describe('isIdenticalDeviation', () => {
   test('ignores the child, the id and the timestamps', () => {
-    const siblingRow = createDeviation({
+    const siblingRow = createStoredDeviation({
       id: 'other',
       childId: 'child-noah',
       updatedAt: '2027-05-01T10:00:00+02:00',
     });
 
-    expect(isIdenticalDeviation(createDeviation(), siblingRow)).toBe(true);
+    expect(isIdenticalDeviation(createStoredDeviation(), siblingRow)).toBe(true);
   });
 
   test.each([
@@ -26,15 +26,17 @@ describe('isIdenticalDeviation', () => {
     { reason: null },
     { comment: 'Fever' },
   ] as const)('is false for a row that differs by %j', (fields) => {
-    expect(isIdenticalDeviation(createDeviation(), createDeviation(fields))).toBe(false);
+    expect(isIdenticalDeviation(createStoredDeviation(), createStoredDeviation(fields))).toBe(
+      false,
+    );
   });
 });
 
 describe('createDeviationRows', () => {
   test('creates a row with its own id for each child and deviation', () => {
     const deviations = [
-      buildDeviation('2027-03-02', '2027-03-02'),
-      buildDeviation('2027-03-09', '2027-03-09'),
+      createDeviation('2027-03-02', '2027-03-02', 'B'),
+      createDeviation('2027-03-09', '2027-03-09', 'B'),
     ];
 
     const rows = createDeviationRows(deviations, ['emma', 'noah'], createContextOn('2027-03-10'));
@@ -49,7 +51,7 @@ describe('createDeviationRows', () => {
 });
 
 describe('updateDeviationRows', () => {
-  const row = createDeviation({ createdAt: '2027-01-05T08:00:00+01:00' });
+  const row = createStoredDeviation({ createdAt: '2027-01-05T08:00:00+01:00' });
 
   test('keeps the id, child and creation time of a changed row', () => {
     const fields = { ...getDeviationFields(row), comment: 'Fever' };

@@ -1,11 +1,9 @@
-import {
-  buildCustomCycle,
-  buildCyclePlan,
-  resolveRange,
-} from '../../../test/support/scheduleBuilders';
+import { createCustomCycle } from '../../../preview/scenarios/builders';
+import { createCyclePlan } from '../../../test/support/planFixtures';
+import { resolveRange } from '../../../test/support/resolveRange';
 import { listPlannedSegments } from './listPlannedSegments';
 
-const plan = buildCyclePlan(buildCustomCycle('AAAAABBBBB'));
+const plan = createCyclePlan(createCustomCycle('AAAAABBBBB'));
 
 test('lists each of 7 days separately', () => {
   const segments = listPlannedSegments(resolveRange(plan, '2027-01-04', '2027-01-10'));

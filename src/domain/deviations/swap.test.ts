@@ -1,12 +1,9 @@
-import {
-  buildCustomCycle,
-  buildCyclePlan,
-  buildDeviation,
-} from '../../../test/support/scheduleBuilders';
+import { createCustomCycle, createDeviation } from '../../../preview/scenarios/builders';
+import { createCyclePlan } from '../../../test/support/planFixtures';
 import { computeSwapEffect, listSwapDeviations, type Swap } from './swap';
 
 /** A has 1 to 7 March 2027, and B has 8 to 14 March and 28 December 2026 to 3 January. */
-const plan = buildCyclePlan(buildCustomCycle('AAAAAAABBBBBBB'));
+const plan = createCyclePlan(createCustomCycle('AAAAAAABBBBBBB'));
 
 const swap: Swap = {
   givingParent: 'A',
@@ -45,8 +42,8 @@ describe('listSwapDeviations', () => {
 describe('computeSwapEffect', () => {
   test('adds the swap to the deviation days of its year', () => {
     const deviations = [
-      buildDeviation('2026-12-21', '2026-12-21'),
-      buildDeviation('2027-01-04', '2027-01-07'),
+      createDeviation('2026-12-21', '2026-12-21', 'B'),
+      createDeviation('2027-01-04', '2027-01-07', 'B'),
     ];
 
     expect(computeSwapEffect(plan, deviations, swap)).toEqual({

@@ -1,15 +1,12 @@
-import { createDeviation } from '../../../preview/scenarios/builders';
 import {
-  createPlanWithRows,
+  createCustomCycle,
+  createCustomHoliday,
+  createDeviation,
+  createPeriod,
+  createRotation,
   ONE_WEEK_ROTATION,
-  WEDNESDAY_VISIT,
-} from '../../../test/support/planFixtures';
-import {
-  buildCustomCycle,
-  buildHoliday,
-  buildPeriod,
-  buildRotation,
-} from '../../../test/support/scheduleBuilders';
+} from '../../../preview/scenarios/builders';
+import { createPlanWithRows, WEDNESDAY_VISIT } from '../../../test/support/planFixtures';
 import { findPastChanges } from './findPastChanges';
 
 const TODAY = '2027-03-10';
@@ -47,8 +44,8 @@ test('looks further back for an earlier deviation', () => {
 });
 
 describe('the earliest date', () => {
-  const alwaysA = buildRotation(buildCustomCycle('A'));
-  const alwaysB = buildRotation(buildCustomCycle('B'));
+  const alwaysA = createRotation(createCustomCycle('A'));
+  const alwaysB = createRotation(createCustomCycle('B'));
   const earlyDate = '2026-06-03';
 
   test.each([
@@ -59,9 +56,7 @@ describe('the earliest date', () => {
     [
       'holiday period',
       {
-        holidays: [
-          buildHoliday({ periods: [buildPeriod(earlyDate, earlyDate, { firstParent: 'A' })] }),
-        ],
+        holidays: [createCustomHoliday('Break', [], [createPeriod(earlyDate, earlyDate, 'A')])],
       },
     ],
   ])('can be a %s in 2026', (_, fields) => {

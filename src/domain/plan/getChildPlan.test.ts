@@ -1,8 +1,5 @@
-import {
-  createContextOn,
-  createPlanWithRows,
-  ONE_WEEK_ROTATION,
-} from '../../../test/support/planFixtures';
+import { ONE_WEEK_ROTATION } from '../../../preview/scenarios/builders';
+import { createContextOn, createPlanWithRows } from '../../../test/support/planFixtures';
 import { getChildPlan } from './getChildPlan';
 
 const plan = { ...createPlanWithRows(), id: 'plan-emma' };

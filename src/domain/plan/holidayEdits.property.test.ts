@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { createHolidayRule } from '../../../preview/scenarios/builders';
-import { createWinterPlan } from '../../../test/support/createHolidayPlan';
-import { createContextOn } from '../../../test/support/planFixtures';
+import { createContextOn, createWinterPlan } from '../../../test/support/planFixtures';
 import { addDays } from '../dates/localDate';
 import {
   createEasterRule,

@@ -1,5 +1,5 @@
 import { createCustomHoliday, createHoliday } from '../../../preview/scenarios/builders';
-import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
+import { createHolidayPlan } from '../../../test/support/planFixtures';
 import {
   deleteCustomHoliday,
   getChristmas,

@@ -1,6 +1,5 @@
-import { createHoliday, createWeekRule } from '../../../preview/scenarios/builders';
-import { createHolidayPlan } from '../../../test/support/createHolidayPlan';
-import { createContextOn } from '../../../test/support/planFixtures';
+import { createHoliday, createPeriod, createWeekRule } from '../../../preview/scenarios/builders';
+import { createContextOn, createHolidayPlan } from '../../../test/support/planFixtures';
 import {
   canHavePeriods,
   listPeriodYears,
@@ -9,10 +8,6 @@ import {
 } from './holidayPeriodEdits';
 
 const context = createContextOn('2027-03-10');
-
-function createPeriod(startDate, endDate, firstParent, splitDate = null) {
-  return { year: Number(startDate.slice(0, 4)), startDate, endDate, firstParent, splitDate };
-}
 
 test.each([
   [null, true],
@@ -35,7 +30,7 @@ describe('listYearPeriods', () => {
       createWeekRule(8, 8, 'B', { split: { type: 'half' } }),
     ]);
     expect(listYearPeriods(holiday, 2027, [])).toEqual([
-      createPeriod('2027-02-22', '2027-02-28', 'B', '2027-02-26'),
+      createPeriod('2027-02-22', '2027-02-28', 'B', { splitDate: '2027-02-26' }),
     ]);
   });
 

@@ -1,7 +1,9 @@
-import * as fc from 'fast-check';
 import { createWeekRule } from '../../../preview/scenarios/builders';
-import { createWinterPlan, listWinterVersions } from '../../../test/support/createHolidayPlan';
-import { createContextOn } from '../../../test/support/planFixtures';
+import {
+  createContextOn,
+  createWinterPlan,
+  listWinterVersions,
+} from '../../../test/support/planFixtures';
 import { applyHolidayRuleEdit, getHolidayTerms, removeHolidayRule } from './holidayRuleEdits';
 
 const TODAY = '2027-03-10';

@@ -1,6 +1,5 @@
-import * as fc from 'fast-check';
 import { createWeekRule } from '../../../preview/scenarios/builders';
-import { createWinterPlan } from '../../../test/support/createHolidayPlan';
+import { createWinterPlan } from '../../../test/support/planFixtures';
 import { createFixedDatesRule, createNthWeekdayRule, createWeeksRule } from '../holidays/dateRules';
 import { getDefaultFirstYear, getFirstUnstartedYear } from './holidayRuleYears';
 

@@ -1,7 +1,9 @@
-import * as fc from 'fast-check';
 import { createHoliday, createWeekRule } from '../../../preview/scenarios/builders';
-import { createWinterPlan, listWinterVersions } from '../../../test/support/createHolidayPlan';
-import { createContextOn } from '../../../test/support/planFixtures';
+import {
+  createContextOn,
+  createWinterPlan,
+  listWinterVersions,
+} from '../../../test/support/planFixtures';
 import {
   getSwitchOffYear,
   isHolidayOn,

@@ -1,9 +1,6 @@
-import {
-  createContextOn,
-  createPlanWithRows,
-  ONE_WEEK_ROTATION,
-} from '../../../test/support/planFixtures';
-import { resolveNights } from '../../../test/support/scheduleBuilders';
+import { ONE_WEEK_ROTATION } from '../../../preview/scenarios/builders';
+import { createContextOn, createPlanWithRows } from '../../../test/support/planFixtures';
+import { resolveNights } from '../../../test/support/resolveRange';
 import type { Rotation } from '../schedule/types';
 import {
   applyRotationEdit,

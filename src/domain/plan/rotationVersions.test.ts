@@ -1,4 +1,5 @@
-import { createPlanWithRows, ONE_WEEK_ROTATION } from '../../../test/support/planFixtures';
+import { ONE_WEEK_ROTATION } from '../../../preview/scenarios/builders';
+import { createPlanWithRows } from '../../../test/support/planFixtures';
 import { clampDate, findVersionOn, getRotationVersion, getVersionStatus } from './rotationVersions';
 
 const february = { startDate: '2027-02-01', endDate: '2027-02-28' };

@@ -1,11 +1,14 @@
-import { createPlanWithRows, WEDNESDAY_VISIT } from '../../../test/support/planFixtures';
 import {
-  buildCustomCycle,
-  buildHoliday,
-  buildHolidayRule,
-  buildPlan,
-  buildRotation,
-} from '../../../test/support/scheduleBuilders';
+  createCustomCycle,
+  createCustomHoliday,
+  createHolidayRule,
+  createRotation,
+} from '../../../preview/scenarios/builders';
+import {
+  createPlanWithRows,
+  createSchedulePlan,
+  WEDNESDAY_VISIT,
+} from '../../../test/support/planFixtures';
 import { createFixedDatesRule } from '../holidays/dateRules';
 import { createDefaultVisitRule, listUpcomingVisitDates } from './visitRuleForm';
 
@@ -23,7 +26,9 @@ test.each([
   ['ABB', 'A'],
   ['AB', 'B'],
 ])('a new visit under the pattern %s is with %s', (pattern, expectedParent) => {
-  const unequalPlan = createPlanWithRows({ rotations: [buildRotation(buildCustomCycle(pattern))] });
+  const unequalPlan = createPlanWithRows({
+    rotations: [createRotation(createCustomCycle(pattern))],
+  });
   expect(createDefaultVisitRule(unequalPlan, '2027-03-10').parent).toBe(expectedParent);
 });
 
@@ -55,14 +60,14 @@ describe('listUpcomingVisitDates', () => {
     ['2027-03-10', '2027-05-26'],
     ['2027-03-11', '2027-06-02'],
   ])('covers 12 weeks from %s, to the visit on %s', (date, expectedLastDate) => {
-    expect(listUpcomingVisitDates(buildPlan(), WEDNESDAY_VISIT, date).at(-1)).toBe(
+    expect(listUpcomingVisitDates(createSchedulePlan(), WEDNESDAY_VISIT, date).at(-1)).toBe(
       expectedLastDate,
     );
   });
 
   test('counts the 12 weeks from a later start date', () => {
     const visitRule = { ...WEDNESDAY_VISIT, startDate: '2027-09-01' };
-    expect(listUpcomingVisitDates(buildPlan(), visitRule, '2027-03-10')).toHaveLength(12);
+    expect(listUpcomingVisitDates(createSchedulePlan(), visitRule, '2027-03-10')).toHaveLength(12);
   });
 
   test.each([
@@ -73,11 +78,8 @@ describe('listUpcomingVisitDates', () => {
       ['2027-03-24', '2027-03-31'],
     ],
   ])('%s', (_, visitTimes, expectedDates) => {
-    const rule = buildHolidayRule(createFixedDatesRule('03-24', '03-25'), {
-      assignment: 'B',
-      visitTimes,
-    });
-    const holidayPlan = buildPlan({ holidays: [buildHoliday({ rules: [rule] })] });
+    const rule = createHolidayRule(createFixedDatesRule('03-24', '03-25'), 'B', { visitTimes });
+    const holidayPlan = createSchedulePlan({ holidays: [createCustomHoliday('Break', [rule])] });
     expect(
       listUpcomingVisitDates(holidayPlan, { ...marchVisit, startDate: '2027-03-24' }, '2027-03-10'),
     ).toEqual(expectedDates);

@@ -1,4 +1,4 @@
-import { buildCustomCycle } from '../../../test/support/scheduleBuilders';
+import { createCustomCycle } from '../../../preview/scenarios/builders';
 import {
   alignCycle,
   findMajorityParent,
@@ -13,14 +13,14 @@ import {
 import { createTemplateCycle, parsePattern } from './templates';
 
 test('swapParents gives every night to the other parent', () => {
-  expect(swapParents(buildCustomCycle('AAAABBA'))).toEqual(buildCustomCycle('BBBBAAB'));
+  expect(swapParents(createCustomCycle('AAAABBA'))).toEqual(createCustomCycle('BBBBAAB'));
 });
 
 test.each([
   ['AAAABBA AAAAAAA', 'AAAAAAA AAAABBA'],
   ['BAA', 'ABA'],
 ])('shiftByWeek moves the nights of %s seven days later', (pattern, expectedPattern) => {
-  expect(shiftByWeek(buildCustomCycle(pattern))).toEqual(buildCustomCycle(expectedPattern));
+  expect(shiftByWeek(createCustomCycle(pattern))).toEqual(createCustomCycle(expectedPattern));
 });
 
 test.each([
@@ -28,8 +28,8 @@ test.each([
   ['2027-03-12', '2027-03-10'],
   ['2027-02-28', '2027-02-26'],
 ])('alignCycle to %s starts a 3-night cycle from 1 March on %s', (date, startDate) => {
-  expect(alignCycle(buildCustomCycle('AAB', '2027-03-01'), date)).toEqual(
-    buildCustomCycle('AAB', startDate),
+  expect(alignCycle(createCustomCycle('AAB', '2027-03-01'), date)).toEqual(
+    createCustomCycle('AAB', startDate),
   );
 });
 
@@ -39,7 +39,7 @@ test('alignCycle leaves a cycle without a start date alone', () => {
 });
 
 test('toggleNight gives only that night to the other parent', () => {
-  expect(toggleNight(buildCustomCycle('AAB'), 1)).toEqual(buildCustomCycle('ABB'));
+  expect(toggleNight(createCustomCycle('AAB'), 1)).toEqual(createCustomCycle('ABB'));
 });
 
 test('the pattern of two weeks each has 28 nights', () => {
@@ -49,7 +49,7 @@ test('the pattern of two weeks each has 28 nights', () => {
 });
 
 test('the first parent has the first night', () => {
-  expect(getFirstParent(buildCustomCycle('BAA'))).toBe('B');
+  expect(getFirstParent(createCustomCycle('BAA'))).toBe('B');
 });
 
 test.each([
@@ -57,11 +57,11 @@ test.each([
   ['ABB', 'B'],
   ['AB', null],
 ])('the majority parent of %s is %s', (pattern, expectedParent) => {
-  expect(findMajorityParent(buildCustomCycle(pattern))).toBe(expectedParent);
+  expect(findMajorityParent(createCustomCycle(pattern))).toBe(expectedParent);
 });
 
 test('the shares of a repeating pattern are rounded from one cycle', () => {
-  expect(getCycleShares(buildCustomCycle('ABBBBBBB'))).toEqual({ A: 13, B: 87 });
+  expect(getCycleShares(createCustomCycle('ABBBBBBB'))).toEqual({ A: 13, B: 87 });
 });
 
 test('weekends of the month start on Friday', () => {

@@ -1,5 +1,9 @@
-import { createPlanWithRows, ONE_WEEK_ROTATION } from '../../../test/support/planFixtures';
-import { buildCustomCycle, buildRotation } from '../../../test/support/scheduleBuilders';
+import {
+  createCustomCycle,
+  createRotation,
+  ONE_WEEK_ROTATION,
+} from '../../../preview/scenarios/builders';
+import { createPlanWithRows } from '../../../test/support/planFixtures';
 import { getCyclePattern, swapParents } from './cycleOperations';
 import {
   createDefaultDraft,
@@ -50,7 +54,7 @@ test.each([
 });
 
 test('a stored pattern that matches no template opens on the custom grid', () => {
-  const rotation = buildRotation(buildCustomCycle('AAB'));
+  const rotation = createRotation(createCustomCycle('AAB'));
   expect(createDraft(rotation, '2027-03-10').customGrid).toEqual({
     cycleLength: 3,
     removedNights: [],
@@ -185,7 +189,7 @@ test('choosing the custom grid again changes nothing', () => {
 });
 
 test('added nights go to the parent of the last night', () => {
-  const shortDraft = selectCustomGrid({ ...draft, cycle: buildCustomCycle('AAB') });
+  const shortDraft = selectCustomGrid({ ...draft, cycle: createCustomCycle('AAB') });
   expect(getNights(setCycleLength(shortDraft, 5))).toBe('AABBB');
 });
 

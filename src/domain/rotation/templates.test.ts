@@ -1,14 +1,12 @@
-import {
-  buildCustomCycle,
-  buildCyclePlan,
-  resolveNights,
-} from '../../../test/support/scheduleBuilders';
+import { createCustomCycle } from '../../../preview/scenarios/builders';
+import { createCyclePlan } from '../../../test/support/planFixtures';
+import { resolveNights } from '../../../test/support/resolveRange';
 import type { RotationCycle } from '../schedule/types';
 import { getCycleShares, swapParents } from './cycleOperations';
 import { createTemplateCycle, getCycleName, TEMPLATE_IDS } from './templates';
 
 function listMarchNights(cycle: RotationCycle) {
-  return resolveNights(buildCyclePlan(cycle), '2027-03-01', '2027-03-14');
+  return resolveNights(createCyclePlan(cycle), '2027-03-01', '2027-03-14');
 }
 
 // 1 March 2027 is the Monday of week 9.
@@ -52,11 +50,11 @@ test.each(TEMPLATE_IDS)('%s keeps its name with swapped parents', (templateId) =
 });
 
 test('a template keeps its name when shifted by a week', () => {
-  expect(getCycleName(buildCustomCycle('AAAAAAA AAAABBA', '2027-03-01'))).toBe('otherWeekend');
+  expect(getCycleName(createCustomCycle('AAAAAAA AAAABBA', '2027-03-01'))).toBe('otherWeekend');
 });
 
 test('the nights of a template from another weekday are a custom pattern', () => {
-  expect(getCycleName(buildCustomCycle('AAAABBA', '2027-03-02'))).toBe('custom');
+  expect(getCycleName(createCustomCycle('AAAABBA', '2027-03-02'))).toBe('custom');
 });
 
 test('weekends that match no template have their own name', () => {

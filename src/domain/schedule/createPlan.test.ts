@@ -1,4 +1,5 @@
-import { createContextOn, ONE_WEEK_ROTATION } from '../../../test/support/planFixtures';
+import { ONE_WEEK_ROTATION } from '../../../preview/scenarios/builders';
+import { createContextOn } from '../../../test/support/planFixtures';
 import { createPlan } from './createPlan';
 
 const context = createContextOn('2027-03-10');

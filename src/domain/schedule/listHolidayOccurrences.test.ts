@@ -1,11 +1,11 @@
-import { createFixedDates } from '../../../preview/scenarios/builders';
 import {
-  buildCustomCycle,
-  buildHoliday,
-  buildHolidayRule,
-  buildPeriod,
-  buildRotation,
-} from '../../../test/support/scheduleBuilders';
+  createCustomCycle,
+  createCustomHoliday,
+  createHolidayRule,
+  createPeriod,
+  createRotation,
+} from '../../../preview/scenarios/builders';
+import { createFixedDatesRule, createWeeksRule } from '../holidays/dateRules';
 import {
   getPeriodOccurrence,
   getRuleOccurrence,
@@ -13,16 +13,12 @@ import {
 } from './listHolidayOccurrences';
 
 function getDates(dateRule, year) {
-  const occurrence = getRuleOccurrence(buildHolidayRule(dateRule), year, []);
+  const occurrence = getRuleOccurrence(createHolidayRule(dateRule, 'B'), year, []);
   return occurrence && [occurrence.startDate, occurrence.endDate];
 }
 
 function formatParts(occurrence) {
   return occurrence.parts.map((part) => [part.parent, part.startDate, part.endDate].join(' '));
-}
-
-function buildWeeks(startWeek, endWeek, startOffsetDays = 0) {
-  return { type: 'iso_weeks', startWeek, endWeek, startOffsetDays };
 }
 
 describe('dates', () => {
@@ -34,18 +30,21 @@ describe('dates', () => {
     [53, 2026, ['2026-12-28', '2027-01-03']],
     [53, 2027, null],
   ])('week %i of %i is %j', (week, year, expectedDates) => {
-    expect(getDates(buildWeeks(week, week), year)).toEqual(expectedDates);
+    expect(getDates(createWeeksRule(week, week), year)).toEqual(expectedDates);
   });
 
   test('endWeek 53 means 52 in a year with 52 weeks', () => {
-    expect(getDates(buildWeeks(52, 53), 2027)).toEqual(['2027-12-27', '2028-01-02']);
+    expect(getDates(createWeeksRule(52, 53), 2027)).toEqual(['2027-12-27', '2028-01-02']);
   });
 
   test.each([
     [-2, '2027-02-20'],
     [-3, '2027-02-19'],
   ])('startOffsetDays %i starts week 8 on %s', (startOffsetDays, expectedDate) => {
-    expect(getDates(buildWeeks(8, 8, startOffsetDays), 2027)).toEqual([expectedDate, '2027-02-28']);
+    expect(getDates({ ...createWeeksRule(8, 8), startOffsetDays }, 2027)).toEqual([
+      expectedDate,
+      '2027-02-28',
+    ]);
   });
 
   test('Easter offsets count from Easter Sunday', () => {
@@ -85,7 +84,7 @@ describe('dates', () => {
   });
 
   test('fixed dates end in the next year when the end sorts before the start', () => {
-    expect(getDates(createFixedDates('12-30', '01-02'), 2027)).toEqual([
+    expect(getDates(createFixedDatesRule('12-30', '01-02'), 2027)).toEqual([
       '2027-12-30',
       '2028-01-02',
     ]);
@@ -95,7 +94,7 @@ describe('dates', () => {
     [2027, '2027-02-28'],
     [2028, '2028-02-29'],
   ])('02-29 in %i is %s', (year, expectedDate) => {
-    expect(getDates(createFixedDates('02-29', '02-29'), year)).toEqual([
+    expect(getDates(createFixedDatesRule('02-29', '02-29'), year)).toEqual([
       expectedDate,
       expectedDate,
     ]);
@@ -107,7 +106,7 @@ describe('dates', () => {
     [2028, expect.objectContaining({ year: 2028 })],
     [2029, null],
   ])('firstYear 2027 and lastYear 2028 bound the year %i', (year, expectedOccurrence) => {
-    const rule = buildHolidayRule(buildWeeks(8, 8), { firstYear: 2027, lastYear: 2028 });
+    const rule = createHolidayRule(createWeeksRule(8, 8), 'B', { firstYear: 2027, lastYear: 2028 });
     expect(getRuleOccurrence(rule, year, [])).toEqual(expectedOccurrence);
   });
 });
@@ -124,24 +123,25 @@ describe('assignments', () => {
     ['alternate_even_B', 2028, 'B'],
     ['alternate_even_B', 2027, 'A'],
   ])('%s gives %i to %s', (assignment, year, expectedParent) => {
-    const rule = buildHolidayRule(buildWeeks(8, 8), { assignment });
+    const rule = createHolidayRule(createWeeksRule(8, 8), assignment);
     expect(getRuleOccurrence(rule, year, []).parts[0].parent).toBe(expectedParent);
   });
 
-  const previousNightRule = buildHolidayRule(createFixedDates('01-05', '01-05'), {
-    assignment: 'previous_night',
-  });
+  const previousNightRule = createHolidayRule(
+    createFixedDatesRule('01-05', '01-05'),
+    'previous_night',
+  );
 
   test('previous_night uses the rotation version of the date before', () => {
     const rotations = [
-      buildRotation(buildCustomCycle('B')),
-      buildRotation(buildCustomCycle('A'), { validFrom: '2027-01-05' }),
+      createRotation(createCustomCycle('B')),
+      createRotation(createCustomCycle('A'), { validFrom: '2027-01-05' }),
     ];
     expect(getRuleOccurrence(previousNightRule, 2027, rotations).parts[0].parent).toBe('B');
   });
 
   test('previous_night takes the parent of the one night before the occurrence', () => {
-    const rotations = [buildRotation(buildCustomCycle('BAAAAAA', '2027-01-04'))];
+    const rotations = [createRotation(createCustomCycle('BAAAAAA', '2027-01-04'))];
     expect(getRuleOccurrence(previousNightRule, 2027, rotations).parts[0].parent).toBe('B');
   });
 
@@ -152,7 +152,9 @@ describe('assignments', () => {
 
 describe('splits', () => {
   function listParts(startMonthDay, endMonthDay, split) {
-    const rule = buildHolidayRule(createFixedDates(startMonthDay, endMonthDay), { split });
+    const rule = createHolidayRule(createFixedDatesRule(startMonthDay, endMonthDay), 'B', {
+      split,
+    });
     return formatParts(getRuleOccurrence(rule, 2027, []));
   }
 
@@ -187,7 +189,7 @@ describe('splits', () => {
   );
 
   test('a fixed date that an occurrence contains twice splits it once', () => {
-    const rule = buildHolidayRule(buildWeeks(1, 53), {
+    const rule = createHolidayRule(createWeeksRule(1, 53), 'B', {
       split: { type: 'fixed_date', monthDay: '12-30' },
     });
     expect(formatParts(getRuleOccurrence(rule, 2026, []))).toEqual([
@@ -197,7 +199,7 @@ describe('splits', () => {
   });
 
   test('a period changes parent on its splitDate', () => {
-    const period = buildPeriod('2025-12-20', '2026-01-01', { splitDate: '2025-12-27' });
+    const period = createPeriod('2025-12-20', '2026-01-01', 'B', { splitDate: '2025-12-27' });
     expect(formatParts(getPeriodOccurrence(period))).toEqual([
       'B 2025-12-20 2025-12-26',
       'A 2025-12-27 2026-01-01',
@@ -206,10 +208,14 @@ describe('splits', () => {
 });
 
 describe('listHolidayOccurrences', () => {
-  const holiday = buildHoliday({
-    rules: [buildHolidayRule(buildWeeks(30, 30)), buildHolidayRule(buildWeeks(27, 27))],
-    periods: [buildPeriod('2028-08-01', '2028-08-03')],
-  });
+  const holiday = createCustomHoliday(
+    'Break',
+    [
+      createHolidayRule(createWeeksRule(30, 30), 'B'),
+      createHolidayRule(createWeeksRule(27, 27), 'B'),
+    ],
+    [createPeriod('2028-08-01', '2028-08-03', 'B')],
+  );
 
   test('sorts the occurrences of the rules by start date', () => {
     const occurrences = listHolidayOccurrences(holiday, 2027, []);

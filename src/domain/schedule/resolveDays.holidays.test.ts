@@ -1,58 +1,62 @@
-import { createFixedDates } from '../../../preview/scenarios/builders';
 import {
-  buildCustomCycle,
-  buildHoliday,
-  buildHolidayRule,
-  buildPeriod,
-  buildPlan,
-  buildRotation,
-  resolveDate,
-  resolveNights,
-  resolveRange,
-} from '../../../test/support/scheduleBuilders';
+  createCustomCycle,
+  createCustomHoliday,
+  createHoliday,
+  createHolidayRule,
+  createPeriod,
+  createRotation,
+} from '../../../preview/scenarios/builders';
+import { createSchedulePlan } from '../../../test/support/planFixtures';
+import { resolveDate, resolveNights, resolveRange } from '../../../test/support/resolveRange';
+import { createFixedDatesRule } from '../holidays/dateRules';
 
-function buildFixedRule(startMonthDay, endMonthDay, assignment = 'B') {
-  return buildHolidayRule(createFixedDates(startMonthDay, endMonthDay), { assignment });
+function createFixedRule(startMonthDay, endMonthDay, assignment = 'B') {
+  return createHolidayRule(createFixedDatesRule(startMonthDay, endMonthDay), assignment);
 }
 
 /** Has no rotation, so a date that the holiday does not cover resolves to no parent. */
-function buildHolidayPlan(fields) {
-  return buildPlan({ rotations: [], holidays: [buildHoliday(fields)] });
+function createHolidayOnlyPlan({ rules = [], periods = [] }) {
+  return createSchedulePlan({
+    rotations: [],
+    holidays: [createCustomHoliday('Break', rules, periods)],
+  });
 }
 
 describe('coverage', () => {
   test('a holiday overrides the rotation, which keeps counting', () => {
-    const plan = buildPlan({
-      rotations: [buildRotation(buildCustomCycle('AAB', '2027-07-01'))],
-      holidays: [buildHoliday({ rules: [buildFixedRule('07-01', '07-04')] })],
+    const plan = createSchedulePlan({
+      rotations: [createRotation(createCustomCycle('AAB', '2027-07-01'))],
+      holidays: [createCustomHoliday('Break', [createFixedRule('07-01', '07-04')])],
     });
     expect(resolveNights(plan, '2027-07-01', '2027-07-07')).toBe('BBBBABA');
   });
 
   test('returns the holiday object of the plan as the source', () => {
-    const plan = buildHolidayPlan({ rules: [buildFixedRule('07-01', '07-04')] });
+    const plan = createHolidayOnlyPlan({ rules: [createFixedRule('07-01', '07-04')] });
     expect(resolveDate(plan, '2027-07-04').source.holiday).toBe(plan.holidays[0]);
   });
 
   test('a holiday without rules and periods follows the rotation', () => {
-    const plan = buildPlan({ holidays: [buildHoliday({ kind: 'christmas', name: null })] });
+    const plan = createSchedulePlan({ holidays: [createHoliday('christmas', [])] });
     expect(resolveDate(plan, '2027-12-24').source.type).toBe('rotation');
   });
 
   test('New Year does not flip an alternating occurrence', () => {
-    const plan = buildHolidayPlan({
-      rules: [buildFixedRule('12-30', '01-02', 'alternate_even_A')],
+    const plan = createHolidayOnlyPlan({
+      rules: [createFixedRule('12-30', '01-02', 'alternate_even_A')],
     });
     expect(resolveNights(plan, '2027-12-29', '2028-01-03')).toBe('-BBBB-');
   });
 
   test('a range in January includes the Christmas period of the year before', () => {
-    const plan = buildHolidayPlan({ periods: [buildPeriod('2026-12-18', '2027-01-04')] });
+    const plan = createHolidayOnlyPlan({
+      periods: [createPeriod('2026-12-18', '2027-01-04', 'B')],
+    });
     expect(resolveNights(plan, '2027-01-01', '2027-01-05')).toBe('BBBB-');
   });
 
   test('finds the last of 183 nights that start on 31 December', () => {
-    const plan = buildHolidayPlan({ rules: [buildFixedRule('12-31', '07-01')] });
+    const plan = createHolidayOnlyPlan({ rules: [createFixedRule('12-31', '07-01')] });
     expect(resolveNights(plan, '2027-07-01', '2027-07-02')).toBe('B-');
   });
 
@@ -65,17 +69,19 @@ describe('coverage', () => {
       startOffsetDays: -70,
       endOffsetDays: 0,
     };
-    const plan = buildHolidayPlan({ rules: [buildHolidayRule(dateRule)] });
+    const plan = createHolidayOnlyPlan({ rules: [createHolidayRule(dateRule, 'B')] });
     expect(resolveNights(plan, '2026-10-22', '2026-10-23')).toBe('-B');
   });
 
   test('a birthday on 29 February covers one night in a common year', () => {
-    const plan = buildHolidayPlan({ rules: [buildFixedRule('02-29', '02-29')] });
+    const plan = createHolidayOnlyPlan({ rules: [createFixedRule('02-29', '02-29')] });
     expect(resolveNights(plan, '2027-02-27', '2027-03-01')).toBe('-B-');
   });
 
   test('a previous_night rule covers nothing without a rotation', () => {
-    const plan = buildHolidayPlan({ rules: [buildFixedRule('07-01', '07-02', 'previous_night')] });
+    const plan = createHolidayOnlyPlan({
+      rules: [createFixedRule('07-01', '07-02', 'previous_night')],
+    });
     expect(resolveNights(plan, '2027-07-01', '2027-07-02')).toBe('--');
   });
 
@@ -88,11 +94,9 @@ describe('coverage', () => {
       startOffsetDays: -1,
       endOffsetDays: -1,
     };
-    const plan = buildPlan({
-      rotations: [buildRotation(buildCustomCycle('AAAABBA'))],
-      holidays: [
-        buildHoliday({ rules: [buildHolidayRule(dateRule, { assignment: 'previous_night' })] }),
-      ],
+    const plan = createSchedulePlan({
+      rotations: [createRotation(createCustomCycle('AAAABBA'))],
+      holidays: [createCustomHoliday('Break', [createHolidayRule(dateRule, 'previous_night')])],
     });
     expect(resolveNights(plan, '2027-01-14', '2027-01-18')).toBe('ABBBA');
   });
@@ -101,46 +105,48 @@ describe('coverage', () => {
 describe('precedence', () => {
   test('the first holiday in list order wins', () => {
     const holidays = [
-      buildHoliday({ rules: [buildFixedRule('07-02', '07-03', 'A')] }),
-      buildHoliday({ periods: [buildPeriod('2027-07-01', '2027-07-04')] }),
+      createCustomHoliday('Break', [createFixedRule('07-02', '07-03', 'A')]),
+      createCustomHoliday('Break', [], [createPeriod('2027-07-01', '2027-07-04', 'B')]),
     ];
-    expect(resolveNights(buildPlan({ holidays }), '2027-07-01', '2027-07-04')).toBe('BAAB');
+    expect(resolveNights(createSchedulePlan({ holidays }), '2027-07-01', '2027-07-04')).toBe(
+      'BAAB',
+    );
   });
 
   test('a period removes the rule occurrences of its year', () => {
-    const plan = buildHolidayPlan({
-      rules: [buildFixedRule('07-01', '07-02')],
-      periods: [buildPeriod('2027-08-01', '2027-08-02')],
+    const plan = createHolidayOnlyPlan({
+      rules: [createFixedRule('07-01', '07-02')],
+      periods: [createPeriod('2027-08-01', '2027-08-02', 'B')],
     });
     expect(resolveNights(plan, '2027-07-01', '2027-07-02')).toBe('--');
   });
 
   test('a period leaves the rule occurrences of other years', () => {
-    const plan = buildHolidayPlan({
-      rules: [buildFixedRule('07-01', '07-02')],
-      periods: [buildPeriod('2027-08-01', '2027-08-02')],
+    const plan = createHolidayOnlyPlan({
+      rules: [createFixedRule('07-01', '07-02')],
+      periods: [createPeriod('2027-08-01', '2027-08-02', 'B')],
     });
     expect(resolveNights(plan, '2028-07-01', '2028-07-02')).toBe('BB');
   });
 
   test('a period wins over an earlier rule occurrence of another year', () => {
-    const plan = buildHolidayPlan({
-      rules: [buildFixedRule('12-30', '01-02', 'A')],
-      periods: [buildPeriod('2028-01-01', '2028-01-03')],
+    const plan = createHolidayOnlyPlan({
+      rules: [createFixedRule('12-30', '01-02', 'A')],
+      periods: [createPeriod('2028-01-01', '2028-01-03', 'B')],
     });
     expect(resolveNights(plan, '2027-12-30', '2028-01-03')).toBe('AABBB');
   });
 
   test('the rule with the earlier start date wins', () => {
-    const plan = buildHolidayPlan({
-      rules: [buildFixedRule('07-02', '07-04', 'B'), buildFixedRule('07-01', '07-03', 'A')],
+    const plan = createHolidayOnlyPlan({
+      rules: [createFixedRule('07-02', '07-04', 'B'), createFixedRule('07-01', '07-03', 'A')],
     });
     expect(resolveNights(plan, '2027-07-01', '2027-07-04')).toBe('AAAB');
   });
 
   test('the earlier row wins between rules with one start date', () => {
-    const plan = buildHolidayPlan({
-      rules: [buildFixedRule('07-01', '07-02', 'B'), buildFixedRule('07-01', '07-03', 'A')],
+    const plan = createHolidayOnlyPlan({
+      rules: [createFixedRule('07-01', '07-02', 'B'), createFixedRule('07-01', '07-03', 'A')],
     });
     expect(resolveNights(plan, '2027-07-01', '2027-07-03')).toBe('BBA');
   });
@@ -149,26 +155,28 @@ describe('precedence', () => {
 describe('daytime holidays', () => {
   const visitTimes = { startTime: '09:00', endTime: '19:00' };
 
-  function buildDaytimePlan(assignment) {
-    const rule = buildHolidayRule(createFixedDates('05-09', '05-10'), { assignment, visitTimes });
-    return buildPlan({ holidays: [buildHoliday({ rules: [rule] })] });
+  function createDaytimePlan(assignment) {
+    const rule = createHolidayRule(createFixedDatesRule('05-09', '05-10'), assignment, {
+      visitTimes,
+    });
+    return createSchedulePlan({ holidays: [createCustomHoliday('Break', [rule])] });
   }
 
   test('leaves the night to the rotation', () => {
-    expect(resolveDate(buildDaytimePlan('B'), '2027-05-09')).toMatchObject({
+    expect(resolveDate(createDaytimePlan('B'), '2027-05-09')).toMatchObject({
       effectiveParent: 'A',
       source: { type: 'rotation' },
     });
   });
 
   test('gives the assigned parent a visit on each of its dates', () => {
-    const days = resolveRange(buildDaytimePlan('B'), '2027-05-08', '2027-05-11');
+    const days = resolveRange(createDaytimePlan('B'), '2027-05-08', '2027-05-11');
     const expectedVisit = { parent: 'B', startTime: '09:00', endTime: '19:00' };
     expect(days.map((day) => day.visits)).toEqual([[], [expectedVisit], [expectedVisit], []]);
   });
 
   test('names the holiday also when its visit is dropped', () => {
-    const plan = buildDaytimePlan('A');
+    const plan = createDaytimePlan('A');
     expect(resolveDate(plan, '2027-05-09')).toMatchObject({
       visits: [],
       daytimeHolidays: plan.holidays,
@@ -178,14 +186,14 @@ describe('daytime holidays', () => {
 
 test('lists a holiday once when two of its daytime rules share a date', () => {
   const visitTimes = { startTime: '09:00', endTime: '12:00' };
-  const rule = buildHolidayRule(createFixedDates('05-17', '05-17'), { visitTimes });
-  const plan = buildHolidayPlan({ rules: [rule, { ...rule, assignment: 'A' }] });
+  const rule = createHolidayRule(createFixedDatesRule('05-17', '05-17'), 'B', { visitTimes });
+  const plan = createHolidayOnlyPlan({ rules: [rule, { ...rule, assignment: 'A' }] });
   expect(resolveDate(plan, '2027-05-17').daytimeHolidays).toHaveLength(1);
 });
 
 test('a holiday that ends before the range makes its first date a handover', () => {
-  const plan = buildPlan({
-    holidays: [buildHoliday({ rules: [buildFixedRule('07-01', '07-04')] })],
+  const plan = createSchedulePlan({
+    holidays: [createCustomHoliday('Break', [createFixedRule('07-01', '07-04')])],
   });
   expect(resolveDate(plan, '2027-07-05').isHandover).toBe(true);
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { buildDeviation, resolveRange } from '../../../test/support/scheduleBuilders';
+import { createDeviation } from '../../../preview/scenarios/builders';
+import { resolveRange } from '../../../test/support/resolveRange';
 import { addDays } from '../dates/localDate';
 import { countDeviationDays } from '../totals/countDeviationDays';
 import { countNights } from '../totals/countNights';
@@ -108,7 +109,7 @@ const visitRule = fc.record({
 const deviation = fc
   .tuple(date, createInteger(0, 40), parent)
   .map(([startDate, dayCount, actualParent]) =>
-    buildDeviation(startDate, addDays(startDate, dayCount), actualParent),
+    createDeviation(startDate, addDays(startDate, dayCount), actualParent),
   );
 
 const sample = fc.record({

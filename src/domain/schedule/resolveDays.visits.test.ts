@@ -1,22 +1,20 @@
 import {
-  buildCustomCycle,
-  buildDeviation,
-  buildHoliday,
-  buildPeriod,
-  buildPlan,
-  buildRotation,
-  buildVisitRule,
-  resolveDate,
-  resolveNights,
-  resolveRange,
-} from '../../../test/support/scheduleBuilders';
+  createCustomCycle,
+  createCustomHoliday,
+  createDeviation,
+  createPeriod,
+  createRotation,
+  createVisitRule,
+} from '../../../preview/scenarios/builders';
+import { createSchedulePlan } from '../../../test/support/planFixtures';
+import { resolveDate, resolveNights, resolveRange } from '../../../test/support/resolveRange';
 
 function listVisitDates(plan, startDate, endDate, deviations = []) {
   const days = resolveRange(plan, startDate, endDate, deviations);
   return days.filter((day) => day.visits.length > 0).map((day) => day.date);
 }
 
-const weeklyPlan = buildPlan({ visitRules: [buildVisitRule('2027-01-13')] });
+const weeklyPlan = createSchedulePlan({ visitRules: [createVisitRule('2027-01-13')] });
 
 test('a weekly visit starts on startDate', () => {
   expect(listVisitDates(weeklyPlan, '2027-01-01', '2027-01-27')).toEqual([
@@ -27,7 +25,9 @@ test('a weekly visit starts on startDate', () => {
 });
 
 test('a fortnightly visit keeps its phase in a later range', () => {
-  const plan = buildPlan({ visitRules: [buildVisitRule('2027-01-13', { intervalWeeks: 2 })] });
+  const plan = createSchedulePlan({
+    visitRules: [createVisitRule('2027-01-13', { intervalWeeks: 2 })],
+  });
   expect(listVisitDates(plan, '2027-02-01', '2027-02-28')).toEqual(['2027-02-10', '2027-02-24']);
 });
 
@@ -35,7 +35,7 @@ test.each([
   ['2027-01-20', ['2027-01-13', '2027-01-20']],
   ['2027-01-19', ['2027-01-13']],
 ])('endDate %s is the last possible visit', (endDate, expectedDates) => {
-  const plan = buildPlan({ visitRules: [buildVisitRule('2027-01-13', { endDate })] });
+  const plan = createSchedulePlan({ visitRules: [createVisitRule('2027-01-13', { endDate })] });
   expect(listVisitDates(plan, '2027-01-01', '2027-01-31')).toEqual(expectedDates);
 });
 
@@ -50,20 +50,20 @@ test('a visit changes no night', () => {
 });
 
 test('a date that a holiday covers has no visit', () => {
-  const period = buildPeriod('2027-01-20', '2027-01-20', { firstParent: 'A' });
-  const plan = { ...weeklyPlan, holidays: [buildHoliday({ periods: [period] })] };
+  const period = createPeriod('2027-01-20', '2027-01-20', 'A');
+  const plan = { ...weeklyPlan, holidays: [createCustomHoliday('Break', [], [period])] };
   expect(listVisitDates(plan, '2027-01-13', '2027-01-27')).toEqual(['2027-01-13', '2027-01-27']);
 });
 
 test('drops a visit whose parent has that night and the one before', () => {
-  const deviations = [buildDeviation('2027-01-12', '2027-01-13')];
+  const deviations = [createDeviation('2027-01-12', '2027-01-13', 'B')];
   expect(listVisitDates(weeklyPlan, '2027-01-13', '2027-01-13', deviations)).toEqual([]);
 });
 
 test.each(['2027-01-12', '2027-01-13'])(
   'keeps a visit whose parent has only the night of %s',
   (date) => {
-    const deviations = [buildDeviation(date, date)];
+    const deviations = [createDeviation(date, date, 'B')];
     expect(listVisitDates(weeklyPlan, '2027-01-13', '2027-01-13', deviations)).toEqual([
       '2027-01-13',
     ]);
@@ -71,13 +71,13 @@ test.each(['2027-01-12', '2027-01-13'])(
 );
 
 test('sorts visits by start time, end time and parent', () => {
-  const plan = buildPlan({
-    rotations: [buildRotation(buildCustomCycle('AB'))],
+  const plan = createSchedulePlan({
+    rotations: [createRotation(createCustomCycle('AB'))],
     visitRules: [
-      buildVisitRule('2027-01-13', { parent: 'B', startTime: '09:00', endTime: '13:00' }),
-      buildVisitRule('2027-01-13', { parent: 'A', startTime: '10:00', endTime: '11:00' }),
-      buildVisitRule('2027-01-13', { parent: 'A', startTime: '09:00', endTime: '13:00' }),
-      buildVisitRule('2027-01-13', { parent: 'B', startTime: '09:00', endTime: '12:00' }),
+      createVisitRule('2027-01-13', { parent: 'B', startTime: '09:00', endTime: '13:00' }),
+      createVisitRule('2027-01-13', { parent: 'A', startTime: '10:00', endTime: '11:00' }),
+      createVisitRule('2027-01-13', { parent: 'A', startTime: '09:00', endTime: '13:00' }),
+      createVisitRule('2027-01-13', { parent: 'B', startTime: '09:00', endTime: '12:00' }),
     ],
   });
   expect(resolveDate(plan, '2027-01-13').visits).toEqual([

@@ -1,16 +1,15 @@
 import {
-  buildCustomCycle,
-  buildCyclePlan,
-  buildDeviation,
-  buildHoliday,
-  buildPeriod,
-  buildPlan,
-  resolveRange,
-} from '../../../test/support/scheduleBuilders';
+  createCustomCycle,
+  createCustomHoliday,
+  createDeviation,
+  createPeriod,
+} from '../../../preview/scenarios/builders';
+import { createCyclePlan, createSchedulePlan } from '../../../test/support/planFixtures';
+import { resolveRange } from '../../../test/support/resolveRange';
 import { computeNightStatistics } from './computeNightStatistics';
 
 /** B has the Friday and Saturday nights from 8 and 22 January, and from 5 and 19 February 2027. */
-const plan = buildCyclePlan(buildCustomCycle('AAAABBA AAAAAAA'));
+const plan = createCyclePlan(createCustomCycle('AAAABBA AAAAAAA'));
 
 function computeJanuary(januaryPlan, deviations = []) {
   return computeNightStatistics(resolveRange(januaryPlan, '2027-01-01', '2027-01-31', deviations));
@@ -21,13 +20,17 @@ test('counts Friday and Saturday as weekend nights', () => {
 });
 
 test('credits a holiday night to its effective parent', () => {
-  const holidays = [buildHoliday({ periods: [buildPeriod('2026-12-28', '2027-01-03')] })];
-  const deviations = [buildDeviation('2027-01-03', '2027-01-03', 'A')];
+  const holidays = [
+    createCustomHoliday('Break', [], [createPeriod('2026-12-28', '2027-01-03', 'B')]),
+  ];
+  const deviations = [createDeviation('2027-01-03', '2027-01-03', 'A')];
   expect(computeJanuary({ ...plan, holidays }, deviations).holidayNights).toEqual({ A: 1, B: 2 });
 });
 
 test('counts handovers by the receiving parent', () => {
-  expect(computeJanuary(plan, [buildDeviation('2027-01-31', '2027-01-31')]).handovers).toEqual({
+  expect(
+    computeJanuary(plan, [createDeviation('2027-01-31', '2027-01-31', 'B')]).handovers,
+  ).toEqual({
     A: 2,
     B: 3,
   });
@@ -41,7 +44,7 @@ test('finds the earliest longest stay of each parent', () => {
 });
 
 test('has no longest stay for a parent without nights', () => {
-  expect(computeJanuary(buildPlan()).longestStays.B).toBeNull();
+  expect(computeJanuary(createSchedulePlan()).longestStays.B).toBeNull();
 });
 
 test.each([
@@ -55,8 +58,8 @@ test.each([
 });
 
 test('a single night is a longest stay', () => {
-  const deviations = [buildDeviation('2027-01-08', '2027-01-08')];
-  expect(computeJanuary(buildPlan(), deviations).longestStays.B.nightCount).toBe(1);
+  const deviations = [createDeviation('2027-01-08', '2027-01-08', 'B')];
+  expect(computeJanuary(createSchedulePlan(), deviations).longestStays.B.nightCount).toBe(1);
 });
 
 test('counts a range of one Friday as a weekend night', () => {
@@ -65,7 +68,10 @@ test('counts a range of one Friday as a weekend night', () => {
 });
 
 test('counts no holiday night on dates without a plan', () => {
-  expect(computeJanuary(buildPlan({ rotations: [] })).holidayNights).toEqual({ A: 0, B: 0 });
+  expect(computeJanuary(createSchedulePlan({ rotations: [] })).holidayNights).toEqual({
+    A: 0,
+    B: 0,
+  });
 });
 
 test('has no nights per month for an empty range', () => {

@@ -1,5 +1,5 @@
 import { createPlanWithRows } from '../../../test/support/planFixtures';
-import { resolveRange } from '../../../test/support/scheduleBuilders';
+import { resolveRange } from '../../../test/support/resolveRange';
 import { parsePattern } from '../rotation/templates';
 import { countAssumedNights } from './countAssumedNights';
 

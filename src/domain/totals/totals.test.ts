@@ -1,10 +1,6 @@
-import {
-  buildCustomCycle,
-  buildCyclePlan,
-  buildDeviation,
-  buildPlan,
-  resolveRange,
-} from '../../../test/support/scheduleBuilders';
+import { createCustomCycle, createDeviation } from '../../../preview/scenarios/builders';
+import { createCyclePlan, createSchedulePlan } from '../../../test/support/planFixtures';
+import { resolveRange } from '../../../test/support/resolveRange';
 import { countDeviationDays } from './countDeviationDays';
 import { countNights } from './countNights';
 import { countNightsByMonth } from './countNightsByMonth';
@@ -13,11 +9,11 @@ import { listStays } from './listStays';
 import { summarizeDeviations } from './summarizeDeviations';
 
 /** A has 4 to 10 and 18 to 24 January 2027. */
-const plan = buildCyclePlan(buildCustomCycle('AAAAAAA BBBBBBB'));
-const planWithoutRotation = buildPlan({ rotations: [] });
+const plan = createCyclePlan(createCustomCycle('AAAAAAA BBBBBBB'));
+const planWithoutRotation = createSchedulePlan({ rotations: [] });
 const deviations = [
-  buildDeviation('2027-01-08', '2027-01-12', 'B'),
-  buildDeviation('2027-01-15', '2027-01-15', 'A'),
+  createDeviation('2027-01-08', '2027-01-12', 'B'),
+  createDeviation('2027-01-15', '2027-01-15', 'A'),
 ];
 
 describe('countNights', () => {
@@ -90,8 +86,8 @@ describe('listStays', () => {
 
   test('ends a stay at a date without a parent', () => {
     const separateNights = [
-      buildDeviation('2027-01-04', '2027-01-04'),
-      buildDeviation('2027-01-06', '2027-01-06'),
+      createDeviation('2027-01-04', '2027-01-04', 'B'),
+      createDeviation('2027-01-06', '2027-01-06', 'B'),
     ];
     const stays = listStays(
       resolveRange(planWithoutRotation, '2027-01-04', '2027-01-06', separateNights),

@@ -1,9 +1,9 @@
+import { createDeviation } from '../../../preview/scenarios/builders';
 import { listValidationErrors } from '../../../test/support/listValidationErrors';
-import { buildDeviation } from '../../../test/support/scheduleBuilders';
 import { deviationFormSchema, swapFormSchema } from './deviationFormSchemas';
 
 describe('deviationFormSchema', () => {
-  const values = { ...buildDeviation('2027-01-01', '2027-01-01'), childIds: ['emma'] };
+  const values = { ...createDeviation('2027-01-01', '2027-01-01', 'B'), childIds: ['emma'] };
 
   test.each([
     ['366 nights', { endDate: '2028-01-01' }],

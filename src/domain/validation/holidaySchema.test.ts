@@ -1,10 +1,10 @@
 import {
   createCustomHoliday,
-  createFixedDates,
   createHoliday,
   createWeekRule,
 } from '../../../preview/scenarios/builders';
 import { listValidationErrors } from '../../../test/support/listValidationErrors';
+import { createFixedDatesRule } from '../holidays/dateRules';
 import { holidayPeriodSchema } from './holidayPeriodSchema';
 import { holidayRuleSchema } from './holidayRuleSchema';
 import { holidayListSchema, holidaySchema } from './holidaySchema';
@@ -30,9 +30,9 @@ describe('holidayRuleSchema', () => {
     { ...EASTER, startOffsetDays: -70, endOffsetDays: 70 },
     { ...EASTER, startOffsetDays: 39, endOffsetDays: 39 },
     { ...NTH_WEEKDAY, ordinal: 4 },
-    createFixedDates('02-29', '02-29'),
-    createFixedDates('04-01', '09-30'),
-    createFixedDates('10-01', '03-31'),
+    createFixedDatesRule('02-29', '02-29'),
+    createFixedDatesRule('04-01', '09-30'),
+    createFixedDatesRule('10-01', '03-31'),
   ])('accepts the date rule %j', (dateRule) => {
     expect(listValidationErrors(holidayRuleSchema, { ...RULE, dateRule })).toEqual([]);
   });
@@ -49,9 +49,9 @@ describe('holidayRuleSchema', () => {
     [{ ...NTH_WEEKDAY, startOffsetDays: 2 }, 'endOffsetDays: endBeforeStart'],
     [{ ...NTH_WEEKDAY, ordinal: 5 }, 'ordinal: invalidValue'],
     [{ ...NTH_WEEKDAY, month: 13 }, 'month: invalidValue'],
-    [createFixedDates('02-30', '03-05'), 'startMonthDay: invalidValue'],
-    [createFixedDates('04-01', '10-01'), 'endMonthDay: fixedDatesTooLong'],
-    [createFixedDates('10-01', '04-01'), 'endMonthDay: fixedDatesTooLong'],
+    [createFixedDatesRule('02-30', '03-05'), 'startMonthDay: invalidValue'],
+    [createFixedDatesRule('04-01', '10-01'), 'endMonthDay: fixedDatesTooLong'],
+    [createFixedDatesRule('10-01', '04-01'), 'endMonthDay: fixedDatesTooLong'],
   ])('rejects the date rule %j with %s', (dateRule, expectedError) => {
     const errors = listValidationErrors(holidayRuleSchema, { ...RULE, dateRule });
     expect(errors).toEqual([`dateRule.${expectedError}`]);
@@ -153,7 +153,7 @@ describe('holidaySchema', () => {
     [
       'a summer block of fixed dates',
       'summer',
-      [{ ...RULE, dateRule: createFixedDates('07-01', '07-14') }],
+      [{ ...RULE, dateRule: createFixedDatesRule('07-01', '07-14') }],
       [],
     ],
   ])('accepts %s', (_, kind, rules, periods) => {

@@ -1,9 +1,6 @@
+import { ONE_WEEK_ROTATION } from '../../../preview/scenarios/builders';
 import { listValidationErrors } from '../../../test/support/listValidationErrors';
-import {
-  createPlanWithRows,
-  ONE_WEEK_ROTATION,
-  WEDNESDAY_VISIT,
-} from '../../../test/support/planFixtures';
+import { createPlanWithRows, WEDNESDAY_VISIT } from '../../../test/support/planFixtures';
 import { planSchema } from './planSchema';
 
 function listErrors(rows: object) {

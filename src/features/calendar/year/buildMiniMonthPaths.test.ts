@@ -1,17 +1,17 @@
 import {
-  buildCustomCycle,
-  buildCyclePlan,
-  buildHoliday,
-  buildPeriod,
-} from '../../../../test/support/scheduleBuilders';
+  createCustomCycle,
+  createCustomHoliday,
+  createPeriod,
+} from '../../../../preview/scenarios/builders';
+import { createCyclePlan } from '../../../../test/support/planFixtures';
 import { buildMonthLayout } from '../../../domain/calendar/buildMonthLayout';
 import { resolveDays } from '../../../domain/schedule/resolveDays';
 import { buildMiniMonthPaths } from './buildMiniMonthPaths';
 
 /** January 2027 starts on a Friday, in column 4. B has the holiday, 30 December to 2 January. */
 const plan = {
-  ...buildCyclePlan(buildCustomCycle('A')),
-  holidays: [buildHoliday({ periods: [buildPeriod('2026-12-30', '2027-01-02')] })],
+  ...createCyclePlan(createCustomCycle('A')),
+  holidays: [createCustomHoliday('Break', [], [createPeriod('2026-12-30', '2027-01-02', 'B')])],
 };
 const paths = buildMiniMonthPaths(
   buildMonthLayout('2027-01', 1, (range) => resolveDays(plan, [], range)),

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import {
   createRotation,
   createScenario,
+  ONE_WEEK_ROTATION,
   type Scenario,
 } from '../../../../preview/scenarios/builders';
-import { ONE_WEEK_ROTATION } from '../../../../test/support/planFixtures';
 import {
   addRotationVersion,
   openRotation,
