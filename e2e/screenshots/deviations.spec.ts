@@ -48,7 +48,7 @@ test('no child', async ({ app }) => {
 });
 
 test('new deviation', async ({ app, page, t }) => {
-  const nightsLabel = t('deviations.form.nights');
+  const nightsLabel = t('common.picker.nights');
   await app.launch('typical');
   await app.openTab('deviations');
   await app.pressButton(t('deviations.add'));
@@ -72,7 +72,7 @@ test('deviation past its limits', async ({ app, page, t }) => {
   await app.openTab('deviations');
   await app.pressButton(t('deviations.add'));
   await page.getByLabel(t('deviations.form.comment')).fill('Long story. '.repeat(43));
-  await app.pickers.pickNightRange(t('deviations.form.nights'), '2027-04-01', '2027-08-31');
+  await app.pickers.pickNightRange(t('common.picker.nights'), '2027-04-01', '2027-08-31');
   await app.pressButton(t('common.save'));
   await app.capture('deviation-form-long', FULL_HEIGHT);
 });

@@ -48,7 +48,7 @@ test('very full holiday list', async ({ app, t }) => {
   await app.capture('holidays-full', FULL_HEIGHT);
 });
 
-test('ready-made holidays', async ({ app, t }) => {
+test('preset holidays', async ({ app, t }) => {
   await app.launch('typical');
   await openHolidays(app, t);
   await app.pressButton(t('holidays.list.add'));

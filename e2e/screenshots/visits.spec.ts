@@ -27,11 +27,11 @@ test('first visit', async ({ app, t }) => {
   await app.pressButton(t('visits.add'));
   await app.capture('visit-form');
 
-  await app.pickTime(t('visits.form.endTime'), '16:00');
+  await app.pickTime(t('common.picker.endTime'), '16:00');
   await app.pressButton(t('common.save'));
   await app.capture('visit-form-error');
 
-  await app.pickTime(t('visits.form.endTime'), '20:00');
+  await app.pickTime(t('common.picker.endTime'), '20:00');
   await app.setFaults(['write']);
   await app.pressButton(t('common.save'));
   await app.capture('visit-form-save-error');

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { abbreviateNames } from '../domain/family/abbreviateNames';
 import type { ParentSlot } from '../domain/family/parentSlot';
 import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 import { getParentToken } from '../ui/theme';
-import { useParentLabels } from './ParentsProvider';
+import { useShortParentNames } from './useShortParentNames';
 
 type ParentChipProps = { slot: ParentSlot; maxNameLength?: number };
 
 /** The parent's name, shortened to `maxNameLength`, on the parent's color. */
 export function ParentChip({ slot, maxNameLength = 10 }: ParentChipProps): ReactElement {
-  const { names } = useParentLabels();
+  const names = useShortParentNames(maxNameLength);
   return (
     <Box
       flexShrink={1}
@@ -20,7 +19,7 @@ export function ParentChip({ slot, maxNameLength = 10 }: ParentChipProps): React
       backgroundColor={getParentToken(slot)}
     >
       <Text variant="section" color="onParent" numberOfLines={1}>
-        {abbreviateNames(names, maxNameLength)[slot]}
+        {names[slot]}
       </Text>
     </Box>
   );

@@ -6,7 +6,7 @@ import { Box } from '../ui/Box';
 import { SheetHeader } from './SheetHeader';
 
 const SLIDE_DISTANCE = 80;
-const SLIDE_MILLISECONDS = 200;
+const SLIDE_DURATION_MS = 200;
 
 const styles = StyleSheet.create({ panel: { flexShrink: 1 } });
 
@@ -26,7 +26,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
 
   useEffect(() => {
     Keyboard.dismiss();
-    offset.set(withTiming(0, { duration: SLIDE_MILLISECONDS }));
+    offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
   }, [offset]);
 
   return (

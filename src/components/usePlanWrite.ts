@@ -9,6 +9,7 @@ import {
 } from '../state/useCheckedPlanWrite';
 import { usePlan, usePlanChildren } from '../state/useFamily';
 import type { WriteOptions } from '../state/useWrite';
+import { joinSentences } from '../ui/joinTexts';
 import { useConfirmation } from './useConfirmation';
 
 export type PlanEdit = (plan: StoredPlan, context: WriteContext) => StoredPlan;
@@ -27,7 +28,7 @@ function usePastChangeConfirmation(): (changes: PastChanges) => Promise<boolean>
     ];
     return requestConfirmation({
       title: t('rotation.pastChanges.title'),
-      message: sentences.filter(Boolean).join(' '),
+      message: joinSentences(...sentences),
       confirmLabel: t('rotation.pastChanges.confirm'),
     });
   };

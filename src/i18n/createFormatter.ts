@@ -1,7 +1,8 @@
 import { MILLISECONDS_PER_DAY, toEpochDay } from '../domain/dates/epochDay';
 import { addDays, getYear } from '../domain/dates/localDate';
 import { createYearMonth, getYearMonth } from '../domain/dates/months';
-import type { DateRange, LocalDate, LocalTime, YearMonth } from '../domain/dates/types';
+import { getTimestampDate, getTimestampTime } from '../domain/dates/timestamp';
+import type { DateRange, LocalDate, LocalTime, Timestamp, YearMonth } from '../domain/dates/types';
 import type { TimeRange } from '../domain/schedule/types';
 
 /** The examples are for `en-GB`. */
@@ -44,6 +45,8 @@ export type Formatter = {
   formatWeekday: (weekday: number, width: 'long' | 'short' | 'narrow') => string;
   formatTime: (time: LocalTime) => string;
   formatTimeRange: (range: TimeRange) => string;
+  /** The local date and time that `timestamp` records, as values for a catalog message. */
+  formatTimestampParts: (timestamp: Timestamp, style: DateStyle) => { date: string; time: string };
   formatNumber: (value: number, fractionDigits?: number) => string;
   /** `percent` is 0 to 100, shown with one decimal. */
   formatPercent: (percent: number) => string;
@@ -118,6 +121,10 @@ export function createFormatter(locale: string, uses24HourClock: boolean): Forma
       formatWith(addDays(REFERENCE_SUNDAY, weekday), `weekday-${width}`, { weekday: width }),
     formatTime,
     formatTimeRange: ({ startTime, endTime }) => `${formatTime(startTime)}–${formatTime(endTime)}`,
+    formatTimestampParts: (timestamp, style) => ({
+      date: formatDate(getTimestampDate(timestamp), style),
+      time: formatTime(getTimestampTime(timestamp)),
+    }),
     formatNumber: (value, fractionDigits = 0) => formatDecimal(value, 'decimal', fractionDigits),
     formatPercent: (percent) => formatDecimal(percent / 100, 'percent', 1),
   };

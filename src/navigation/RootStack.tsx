@@ -1,16 +1,33 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { WriteErrorProvider } from '../components/WriteErrorProvider';
+import { BackupScreen } from '../features/backup/BackupScreen';
+import { RestoreScreen } from '../features/backup/RestoreScreen';
+import { DayDetailScreen } from '../features/calendar/day/DayDetailScreen';
+import { StatisticsScreen } from '../features/calendar/statistics/StatisticsScreen';
+import { DeviationFormScreen } from '../features/deviations/form/DeviationFormScreen';
+import { SwapFormScreen } from '../features/deviations/form/SwapFormScreen';
+import { ExportScreen } from '../features/export/ExportScreen';
+import { NoteFormScreen } from '../features/notes/NoteFormScreen';
+import { AddHolidayScreen } from '../features/plan/holidays/AddHolidayScreen';
+import { ChristmasYearsScreen } from '../features/plan/holidays/ChristmasYearsScreen';
+import { HolidayOrderScreen } from '../features/plan/holidays/HolidayOrderScreen';
+import { HolidayScreen } from '../features/plan/holidays/HolidayScreen';
+import { HolidaysScreen } from '../features/plan/holidays/HolidaysScreen';
+import { HolidayRuleFormScreen } from '../features/plan/holidays/ruleForm/HolidayRuleFormScreen';
+import { HolidayYearFormScreen } from '../features/plan/holidays/yearForm/HolidayYearFormScreen';
+import { RotationFormScreen } from '../features/plan/rotation/RotationFormScreen';
+import { RotationScreen } from '../features/plan/rotation/RotationScreen';
+import { VisitFormScreen } from '../features/plan/visits/VisitFormScreen';
+import { VisitsScreen } from '../features/plan/visits/VisitsScreen';
+import { AboutScreen } from '../features/settings/AboutScreen';
+import { ChildFormScreen } from '../features/settings/children/ChildFormScreen';
+import { ChildrenScreen } from '../features/settings/children/ChildrenScreen';
+import { ParentsScreen } from '../features/settings/ParentsScreen';
+import { PreferencesScreen } from '../features/settings/PreferencesScreen';
+import { SetupScreen } from '../features/setup/SetupScreen';
 import { useIsSetUp } from '../state/useIsSetUp';
 import { FONT_FAMILIES } from '../ui/fonts';
-import { backupScreens } from './screens/backupScreens';
-import { calendarScreens } from './screens/calendarScreens';
-import { deviationScreens } from './screens/deviationScreens';
-import { exportScreens } from './screens/exportScreens';
-import { holidayScreens } from './screens/holidayScreens';
-import { noteScreens } from './screens/noteScreens';
-import { rotationScreens } from './screens/rotationScreens';
-import { settingsScreens } from './screens/settingsScreens';
-import { setupScreens } from './screens/setupScreens';
+import { FORM_OPTIONS, SHEET_OPTIONS } from './screenOptions';
 import { Tabs } from './Tabs';
 
 function useNeedsSetup(): boolean {
@@ -27,22 +44,55 @@ export const RootStack = createNativeStackNavigator({
   },
   screenLayout: ({ children }) => <WriteErrorProvider>{children}</WriteErrorProvider>,
   groups: {
-    Setup: { if: useNeedsSetup, screens: setupScreens },
+    Setup: {
+      if: useNeedsSetup,
+      screens: {
+        Setup: { screen: SetupScreen, options: { headerShown: false } },
+      },
+    },
     Main: {
       if: useIsSetUp,
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false } },
-        ...calendarScreens,
-        ...deviationScreens,
-        ...noteScreens,
-        ...settingsScreens,
-        ...rotationScreens,
-        ...holidayScreens,
-        ...exportScreens,
+
+        DayDetail: { screen: DayDetailScreen, options: SHEET_OPTIONS },
+        Statistics: StatisticsScreen,
+
+        DeviationForm: { screen: DeviationFormScreen, options: FORM_OPTIONS },
+        SwapForm: { screen: SwapFormScreen, options: FORM_OPTIONS },
+
+        NoteForm: { screen: NoteFormScreen, options: FORM_OPTIONS },
+
+        Parents: { screen: ParentsScreen, options: FORM_OPTIONS },
+        Children: ChildrenScreen,
+        ChildForm: { screen: ChildFormScreen, options: FORM_OPTIONS },
+        Preferences: PreferencesScreen,
+        About: AboutScreen,
+
+        Rotation: RotationScreen,
+        RotationForm: { screen: RotationFormScreen, options: FORM_OPTIONS },
+        Visits: VisitsScreen,
+        VisitForm: { screen: VisitFormScreen, options: FORM_OPTIONS },
+
+        Holidays: HolidaysScreen,
+        Holiday: HolidayScreen,
+        ChristmasYears: ChristmasYearsScreen,
+        AddHoliday: { screen: AddHolidayScreen, options: FORM_OPTIONS },
+        HolidayOrder: { screen: HolidayOrderScreen, options: FORM_OPTIONS },
+        HolidayRuleForm: { screen: HolidayRuleFormScreen, options: FORM_OPTIONS },
+        HolidayYearForm: { screen: HolidayYearFormScreen, options: FORM_OPTIONS },
+
+        Export: ExportScreen,
       },
     },
     // Restore is reachable both before and after setup.
-    Backup: { screens: backupScreens },
+    Backup: {
+      screens: {
+        // Erasing all data removes this route, so the app returns to setup.
+        Backup: { screen: BackupScreen, if: useIsSetUp },
+        Restore: RestoreScreen,
+      },
+    },
   },
 });
 

@@ -8,15 +8,15 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WriteErrorProvider } from '../components/WriteErrorProvider';
+import { CalendarTab } from '../features/calendar/CalendarTab';
+import { DeviationsTab } from '../features/deviations/tab/DeviationsTab';
+import { NotesTab } from '../features/notes/NotesTab';
 import { useNoteDraftRecovery } from '../features/notes/useNoteDraftRecovery';
+import { SettingsTab } from '../features/settings/SettingsTab';
 import { useLocalization } from '../i18n/useLocalization';
 import { FONT_FAMILIES } from '../ui/fonts';
 import { Icon, type IconGlyph } from '../ui/Icon';
 import { useTheme } from '../ui/theme';
-import { CalendarTab } from './screens/calendarScreens';
-import { DeviationsTab } from './screens/deviationScreens';
-import { NotesTab } from './screens/noteScreens';
-import { SettingsTab } from './screens/settingsScreens';
 
 const TAB_BAR_HEIGHT = 58;
 

@@ -52,13 +52,13 @@ test('restores, deletes a note and undoes through the expo-sqlite driver', () =>
   expect(readAllData(database)).toEqual(initialData);
 });
 
-test('finalises every statement', async () => {
+test('finalizes every statement', async () => {
   prepareDatabase(createDatabaseFile().open());
   await flushMicrotasks();
   expect(mockClient.openStatements.size).toBe(0);
 });
 
-test('finalises the statements after one that failed', async () => {
+test('finalizes the statements after one that failed', async () => {
   const database = createDatabaseFile().open();
   expect(() => database.run(sql`select json('not json')`)).toThrow();
   database.all(sql`select 1`);

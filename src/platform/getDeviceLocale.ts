@@ -1,12 +1,10 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { MONDAY, SUNDAY } from '../domain/dates/weeks';
 import type { DeviceLocale } from '../services';
-
-const ISO_MONDAY = 1;
-const ISO_SUNDAY = 7;
 
 /** expo-localization numbers Sunday as 1 and Saturday as 7. */
 function toIsoWeekday(weekday: number): number {
-  return weekday === 1 ? ISO_SUNDAY : weekday - 1;
+  return weekday === 1 ? SUNDAY : weekday - 1;
 }
 
 export function getDeviceLocale(): DeviceLocale {
@@ -15,7 +13,7 @@ export function getDeviceLocale(): DeviceLocale {
   return {
     languageCode: languageCode ?? 'en',
     regionCode,
-    firstWeekday: firstWeekday ? toIsoWeekday(firstWeekday) : ISO_MONDAY,
+    firstWeekday: firstWeekday ? toIsoWeekday(firstWeekday) : MONDAY,
     uses24HourClock: uses24hourClock ?? true,
   };
 }

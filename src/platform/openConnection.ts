@@ -13,8 +13,8 @@ function finalizeStatement(statement: SQLiteStatement): void {
 }
 
 /**
- * Drizzle prepares a statement for each query and never finalises it, and expo-sqlite holds it
- * until the connection closes. This connection finalises its statements in a microtask, so a query
+ * Drizzle prepares a statement for each query and never finalizes it, and expo-sqlite holds it
+ * until the connection closes. This connection finalizes its statements in a microtask, so a query
  * from Drizzle's `prepare()` is valid only until the calling synchronous code ends.
  */
 export function openConnection(databaseName: string): Connection {

@@ -30,7 +30,7 @@ export async function printToFile(
     // Without textZoom, Android's font size setting scales the PDF.
     const { uri } = await printToFileAsync({ html, ...PAGE_SIZES[paperSize], textZoom: 100 });
     const printedFile = new File(uri);
-    // A print cannot be cancelled, so it can still write its file after the timeout.
+    // A print cannot be canceled, so it can still write its file after the timeout.
     if (hasTimedOut) printedFile.delete();
     else await printedFile.move(destination);
   }

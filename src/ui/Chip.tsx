@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ParentSlot } from '../domain/family/parentSlot';
-import { Icon, type IconGlyph } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 import { getParentToken, type ColorToken } from './theme';
@@ -18,7 +18,7 @@ type ChipProps = {
   isChecked?: boolean;
   /** Fills a checked chip with this parent's color instead of ink. */
   parent?: ParentSlot;
-  trailingIcon?: IconGlyph;
+
   onPress: () => void;
 };
 
@@ -34,7 +34,6 @@ export function Chip({
   role = 'button',
   isChecked = false,
   parent,
-  trailingIcon,
   onPress,
 }: ChipProps): ReactElement {
   const [background, foreground] = getChipColors(isChecked, parent);
@@ -60,7 +59,6 @@ export function Chip({
         <Text variant="control" color={foreground}>
           {text}
         </Text>
-        {trailingIcon && <Icon icon={trailingIcon} size={16} color={foreground} />}
       </Row>
     </Touchable>
   );

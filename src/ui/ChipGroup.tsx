@@ -12,13 +12,18 @@ export type ChoiceProps<Value, Option = ChoiceOption<Value>> = {
   onChange: (value: Value) => void;
 };
 
+export type ChipGroupProps<Value> = ChoiceProps<
+  Value,
+  ChoiceOption<Value> & { parent?: ParentSlot }
+>;
+
 /** One choice among a few wrapping chips. */
 export function ChipGroup<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value, ChoiceOption<Value> & { parent?: ParentSlot }>): ReactElement {
+}: ChipGroupProps<Value>): ReactElement {
   return (
     <Row role="radiogroup" aria-label={label} flexWrap="wrap" flexShrink={1} rowGap="none">
       {options.map((option) => (

@@ -1,7 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Icon } from './Icon';
-import { joinLabels, RowContent, type RowContentProps } from './RowContent';
+import { DisclosureIcon } from './DisclosureIcon';
+import { joinLabels } from './joinTexts';
+import { RowContent, type RowContentProps } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,11 +22,7 @@ export function ListRow({ value, onPress, label, trailing, ...props }: ListRowPr
       label={label ?? joinLabels(props.overline, props.title, props.subtitle, value)}
       onPress={onPress}
     >
-      <RowContent
-        {...props}
-        detail={detail}
-        trailing={<Icon icon={ChevronRight} size={18} color="textMuted" />}
-      />
+      <RowContent {...props} detail={detail} trailing={<DisclosureIcon />} />
     </Touchable>
   );
 }

@@ -2,18 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Box } from './Box';
 import { Icon } from './Icon';
-import { joinLabels, RowContent, type RowContentProps } from './RowContent';
+import { joinLabels } from './joinTexts';
+import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
 type OptionRole = 'radio' | 'checkbox';
 
-export function CheckMark({
-  role,
-  isChecked,
-}: {
-  role: OptionRole;
-  isChecked: boolean;
-}): ReactElement {
+function CheckMark({ role, isChecked }: { role: OptionRole; isChecked: boolean }): ReactElement {
   return (
     <Box
       width={24}
@@ -30,7 +25,7 @@ export function CheckMark({
   );
 }
 
-type OptionRowProps = Pick<RowContentProps, 'title' | 'subtitle' | 'leading'> & {
+type OptionRowProps = Pick<RowContentProps, 'title' | 'subtitle'> & {
   role?: OptionRole;
   isChecked: boolean;
   onPress: () => void;

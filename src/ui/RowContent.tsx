@@ -17,7 +17,6 @@ export type RowContentProps = {
   trailing?: ReactNode;
   /** A setting's label is lighter than an item's name. */
   titleVariant?: 'row' | 'label';
-  isDestructive?: boolean;
 };
 
 /** The layout that list, switch and option rows share. */
@@ -30,7 +29,6 @@ export function RowContent({
   leading,
   trailing,
   titleVariant = 'row',
-  isDestructive = false,
 }: RowContentProps): ReactElement {
   return (
     <Row minHeight={56} paddingHorizontal="l" paddingVertical="m" gap="m">
@@ -38,9 +36,7 @@ export function RowContent({
       <Row flex={1} flexWrap="wrap" columnGap="m" rowGap="none">
         <Box flexGrow={1} flexShrink={1} flexBasis={MIN_TITLE_WIDTH}>
           {overline ? <Text variant="caption">{overline}</Text> : null}
-          <Text variant={titleVariant} color={isDestructive ? 'danger' : 'text'}>
-            {title}
-          </Text>
+          <Text variant={titleVariant}>{title}</Text>
           {subtitle ? (
             <Text variant="secondary" numberOfLines={subtitleLineCount}>
               {subtitle}
@@ -52,9 +48,4 @@ export function RowContent({
       {trailing}
     </Row>
   );
-}
-
-/** What a screen reader says for a row: its texts in reading order. */
-export function joinLabels(...texts: (string | undefined)[]): string {
-  return texts.filter(Boolean).join(', ');
 }

@@ -22,16 +22,9 @@ type SwitchRowProps = {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 };
 
-export function SwitchRow({
-  label,
-  hint,
-  value,
-  onChange,
-  isDisabled,
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
   const theme = useTheme();
   return (
     <Row gap="none" paddingRight="l">
@@ -39,7 +32,7 @@ export function SwitchRow({
       <Pressable
         accessible={false}
         tabIndex={-1}
-        disabled={isDisabled}
+
         onPress={() => onChange(!value)}
         style={styles.label}
       >
@@ -50,7 +43,7 @@ export function SwitchRow({
         accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
-        disabled={isDisabled}
+
         {...getSwitchColors(theme, value)}
       />
     </Row>

@@ -10,7 +10,7 @@ export const MAX_FONT_SCALE = 2;
 const { regular, medium, semibold, bold } = FONT_FAMILIES;
 
 const METRICS = {
-  spacing: { none: 0, xxs: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 },
+  spacing: { none: 0, xxs: 2, xs: 4, s: 8, m: 12, l: 16, xl: 24 },
   borderRadii: { none: 0, small: 6, field: 12, band: 16, card: 18, sheet: 24, full: 999 },
   textVariants: {
     defaults: { fontFamily: regular, fontSize: 15, lineHeight: 21, color: 'text' },

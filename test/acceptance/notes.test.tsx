@@ -90,7 +90,7 @@ describe('check 10: color change', () => {
     await changeAlexToLavender();
 
     await waitFor(() =>
-      expect(screen.getByTestId('legend-A')).toHaveStyle({ backgroundColor: '#CCB9F1' }),
+      expect(screen.getByTestId('swatch-A')).toHaveStyle({ backgroundColor: '#CCB9F1' }),
     );
   });
 });

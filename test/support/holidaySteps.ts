@@ -92,7 +92,7 @@ export async function setUpHoliday(title: string, answers: HolidayAnswers = {}) 
   await pressButton('Save');
 }
 
-/** From Holidays and back to it. `title` is a ready-made holiday or "Your own holiday". */
+/** From Holidays and back to it. `title` is a preset holiday or "Your own holiday". */
 export async function addHoliday(title: string, answers: HolidayAnswers = {}) {
   await pressButton('Add a holiday or special day');
   await setUpHoliday(title, answers);

@@ -7,7 +7,7 @@ type VisitInput = {
   firstDate: string;
   startTime: string;
   endTime: string;
-  isFortnightly?: boolean;
+  isEveryOtherWeek?: boolean;
 };
 
 /** Completes the first two setup steps, and leaves the rotation editor open. */
@@ -62,7 +62,7 @@ export async function addVisit(visit: VisitInput) {
   await pressButton('Add a visit');
   await pressControl('radio', visit.parentName);
   await pickDate('First visit', visit.firstDate);
-  await pressControl('radio', visit.isFortnightly ? 'Every 2 weeks' : 'Weekly');
+  await pressControl('radio', visit.isEveryOtherWeek ? 'Every 2 weeks' : 'Weekly');
   await pickTime('From', visit.startTime);
   await pickTime('Until', visit.endTime);
   await pressButton('Save');

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { buildMonthLayout } from '../../domain/calendar/buildMonthLayout';
 import { getYearMonth } from '../../domain/dates/months';
 import type { DateRange, LocalDate, YearMonth } from '../../domain/dates/types';
-import { resolveDays } from '../../domain/schedule/resolveDays';
+import { resolveRotationDays } from '../../domain/schedule/resolveRotationDays';
 import type { DayResolver, ResolvedDay } from '../../domain/schedule/types';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services';
@@ -14,7 +14,7 @@ import { StepHeader } from './StepHeader';
 import { useMonthSteps } from './useMonthSteps';
 
 function resolveWithoutPlan(range: DateRange): ResolvedDay[] {
-  return resolveDays({ rotations: [], holidays: [], visitRules: [] }, [], range);
+  return resolveRotationDays([], range);
 }
 
 export type DayPickerOptions = {

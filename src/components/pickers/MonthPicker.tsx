@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { MAX_YEAR, MIN_YEAR } from '../../domain/dates/localDate';
 import { createYearMonth, getMonthParts } from '../../domain/dates/months';
 import type { YearMonth } from '../../domain/dates/types';
 import { capitalizeText } from '../../i18n/createFormatter';
@@ -7,6 +6,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { Box } from '../../ui/Box';
 import { ChoiceGrid } from './ChoiceGrid';
 import { StepHeader } from './StepHeader';
+import { useYearSteps } from './useYearSteps';
 import { YearPicker } from './YearPicker';
 
 type MonthPickerProps = {
@@ -23,6 +23,7 @@ export function MonthPicker({
   const { t, formatMonthName } = useLocalization();
   const [year, setYear] = useState(getMonthParts(value).year);
   const [isChoosingYear, setIsChoosingYear] = useState(startsWithYears);
+  const yearSteps = useYearSteps(year, setYear);
 
   function selectYear(selectedYear: number): void {
     setYear(selectedYear);
@@ -43,16 +44,7 @@ export function MonthPicker({
           label: t('common.picker.chooseYear', { year }),
           onPress: () => setIsChoosingYear(true),
         }}
-        previous={{
-          label: t('common.picker.previousYear'),
-          isDisabled: year <= MIN_YEAR,
-          onPress: () => setYear(year - 1),
-        }}
-        next={{
-          label: t('common.picker.nextYear'),
-          isDisabled: year >= MAX_YEAR,
-          onPress: () => setYear(year + 1),
-        }}
+        {...yearSteps}
       />
       <ChoiceGrid label={String(year)} options={options} value={value} onChange={onChange} />
     </Box>

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { useServices } from '../../services';
-import type { ChoiceOption, ChoiceProps } from '../../ui/ChipGroup';
-import { ListCard } from '../../ui/ListCard';
-import { OptionRow } from '../../ui/OptionRow';
+import { OptionList, type OptionListProps } from '../../ui/OptionList';
 import { Sheet } from '../Sheet';
-
-export type SelectProps<Value> = ChoiceProps<Value, ChoiceOption<Value> & { hint?: string }>;
 
 export function OptionSheet<Value>({
   label,
@@ -13,7 +9,7 @@ export function OptionSheet<Value>({
   value,
   onChange,
   onClose,
-}: SelectProps<Value> & { onClose: () => void }): ReactElement {
+}: OptionListProps<Value> & { onClose: () => void }): ReactElement {
   const { playHaptic } = useServices();
 
   function selectOption(selectedValue: Value): void {
@@ -24,17 +20,7 @@ export function OptionSheet<Value>({
 
   return (
     <Sheet title={label} onClose={onClose}>
-      <ListCard role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <OptionRow
-            key={String(option.value)}
-            title={option.label}
-            subtitle={option.hint}
-            isChecked={option.value === value}
-            onPress={() => selectOption(option.value)}
-          />
-        ))}
-      </ListCard>
+      <OptionList label={label} options={options} value={value} onChange={selectOption} />
     </Sheet>
   );
 }

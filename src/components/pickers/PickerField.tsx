@@ -4,7 +4,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { Chip } from '../../ui/Chip';
 import { FieldRow, type FieldProps } from '../../ui/FieldRow';
 import { IconButton } from '../../ui/IconButton';
-import { joinLabels } from '../../ui/RowContent';
+import { joinLabels } from '../../ui/joinTexts';
 
 export function ClearButton({
   label,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldProps } from '../../ui/FieldRow';
-import { OptionSheet, type SelectProps } from './OptionSheet';
+import type { OptionListProps } from '../../ui/OptionList';
+import { OptionSheet } from './OptionSheet';
 import { PickerField } from './PickerField';
 
 /** One choice from a list that opens in a sheet. */
@@ -8,7 +9,7 @@ export function SelectField<Value>({
   hint,
   error,
   ...select
-}: FieldProps & SelectProps<Value>): ReactElement {
+}: FieldProps & OptionListProps<Value>): ReactElement {
   const selectedOption = select.options.find((option) => option.value === select.value);
   return (
     <PickerField

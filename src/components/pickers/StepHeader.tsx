@@ -10,14 +10,14 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
-type StepAction = { label: string; onPress: () => void; isDisabled?: boolean };
+export type StepAction = { label: string; onPress: () => void; isDisabled?: boolean };
 
-type StepHeaderProps = {
+export type StepActions = { previous: StepAction; next: StepAction };
+
+type StepHeaderProps = StepActions & {
   title: string;
   /** Makes the title a button. */
   titleAction?: StepAction;
-  previous: StepAction;
-  next: StepAction;
 };
 
 /** A month, year or span of years, with buttons to the previous and the next. Announces a change. */

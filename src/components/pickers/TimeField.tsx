@@ -4,7 +4,7 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services';
 import { Chip } from '../../ui/Chip';
 import { FieldRow, type FieldProps } from '../../ui/FieldRow';
-import { joinLabels } from '../../ui/RowContent';
+import { joinLabels } from '../../ui/joinTexts';
 import { useTheme } from '../../ui/theme';
 import { ClearButton } from './PickerField';
 

@@ -1,13 +1,10 @@
-import type { ComponentProps } from 'react';
 import { addMonths, MAX_MONTH, MIN_MONTH } from '../../domain/dates/months';
 import type { YearMonth } from '../../domain/dates/types';
 import { useLocalization } from '../../i18n/useLocalization';
-import type { StepHeader } from './StepHeader';
-
-type MonthSteps = Pick<ComponentProps<typeof StepHeader>, 'previous' | 'next'>;
+import type { StepActions } from './StepHeader';
 
 /** The buttons to the previous and the next month, which stop at the supported dates. */
-export function useMonthSteps(month: YearMonth, onChange: (month: YearMonth) => void): MonthSteps {
+export function useMonthSteps(month: YearMonth, onChange: (month: YearMonth) => void): StepActions {
   const { t } = useLocalization();
   return {
     previous: {

@@ -33,7 +33,7 @@ type EventContext = {
 
 export const REMINDER_TIME: LocalTime = '19:00';
 const MIDNIGHT: LocalTime = '00:00';
-const HANDOVER_MILLISECONDS = 30 * 60_000;
+const HANDOVER_DURATION_MS = 30 * 60_000;
 
 /** ical-generator writes the UTC fields of all-day and floating dates, in any device time zone. */
 function toWallClock(date: LocalDate, time: LocalTime): Date {
@@ -93,7 +93,7 @@ function listHandoverEvents(day: ResolvedDay, context: EventContext): CalendarEv
   if (handoverTime !== null) {
     const start = toWallClock(date, handoverTime);
     return [
-      { ...fields, floating: true, start, end: new Date(start.getTime() + HANDOVER_MILLISECONDS) },
+      { ...fields, floating: true, start, end: new Date(start.getTime() + HANDOVER_DURATION_MS) },
     ];
   }
   // The stay that begins here carries the reminder, unless that stay is not exported.

@@ -13,16 +13,16 @@ function createTitledSection(blockHeights: number[]): Section {
   };
 }
 
-function paginate(sections: Section[]) {
+function listPageTexts(sections: Section[]) {
   return paginateSections(sections, 100).map(String);
 }
 
 test('keeps a section that fills the page exactly on one page', () => {
-  expect(paginate([createTitledSection([40, 40])])).toEqual(['title:01']);
+  expect(listPageTexts([createTitledSection([40, 40])])).toEqual(['title:01']);
 });
 
 test('repeats the header, and counts its height, on each following page', () => {
-  expect(paginate([createTitledSection([40, 41, 40])])).toEqual([
+  expect(listPageTexts([createTitledSection([40, 41, 40])])).toEqual([
     'title:0',
     'continued:1',
     'continued:2',
@@ -32,15 +32,15 @@ test('repeats the header, and counts its height, on each following page', () => 
 test('moves a header to the page of its first block', () => {
   const sections = [createSection([createBlock('grid', 70)]), createTitledSection([20])];
 
-  expect(paginate(sections)).toEqual(['grid', 'title:0']);
+  expect(listPageTexts(sections)).toEqual(['grid', 'title:0']);
 });
 
 test('omits a section without blocks', () => {
-  expect(paginate([createSection([createBlock('grid', 100)]), createTitledSection([])])).toEqual([
-    'grid',
-  ]);
+  expect(
+    listPageTexts([createSection([createBlock('grid', 100)]), createTitledSection([])]),
+  ).toEqual(['grid']);
 });
 
 test('adds no empty page before a block that is higher than a page', () => {
-  expect(paginate([createSection([createBlock('grid', 150)])])).toEqual(['grid']);
+  expect(listPageTexts([createSection([createBlock('grid', 150)])])).toEqual(['grid']);
 });

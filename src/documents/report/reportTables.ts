@@ -1,6 +1,6 @@
 import { containsDate, countDates, intersectRanges } from '../../domain/dates/dateRange';
 import { getMonthRange } from '../../domain/dates/months';
-import { getTimestampDate, getTimestampTime } from '../../domain/dates/timestamp';
+import { getTimestampDate } from '../../domain/dates/timestamp';
 import type { DateRange, Timestamp, YearMonth } from '../../domain/dates/types';
 import { PARENT_SLOTS } from '../../domain/family/parentSlot';
 import type { Note } from '../../domain/family/types';
@@ -76,10 +76,13 @@ function listHistoryColumns({ t }: Localization): TableColumn[] {
 
 function createHistoryCells(
   { createdAt, updatedAt }: { createdAt: Timestamp; updatedAt: Timestamp },
-  { formatDate, formatTime }: Localization,
+  { formatTimestampParts }: Localization,
 ): TableCell[] {
-  const formatTimestamp = (timestamp: Timestamp): string =>
-    `${formatDate(getTimestampDate(timestamp), 'dateShort')}, ${formatTime(getTimestampTime(timestamp))}`;
+  function formatTimestamp(timestamp: Timestamp): string {
+    const { date, time } = formatTimestampParts(timestamp, 'dateShort');
+    return `${date}, ${time}`;
+  }
+
   return [
     { text: formatTimestamp(createdAt) },
     { text: updatedAt === createdAt ? '–' : formatTimestamp(updatedAt) },

@@ -239,7 +239,7 @@ describe("restoring from Data couldn't be loaded", () => {
     expect(app.services.databaseFile.countMovedFiles()).toBe(0);
   });
 
-  test('cancelling leaves the damaged file in place', async () => {
+  test('canceling leaves the damaged file in place', async () => {
     const app = await pickOnLoadError(pickedFile);
     await startRestore();
 

@@ -1,16 +1,12 @@
 import { BackupError, type BackupRecord, type RuleCode } from '../../database/backup/BackupError';
 import type { FamilySummary } from '../../domain/backup/summarizeFamilyData';
 import { isLocalDate } from '../../domain/dates/localDate';
-import { getTimestampDate, getTimestampTime } from '../../domain/dates/timestamp';
 import type { Timestamp } from '../../domain/dates/types';
 import type { Localization } from '../../i18n/createLocalization';
 
 /** "1 March 2027 at 20:15" */
 export function formatTimestamp(localization: Localization, timestamp: Timestamp): string {
-  return localization.t('backup.dateAndTime', {
-    date: localization.formatDate(getTimestampDate(timestamp), 'date'),
-    time: localization.formatTime(getTimestampTime(timestamp)),
-  });
+  return localization.t('backup.dateAndTime', localization.formatTimestampParts(timestamp, 'date'));
 }
 
 /** "4 deviations" and "12 notes", as values for a catalog message. */

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { StepAction, StepActions } from '../../components/pickers/StepHeader';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Box } from '../../ui/Box';
 import { Button } from '../../ui/Button';
@@ -19,15 +20,11 @@ const NARROW_WINDOW_WIDTH = 385;
 // The negative margin aligns the last chevron, not its touch target, with the gutter.
 const styles = StyleSheet.create({ controls: { marginRight: -12 } });
 
-type HeaderAction = { label: string; onPress: () => void; isDisabled?: boolean };
-
-type CalendarHeaderProps = {
+type CalendarHeaderProps = StepActions & {
   title: string;
   /** Follows `title` in a lighter weight. */
   titleSuffix?: string;
-  titleAction: HeaderAction;
-  previous: HeaderAction;
-  next: HeaderAction;
+  titleAction: StepAction;
   onTodayPress: () => void;
 };
 

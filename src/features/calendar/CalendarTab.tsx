@@ -70,7 +70,7 @@ function ChildCalendar({ child }: { child: Child }): ReactElement {
       <IconButton
         variant="outlined"
         icon={Share}
-        label={t('calendar.export')}
+        label={t('exporting.title')}
         onPress={openExport}
       />
     </>

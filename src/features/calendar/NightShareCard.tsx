@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { useParentLabels } from '../../components/ParentsProvider';
-import { abbreviateNames } from '../../domain/family/abbreviateNames';
+import { useShortParentNames } from '../../components/useShortParentNames';
 import { PARENT_SLOTS, type ParentSlot } from '../../domain/family/parentSlot';
 import type { NightCounts } from '../../domain/totals/countNights';
 import { getPercentages } from '../../domain/totals/getPercentages';
@@ -16,7 +15,7 @@ const MAX_NAME_LENGTH = 20;
 /** Each parent's effective share and nights, with the planned nights where they differ. */
 export function NightShareCard({ nights }: { nights: NightCounts }): ReactElement {
   const { t, formatPercent } = useLocalization();
-  const names = abbreviateNames(useParentLabels().names, MAX_NAME_LENGTH);
+  const names = useShortParentNames(MAX_NAME_LENGTH);
   const percentages = getPercentages(nights.effective);
 
   function describeNights(slot: ParentSlot): string {

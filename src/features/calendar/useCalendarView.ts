@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
+import { useHardwareBack } from '../../components/useHardwareBack';
 import { createYearMonth, getMonthParts, getYearMonth } from '../../domain/dates/months';
 import type { YearMonth } from '../../domain/dates/types';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -36,16 +35,11 @@ export function useCalendarView(): CalendarView {
   const title = mode === 'month' ? formatMonth(month) : String(year);
   useAnnouncement(selection === INITIAL_SELECTION ? undefined : title);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (mode === 'month') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelection((previous) => ({ ...previous, mode: 'month' }));
-        return true;
-      });
-      return () => subscription.remove();
-    }, [mode]),
-  );
+  function toggleMode(): void {
+    setSelection({ ...selection, mode: mode === 'month' ? 'year' : 'month' });
+  }
+
+  useHardwareBack(mode === 'year' ? toggleMode : undefined);
 
   return {
     mode,
@@ -54,6 +48,6 @@ export function useCalendarView(): CalendarView {
     showYear: (nextYear) =>
       setSelection({ mode: 'year', month: createYearMonth(nextYear, monthNumber) }),
     showToday: () => setSelection({ mode, month: null }),
-    toggleMode: () => setSelection({ ...selection, mode: mode === 'month' ? 'year' : 'month' }),
+    toggleMode,
   };
 }

@@ -1,15 +1,15 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement, ReactNode } from 'react';
 import { useParentLabels } from '../../components/ParentsProvider';
-import { abbreviateNames } from '../../domain/family/abbreviateNames';
+import { useShortParentNames } from '../../components/useShortParentNames';
 import { PARENT_SLOTS, type ParentSlot } from '../../domain/family/parentSlot';
 import type { DeviationDayCounts } from '../../domain/totals/countDeviationDays';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { joinLabels } from '../../ui/joinTexts';
 import { Row } from '../../ui/Row';
-import { joinLabels } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { getParentToken } from '../../ui/theme';
 import { MAX_BALANCE_NAME_LENGTH, useBalanceText } from './useBalanceText';
@@ -22,6 +22,7 @@ function formatSignedNumber(value: number): string {
 function ParentTotal({ slot, dayCount }: { slot: ParentSlot; dayCount: number }): ReactElement {
   const { t } = useLocalization();
   const { names } = useParentLabels();
+  const shortNames = useShortParentNames(MAX_BALANCE_NAME_LENGTH);
   const unit = t('deviations.balance.extraDays', { count: dayCount });
   return (
     <Box
@@ -36,7 +37,7 @@ function ParentTotal({ slot, dayCount }: { slot: ParentSlot; dayCount: number })
       backgroundColor={getParentToken(slot)}
     >
       <Text variant="control" color="onParent">
-        {abbreviateNames(names, MAX_BALANCE_NAME_LENGTH)[slot]}
+        {shortNames[slot]}
       </Text>
       <Row alignItems="baseline" flexWrap="wrap" columnGap="xs" rowGap="none">
         <Text variant="figure" color="onParent" maxFontSizeMultiplier={1.4}>
@@ -56,7 +57,7 @@ type BalanceCardProps = { counts: DeviationDayCounts; children?: ReactNode };
 export function BalanceCard({ counts, children }: BalanceCardProps): ReactElement {
   const { t } = useLocalization();
   const getBalanceText = useBalanceText();
-  const names = abbreviateNames(useParentLabels().names, MAX_BALANCE_NAME_LENGTH);
+  const names = useShortParentNames(MAX_BALANCE_NAME_LENGTH);
   const net = formatSignedNumber(counts.net);
   return (
     <Card>

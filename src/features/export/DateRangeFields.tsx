@@ -2,31 +2,17 @@ import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { PeriodFields } from '../../components/pickers/PeriodFields';
 import type { DateRange, LocalDate } from '../../domain/dates/types';
-import { getPresetRange } from '../../domain/totals/periodPresets';
+import { getPresetRange, type PeriodPreset } from '../../domain/totals/periodPresets';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useToday } from '../../state/useClock';
 import { Box } from '../../ui/Box';
 import { ChipGroup } from '../../ui/ChipGroup';
-import { getNextTwelveMonths } from './exportSettings';
+import { getNext12Months } from './exportSettings';
 
-type PresetName = 'thisYear' | 'yearToDate' | 'lastYear' | 'nextTwelveMonths';
-
-const LABEL_KEYS = {
-  thisYear: 'common.period.thisYear',
-  yearToDate: 'exporting.yearToDate',
-  lastYear: 'common.period.lastYear',
-  nextTwelveMonths: 'exporting.nextTwelveMonths',
-} as const;
+type PresetName = PeriodPreset | 'next12Months';
 
 function getRange(name: PresetName, today: LocalDate): DateRange {
-  switch (name) {
-    case 'nextTwelveMonths':
-      return getNextTwelveMonths(today);
-    case 'yearToDate':
-      return { ...getPresetRange('thisYear', today), endDate: today };
-    default:
-      return getPresetRange(name, today);
-  }
+  return name === 'next12Months' ? getNext12Months(today) : getPresetRange(name, today);
 }
 
 type DateRangeFieldsProps = {
@@ -50,7 +36,7 @@ export function DateRangeFields({
     <Box gap="xs">
       <ChipGroup
         label={t('common.period.label')}
-        options={presets.map((name) => ({ value: name, label: t(LABEL_KEYS[name]) }))}
+        options={presets.map((name) => ({ value: name, label: t(`common.period.${name}`) }))}
         value={selectedPreset}
         onChange={(name) => name && onChange(getRange(name, today))}
       />

@@ -69,7 +69,7 @@ export function ExportPeriodFields({
     case 'icalendar':
       return (
         <DateRangeFields
-          presets={['nextTwelveMonths', 'thisYear']}
+          presets={['next12Months', 'thisYear']}
           value={settings.icalendarRange}
           error={error}
           onChange={(icalendarRange) => onChange({ icalendarRange })}

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { SelectField } from '../../components/pickers/SelectField';
+import { ChildSelectField } from '../../components/pickers/ChildSelectField';
 import { StackScreen } from '../../components/StackScreen';
 import { useErrorMessage } from '../../components/useErrorMessage';
 import { useTask } from '../../components/useTask';
@@ -101,12 +101,7 @@ export function ExportScreen({ route }: StaticScreenProps<ExportParams | undefin
       )}
       {children.length > 1 && (
         <ListCard>
-          <SelectField
-            label={t('common.child.picker')}
-            options={children.map(({ id, name }) => ({ value: id, label: name }))}
-            value={child.id}
-            onChange={selectChild}
-          />
+          <ChildSelectField value={child.id} onChange={selectChild} />
         </ListCard>
       )}
       <ExportPeriodFields settings={settings} error={periodError} onChange={changeSettings} />

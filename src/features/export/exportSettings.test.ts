@@ -1,4 +1,4 @@
-import { createExportSettings, findPeriodError, getNextTwelveMonths } from './exportSettings';
+import { createExportSettings, findPeriodError, getNext12Months } from './exportSettings';
 
 const defaults = createExportSettings({}, '2027-03-10');
 
@@ -18,7 +18,7 @@ test.each([
   ['2027-03-10', { startDate: '2027-03-01', endDate: '2028-02-29' }],
   ['2099-06-15', { startDate: '2099-06-01', endDate: '2099-12-31' }],
 ])('the next twelve months from %s stay within the supported dates', (today, expectedRange) => {
-  expect(getNextTwelveMonths(today)).toEqual(expectedRange);
+  expect(getNext12Months(today)).toEqual(expectedRange);
 });
 
 test.each([

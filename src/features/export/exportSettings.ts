@@ -1,6 +1,4 @@
 import { type } from 'arktype';
-import { getYearRange } from '../../domain/dates/dateRange';
-import { getYear } from '../../domain/dates/localDate';
 import {
   addMonths,
   getMonthParts,
@@ -10,6 +8,7 @@ import {
 } from '../../domain/dates/months';
 import type { DateRange, LocalDate, YearMonth } from '../../domain/dates/types';
 import type { ParentSlot } from '../../domain/family/parentSlot';
+import { getPresetRange } from '../../domain/totals/periodPresets';
 import { exportMonthsSchema, exportRangeSchema } from '../../domain/validation/exportSchemas';
 
 export const DOCUMENT_TYPES = ['month', 'year', 'report', 'icalendar', 'csv'] as const;
@@ -45,7 +44,7 @@ export type ExportFieldsProps = {
 export const WITHOUT_PRIVATE_TEXT = { includeComments: false, includeNotes: false };
 
 /** The month of `today` and the eleven after it. */
-export function getNextTwelveMonths(today: LocalDate): DateRange {
+export function getNext12Months(today: LocalDate): DateRange {
   const startMonth = getYearMonth(today);
   const endMonth = addMonths(startMonth, 11);
   return {
@@ -61,8 +60,8 @@ export function createExportSettings(params: ExportParams, today: LocalDate): Ex
     startMonth: month,
     endMonth: month,
     year: getMonthParts(month).year,
-    recordRange: params.range ?? getYearRange(getYear(today)),
-    icalendarRange: getNextTwelveMonths(today),
+    recordRange: params.range ?? getPresetRange('thisYear', today),
+    icalendarRange: getNext12Months(today),
     parent: 'both',
     includeDeviations: true,
     includeLegend: true,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '../../components/FormTextField';
+import { ChildSelectField } from '../../components/pickers/ChildSelectField';
 import { DateField } from '../../components/pickers/DateField';
-import { SelectField } from '../../components/pickers/SelectField';
 import { useErrorMessage } from '../../components/useErrorMessage';
 import type { NoteFields } from '../../domain/family/types';
 import { MAX_NOTE_BODY_LENGTH, MAX_NOTE_TITLE_LENGTH } from '../../domain/validation/recordSchemas';
@@ -40,12 +40,7 @@ export function NoteInputs({ form, shouldFocusBody }: NoteInputsProps): ReactEle
           onChange={dateField.onChange}
         />
         {children.length > 1 && (
-          <SelectField
-            label={t('common.child.picker')}
-            options={children.map(({ id, name }) => ({ value: id, label: name }))}
-            value={childField.value}
-            onChange={childField.onChange}
-          />
+          <ChildSelectField value={childField.value} onChange={childField.onChange} />
         )}
       </ListCard>
       <Card padding="m">

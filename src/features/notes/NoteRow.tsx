@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Text as InlineText } from 'react-native';
 import { getDateParts } from '../../domain/dates/epochDay';
@@ -11,9 +10,9 @@ import { capitalizeText } from '../../i18n/createFormatter';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Box } from '../../ui/Box';
 import { createStylesHook } from '../../ui/createStylesHook';
-import { Icon } from '../../ui/Icon';
+import { DisclosureIcon } from '../../ui/DisclosureIcon';
+import { joinLabels } from '../../ui/joinTexts';
 import { Row } from '../../ui/Row';
-import { joinLabels } from '../../ui/RowContent';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
@@ -99,7 +98,7 @@ export function NoteRow({ note, searchWords, today }: NoteRowProps): ReactElemen
             </Text>
           )}
         </Box>
-        <Icon icon={ChevronRight} size={18} color="textMuted" />
+        <DisclosureIcon />
       </Row>
     </Touchable>
   );

@@ -8,7 +8,7 @@ import { useWrite } from '../../state/useWrite';
 export const NOTE_DRAFT_QUERY_KEY = ['noteDraft'] as const;
 
 /** A throttle: with a debounce, uninterrupted typing or dictation would never be stored. */
-const WRITE_INTERVAL_MILLISECONDS = 700;
+const WRITE_INTERVAL_MS = 700;
 
 type NoteDraftWriter = {
   /** Stores input that is still waiting for the next write. */
@@ -63,7 +63,7 @@ export function useNoteDraftWriter(
       return;
     }
     pendingFieldsRef.current = fields;
-    timeoutRef.current ??= setTimeout(flushDraft, WRITE_INTERVAL_MILLISECONDS);
+    timeoutRef.current ??= setTimeout(flushDraft, WRITE_INTERVAL_MS);
   });
   const handleAppStateChange = useEffectEvent(flushDraft);
 

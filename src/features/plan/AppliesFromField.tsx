@@ -3,8 +3,7 @@ import { DateField } from '../../components/pickers/DateField';
 import type { LocalDate } from '../../domain/dates/types';
 import type { ValidationCode } from '../../domain/validation/validationCode';
 import { useLocalization } from '../../i18n/useLocalization';
-import { ChipGroup } from '../../ui/ChipGroup';
-import { FieldRow } from '../../ui/FieldRow';
+import { ChipField } from '../../ui/ChipField';
 import { ListCard } from '../../ui/ListCard';
 
 type AppliesFromFieldProps = {
@@ -27,7 +26,7 @@ export function AppliesFromField({
   allDatesRow,
 }: AppliesFromFieldProps): ReactElement {
   const { t } = useLocalization();
-  const label = t('rotation.appliesFrom.label');
+
   const options = [
     { value: value ?? suggestedDate, label: t('rotation.appliesFrom.date') },
     { value: null, label: t('rotation.appliesFrom.allDates') },
@@ -35,17 +34,18 @@ export function AppliesFromField({
 
   return (
     <ListCard>
-      <FieldRow
-        label={label}
+      <ChipField
+        label={t('rotation.appliesFrom.label')}
         hint={value === null ? t('rotation.appliesFrom.allDatesHint') : undefined}
-      >
-        <ChipGroup label={label} options={options} value={value} onChange={onChange} />
-      </FieldRow>
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
       {value === null ? (
         allDatesRow
       ) : (
         <DateField
-          label={t('rotation.appliesFrom.firstDay')}
+          label={t('common.picker.firstDay')}
           hint={t('rotation.appliesFrom.dateHint')}
           error={violation ? t(`validation.${violation}`) : undefined}
           value={value}

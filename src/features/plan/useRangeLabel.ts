@@ -7,5 +7,5 @@ export function useRangeLabel({ startDate, endDate }: OpenDateRange): string {
   if (startDate && endDate) return formatDateRange({ startDate, endDate }, 'dateShort');
   if (startDate) return t('rotation.versions.from', { date: formatDate(startDate, 'dateShort') });
   if (endDate) return t('rotation.versions.until', { date: formatDate(endDate, 'dateShort') });
-  return t('rotation.versions.allDates');
+  return t('rotation.appliesFrom.allDates');
 }

@@ -1,5 +1,6 @@
+import { createWeekdayOptions } from '../../components/pickers/createWeekdayOptions';
+import { MONDAY, SATURDAY, SUNDAY } from '../../domain/dates/weeks';
 import type { ColorScheme, Language } from '../../domain/family/types';
-import { capitalizeText } from '../../i18n/createFormatter';
 import { useLocalization } from '../../i18n/useLocalization';
 import { usePreferences } from '../../state/usePreferences';
 import type { ChoiceOption } from '../../ui/ChipGroup';
@@ -10,8 +11,7 @@ const LANGUAGE_OPTIONS: ChoiceOption<Language>[] = [
   { value: 'nb', label: 'Norsk bokmål' },
 ];
 
-/** Monday, Saturday and Sunday, as ISO weekdays. */
-const FIRST_WEEKDAYS = [1, 6, 7];
+const FIRST_WEEKDAYS = [MONDAY, SATURDAY, SUNDAY];
 
 /** The value null follows the device. */
 type PreferenceOptions = {
@@ -21,12 +21,10 @@ type PreferenceOptions = {
 };
 
 export function usePreferenceOptions(): PreferenceOptions {
-  const { t, formatWeekday } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const automaticOption = { value: null, label: t('settings.preferences.automatic') };
-  const weekdayOptions = FIRST_WEEKDAYS.map((weekday) => ({
-    value: weekday,
-    label: capitalizeText(formatWeekday(weekday, 'long')),
-  }));
+  const weekdayOptions = createWeekdayOptions(FIRST_WEEKDAYS, localization);
   return {
     language: [automaticOption, ...LANGUAGE_OPTIONS],
     firstWeekday: [automaticOption, ...weekdayOptions],

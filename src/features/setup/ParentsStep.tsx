@@ -24,7 +24,7 @@ export function ParentsStep({ form, onContinue }: ParentsStepProps): ReactElemen
       hasError={errors.B?.color !== undefined}
       primaryAction={{ label: t('setup.continue'), onPress: onContinue }}
       secondaryAction={{
-        label: t('setup.parents.restore'),
+        label: t('backup.restore.action'),
         onPress: () => navigation.navigate('Restore'),
       }}
     >

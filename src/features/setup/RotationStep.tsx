@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useParentLabels } from '../../components/ParentsProvider';
+import { ParentSwatch } from '../../components/ParentSwatch';
 import { getDayRange } from '../../domain/dates/dateRange';
 import { findDraftViolation, toRotation } from '../../domain/rotation/rotationDraft';
-import { resolveDays } from '../../domain/schedule/resolveDays';
+import { resolveRotationDays } from '../../domain/schedule/resolveRotationDays';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useToday } from '../../state/useClock';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { ParentSwatch } from '../plan/ParentSwatch';
 import type { DraftProps } from '../plan/rotation/draftProps';
 import { RotationEditor } from '../plan/rotation/RotationEditor';
 import { SetupStep } from './SetupStep';
@@ -27,11 +27,7 @@ export function RotationStep({
   const { names } = useParentLabels();
   const today = useToday();
   const rotations = [toRotation(draft, null)];
-  const [tonight] = resolveDays(
-    { rotations, holidays: [], visitRules: [] },
-    [],
-    getDayRange(today),
-  );
+  const [tonight] = resolveRotationDays(rotations, getDayRange(today));
   const parent = tonight?.plannedParent;
 
   const summary = parent && (

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../../components/useHardwareBack';
 import { WriteErrorBanner } from '../../components/WriteErrorBanner';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Box } from '../../ui/Box';
@@ -13,7 +14,6 @@ import { ScrollBody } from '../../ui/ScrollBody';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useHardwareBack } from './useHardwareBack';
 
 const STEPS = [1, 2, 3];
 /** The primary button and the padding around it, which stay above the keyboard. */

@@ -1,7 +1,6 @@
 export const calendar = {
   showYear: 'Year view',
   showMonth: 'Month view',
-  export: 'Export',
   goToMonth: 'Go to month',
   goToYear: 'Go to year',
   noRotation: {
@@ -23,7 +22,6 @@ export const calendar = {
     handoverToday: 'Handover from {{parent}} today',
     nextHandover: 'To {{parent}} {{day}}',
     nextHandoverAt: 'To {{parent}} {{day}} at {{time}}',
-    today: 'today',
     tomorrow: 'tomorrow',
     onDay: 'on {{day}}',
     inDays: 'in {{count}} days',
@@ -45,7 +43,6 @@ export const calendar = {
     usualTime: 'Usually at {{time}}',
     visit: 'Daytime visit',
     daytimeHoliday: 'Daytime holiday',
-    notes: 'Notes',
     register: 'Register actual stay',
     edit: 'Edit actual stay',
     addNote: 'Add note',

@@ -1,6 +1,5 @@
 export const deviations = {
   add: 'Register a deviation',
-  statistics: 'Statistics',
   balance: {
     extraDays_one: 'extra day',
     extraDays_other: 'extra days',
@@ -25,7 +24,6 @@ export const deviations = {
   form: {
     newTitle: 'New deviation',
     editTitle: 'Edit deviation',
-    nights: 'Nights',
     actualParent: 'Actually with',
     reason: 'Reason',
     noReason: 'None',
@@ -51,7 +49,7 @@ export const deviations = {
   overlap: {
     existing: '{{child}} is already registered with {{parent}} on {{dates}}.',
     chooseOtherNights: 'Choose other nights, or edit that deviation instead.',
-    untickChildren: 'Choose other nights, or untick {{names}} below.',
+    uncheckChildren: 'Choose other nights, or untick {{names}} below.',
   },
   swap: {
     title: 'Swap nights',

@@ -35,8 +35,6 @@ export const exporting = {
   creating: 'Creating…',
   changePeriod: 'Change the dates above to continue',
   year: 'Year',
-  nextTwelveMonths: '12 months ahead',
-  yearToDate: 'So far this year',
   timeWith: 'Time with',
   bothParents: 'Both parents',
   includeLegend: 'Include legend',

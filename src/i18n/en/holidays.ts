@@ -65,7 +65,6 @@ export const holidays = {
     blockOverlap:
       'Two blocks overlap on {{dates}}. The one that starts first wins, or the upper one if they start together.',
     delete: 'Delete holiday',
-    deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'It is removed from every year, past years too. To keep the past as it was, switch off “Repeats every year” instead.',
   },
@@ -93,7 +92,6 @@ export const holidays = {
     alternates: 'Alternates each year',
     always: 'Always {{name}}',
     alwaysFirst: '{{name}} first',
-    previousNight: 'Whoever has the night before',
     half: 'split in half',
     weekly: 'changes weekly',
     splitOn: 'split on {{date}}',
@@ -141,8 +139,6 @@ export const holidays = {
     weekday: 'Weekday',
     ordinal: 'Which one',
     nightsInYear: 'Nights in {{year}}',
-    firstDay: 'First day',
-    lastDay: 'Last day',
     day: 'Day',
     oneYearOnly: 'Set dates for {{year}} only',
     referenceDays: {
@@ -178,8 +174,6 @@ export const holidays = {
     unsplitYear: 'In {{year}} this date doesn’t divide the nights, so one parent has them all.',
     daytime: 'Daytime only',
     daytimeHint: 'A visit between two times. The nights stay as they are.',
-    startTime: 'From',
-    endTime: 'Until',
     preview: 'The next years',
     noWeek53: 'No week 53 this year',
     needsRotation: 'Needs a rotation',
@@ -204,7 +198,6 @@ export const holidays = {
     enterAs: 'Choose by',
     weeks: 'Weeks',
     dates: 'Dates',
-    nights: 'Nights',
     who: 'Who has these nights?',
     whoFirst: 'Who has the first part?',
     reset: 'Remove the dates for {{year}}',

@@ -27,7 +27,6 @@ export const settings = {
     addTitle: 'New child',
     editTitle: 'Edit child',
     delete: 'Delete child',
-    deleteTitle: 'Delete {{name}}?',
     deleteItems: '{{items}} will be deleted.',
     deleteWithPlan:
       'The plan is deleted too, with its rotation and holidays. This can’t be undone.',

@@ -5,7 +5,6 @@ export const setup = {
     title: 'Who are the parents?',
     subtitle: 'Each gets a colour on the calendar.',
     privacy: 'Everything stays on this phone',
-    restore: 'Restore from a backup',
   },
   child: {
     title: 'Who is the plan for?',

@@ -15,10 +15,7 @@ export const visits = {
     startDate: 'First visit',
     interval: 'Repeats',
     weekly: 'Weekly',
-    fortnightly: 'Every 2 weeks',
-    startTime: 'From',
-    endTime: 'Until',
-    endDate: 'Last day',
+    everyOtherWeek: 'Every 2 weeks',
     nextVisits: 'Next visits',
     noVisits: 'No visit falls in the next 12 weeks.',
     footnote:

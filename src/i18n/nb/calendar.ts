@@ -3,7 +3,6 @@ import type { calendar as english } from '../en/calendar';
 export const calendar: typeof english = {
   showYear: 'Årsoversikt',
   showMonth: 'Månedsvisning',
-  export: 'Eksporter',
   goToMonth: 'Gå til måned',
   goToYear: 'Gå til år',
   noRotation: {
@@ -25,7 +24,6 @@ export const calendar: typeof english = {
     handoverToday: 'Kommer fra {{parent}} i dag',
     nextHandover: 'Til {{parent}} {{day}}',
     nextHandoverAt: 'Til {{parent}} {{day}} kl.\u00a0{{time}}',
-    today: 'i dag',
     tomorrow: 'i morgen',
     onDay: '{{day}}',
     inDays: 'om\u00a0{{count}}\u00a0dager',
@@ -47,7 +45,6 @@ export const calendar: typeof english = {
     usualTime: 'Vanligvis kl. {{time}}',
     visit: 'Dagsamvær',
     daytimeHoliday: 'Merkedag',
-    notes: 'Notater',
     register: 'Registrer faktisk opphold',
     edit: 'Endre faktisk opphold',
     addNote: 'Legg til notat',

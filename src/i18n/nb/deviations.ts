@@ -2,7 +2,6 @@ import type { deviations as english } from '../en/deviations';
 
 export const deviations: typeof english = {
   add: 'Registrer et avvik',
-  statistics: 'Statistikk',
   balance: {
     extraDays_one: 'ekstra dag',
     extraDays_other: 'ekstra dager',
@@ -27,7 +26,6 @@ export const deviations: typeof english = {
   form: {
     newTitle: 'Nytt avvik',
     editTitle: 'Rediger avvik',
-    nights: 'Netter',
     actualParent: 'Faktisk hos',
     reason: 'Årsak',
     noReason: 'Ingen',
@@ -53,7 +51,7 @@ export const deviations: typeof english = {
   overlap: {
     existing: '{{child}} er allerede registrert hos {{parent}} {{dates}}.',
     chooseOtherNights: 'Velg andre netter, eller rediger det avviket i stedet.',
-    untickChildren: 'Velg andre netter, eller fjern krysset for {{names}} nedenfor.',
+    uncheckChildren: 'Velg andre netter, eller fjern krysset for {{names}} nedenfor.',
   },
   swap: {
     title: 'Bytt netter',

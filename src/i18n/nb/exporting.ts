@@ -34,8 +34,6 @@ export const exporting: typeof english = {
   creating: 'Lager …',
   changePeriod: 'Endre datoene over for å fortsette',
   year: 'År',
-  nextTwelveMonths: '12 måneder fram',
-  yearToDate: 'Hittil i år',
   timeWith: 'Samvær med',
   bothParents: 'Begge foreldre',
   includeLegend: 'Ta med fargeforklaring',

@@ -67,7 +67,6 @@ export const holidays: typeof english = {
     blockOverlap:
       'To perioder overlapper {{dates}}. Den som starter først, går foran, eller den øverste hvis de starter samtidig.',
     delete: 'Slett',
-    deleteTitle: 'Slette {{name}}?',
     deleteMessage:
       'Den fjernes fra alle år, også tidligere. Slå heller av «Gjentas hvert år» hvis du vil beholde historikken.',
   },
@@ -95,7 +94,6 @@ export const holidays: typeof english = {
     alternates: 'Annethvert år',
     always: 'Alltid {{name}}',
     alwaysFirst: '{{name}} først',
-    previousNight: 'Den som har natten før',
     half: 'deles på midten',
     weekly: 'annenhver uke',
     splitOn: 'deles {{date}}',
@@ -144,8 +142,6 @@ export const holidays: typeof english = {
     weekday: 'Ukedag',
     ordinal: 'Hvilken',
     nightsInYear: 'Netter i {{year}}',
-    firstDay: 'Første dag',
-    lastDay: 'Siste dag',
     day: 'Dag',
     oneYearOnly: 'Velg datoer bare for {{year}}',
     referenceDays: {
@@ -181,8 +177,6 @@ export const holidays: typeof english = {
     unsplitYear: 'I {{year}} deler ikke denne datoen nettene, så én forelder har alle.',
     daytime: 'Bare på dagtid',
     daytimeHint: 'Samvær mellom to klokkeslett. Nettene endres ikke.',
-    startTime: 'Fra',
-    endTime: 'Til',
     preview: 'De neste årene',
     noWeek53: 'Ingen uke 53 dette året',
     needsRotation: 'Krever en samværsordning',
@@ -207,7 +201,6 @@ export const holidays: typeof english = {
     enterAs: 'Oppgi som',
     weeks: 'Uker',
     dates: 'Datoer',
-    nights: 'Netter',
     who: 'Hvem har disse nettene?',
     whoFirst: 'Hvem har første del?',
     reset: 'Fjern datoene for {{year}}',

@@ -29,7 +29,6 @@ export const settings: typeof english = {
     addTitle: 'Nytt barn',
     editTitle: 'Rediger barn',
     delete: 'Slett barnet',
-    deleteTitle: 'Slette {{name}}?',
     deleteItems: '{{items}} blir slettet.',
     deleteWithPlan: 'Planen slettes også, med samværsordning og ferier. Dette kan ikke angres.',
     deleteWithoutPlan: 'Planen beholdes for {{names}}. Dette kan ikke angres.',

@@ -7,7 +7,6 @@ export const setup: typeof english = {
     title: 'Hvem er foreldrene?',
     subtitle: 'Hver får sin farge i kalenderen.',
     privacy: 'Alt blir på denne telefonen',
-    restore: 'Gjenopprett fra sikkerhetskopi',
   },
   child: {
     title: 'Hvem gjelder planen?',

@@ -19,7 +19,7 @@ export function DayNotes({
   const notes = useDayNotes(childId, date);
   if (notes.length === 0) return null;
   return (
-    <Section title={t('calendar.day.notes')}>
+    <Section title={t('common.tabs.notes')}>
       <ListCard>
         {notes.map((note) => (
           <ListRow

@@ -3,7 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { ParentAvatar } from '../../../components/ParentAvatar';
 import { useParentLabels } from '../../../components/ParentsProvider';
-import { abbreviateNames } from '../../../domain/family/abbreviateNames';
+import { useShortParentNames } from '../../../components/useShortParentNames';
 import { getOtherParent } from '../../../domain/family/parentSlot';
 import type { ResolvedDay } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
@@ -17,7 +17,7 @@ const MAX_HANDOVER_NAME_LENGTH = 20;
 export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null {
   const { t, formatTime, formatTimeRange, getHolidayName } = useLocalization();
   const { names } = useParentLabels();
-  const shortNames = abbreviateNames(names, MAX_HANDOVER_NAME_LENGTH);
+  const shortNames = useShortParentNames(MAX_HANDOVER_NAME_LENGTH);
   if (!day.isHandover && day.daytimeHolidays.length + day.visits.length === 0) return null;
   return (
     <ListCard>

@@ -5,6 +5,7 @@ import { getCycleName } from '../../../domain/rotation/templates';
 import type { DaySource, Deviation, ResolvedDay } from '../../../domain/schedule/types';
 import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
+import { joinDetails } from '../../../ui/joinTexts';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 
@@ -24,12 +25,11 @@ function describeDeviation(
   deviation: Deviation,
   day: ResolvedDay,
 ): string {
-  const parts = [
+  const summary = joinDetails(
     formatDateRange(deviation, 'dayMonth'),
     !day.isDeviation && t('calendar.day.sameAsPlanned'),
     deviation.reason && t(`common.reasons.${deviation.reason}`),
-  ];
-  const summary = parts.filter(Boolean).join(' · ');
+  );
   return deviation.comment ? `${summary}\n${deviation.comment}` : summary;
 }
 

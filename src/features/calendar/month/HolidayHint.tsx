@@ -8,8 +8,8 @@ import { usePreferences, useUpdatePreferences } from '../../../state/usePreferen
 import { Box } from '../../../ui/Box';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
+import { joinLabels } from '../../../ui/joinTexts';
 import { Row } from '../../../ui/Row';
-import { joinLabels } from '../../../ui/RowContent';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useParentLabels } from '../../../components/ParentsProvider';
+import { ParentSwatch } from '../../../components/ParentSwatch';
+import { useShortParentNames } from '../../../components/useShortParentNames';
 import { getMonthParts, getMonthRange } from '../../../domain/dates/months';
 import type { YearMonth } from '../../../domain/dates/types';
-import { abbreviateNames } from '../../../domain/family/abbreviateNames';
 import { PARENT_SLOTS, type ParentSlot } from '../../../domain/family/parentSlot';
 import type { Child } from '../../../domain/family/types';
 import { countNights } from '../../../domain/totals/countNights';
@@ -15,7 +16,7 @@ import { Text } from '../../../ui/Text';
 import { getParentToken } from '../../../ui/theme';
 import { describeParentNights } from '../describeParentNights';
 import { LegendItem } from '../LegendItem';
-import { StatisticsLink } from '../StatisticsLink';
+import { LegendRow } from '../LegendRow';
 
 const MAX_NAME_LENGTH = 10;
 /** Keeps both parents' totals on one line. */
@@ -23,16 +24,10 @@ const MAX_FONT_SCALE = 1.3;
 
 function ParentTotal({ slot, nightCount }: { slot: ParentSlot; nightCount: number }): ReactElement {
   const { t } = useLocalization();
-  const names = abbreviateNames(useParentLabels().names, MAX_NAME_LENGTH);
+  const names = useShortParentNames(MAX_NAME_LENGTH);
   return (
     <Row flexShrink={1} flexDirection={slot === 'A' ? 'row' : 'row-reverse'}>
-      <Box
-        testID={`legend-${slot}`}
-        width={14}
-        height={14}
-        borderRadius="small"
-        backgroundColor={getParentToken(slot)}
-      />
+      <ParentSwatch slot={slot} />
       <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {names[slot]}
       </Text>
@@ -68,29 +63,26 @@ export function MonthLegend({ child, month }: { child: Child; month: YearMonth }
         </Row>
         <ShareBar counts={counts} height={6} />
       </Box>
-      <Row justifyContent="space-between" gap="m">
-        <Row flexShrink={1} flexWrap="wrap" columnGap="m" rowGap="xxs">
-          <LegendItem label={t('calendar.legend.deviation')}>
-            <Box width={7} height={7} borderRadius="full" backgroundColor="text" />
+      <LegendRow year={getMonthParts(month).year}>
+        <LegendItem label={t('calendar.legend.deviation')}>
+          <Box width={7} height={7} borderRadius="full" backgroundColor="text" />
+        </LegendItem>
+        <LegendItem label={t('calendar.legend.note')}>
+          <Box width={10} height={3} borderRadius="full" backgroundColor="text" />
+        </LegendItem>
+        {visitParent && (
+          <LegendItem label={t('calendar.legend.visit')}>
+            <Box
+              width={16}
+              height={8}
+              borderRadius="full"
+              borderWidth={1}
+              borderColor="text"
+              backgroundColor={getParentToken(visitParent)}
+            />
           </LegendItem>
-          <LegendItem label={t('calendar.legend.note')}>
-            <Box width={10} height={3} borderRadius="full" backgroundColor="text" />
-          </LegendItem>
-          {visitParent && (
-            <LegendItem label={t('calendar.legend.visit')}>
-              <Box
-                width={16}
-                height={8}
-                borderRadius="full"
-                borderWidth={1}
-                borderColor="text"
-                backgroundColor={getParentToken(visitParent)}
-              />
-            </LegendItem>
-          )}
-        </Row>
-        <StatisticsLink year={getMonthParts(month).year} />
-      </Row>
+        )}
+      </LegendRow>
     </Box>
   );
 }

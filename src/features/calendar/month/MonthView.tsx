@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { MonthPicker } from '../../../components/pickers/MonthPicker';
+import { useMonthSteps } from '../../../components/pickers/useMonthSteps';
 import { Sheet } from '../../../components/Sheet';
-import { addMonths, getMonthParts, MAX_MONTH, MIN_MONTH } from '../../../domain/dates/months';
+import { getMonthParts } from '../../../domain/dates/months';
 import type { YearMonth } from '../../../domain/dates/types';
 import type { Child } from '../../../domain/family/types';
 import { capitalizeText } from '../../../i18n/createFormatter';
@@ -20,6 +21,7 @@ export function MonthView({ child, view }: { child: Child; view: CalendarView })
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { month, showMonth } = view;
   const { year, month: monthNumber } = getMonthParts(month);
+  const monthSteps = useMonthSteps(month, showMonth);
 
   function pickMonth(pickedMonth: YearMonth): void {
     showMonth(pickedMonth);
@@ -38,16 +40,7 @@ export function MonthView({ child, view }: { child: Child; view: CalendarView })
             label: t('common.picker.chooseMonth', { month: formatMonth(month) }),
             onPress: () => setIsPickerOpen(true),
           }}
-          previous={{
-            label: t('common.picker.previousMonth'),
-            isDisabled: month <= MIN_MONTH,
-            onPress: () => showMonth(addMonths(month, -1)),
-          }}
-          next={{
-            label: t('common.picker.nextMonth'),
-            isDisabled: month >= MAX_MONTH,
-            onPress: () => showMonth(addMonths(month, 1)),
-          }}
+          {...monthSteps}
           onTodayPress={view.showToday}
         />
         <MonthPager child={child} month={month} onMonthChange={showMonth} />

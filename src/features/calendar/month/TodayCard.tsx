@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { ParentAvatar } from '../../../components/ParentAvatar';
-import { useParentLabels } from '../../../components/ParentsProvider';
+import { useShortParentNames } from '../../../components/useShortParentNames';
 import { getCurrentStay } from '../../../domain/calendar/getCurrentStay';
-import { abbreviateNames, truncateName } from '../../../domain/family/abbreviateNames';
+import { truncateName } from '../../../domain/family/abbreviateNames';
 import type { Child } from '../../../domain/family/types';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useCurrentTime, useToday } from '../../../state/useClock';
 import { useDayResolver } from '../../../state/useDayResolver';
 import { Box } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
-import { joinLabels } from '../../../ui/RowContent';
+import { joinLabels } from '../../../ui/joinTexts';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { describeCurrentStay } from './describeCurrentStay';
@@ -21,7 +21,7 @@ const MAX_NAME_LENGTH = 20;
 export const TodayCard = memo(function TodayCard({ child }: { child: Child }): ReactElement | null {
   const localization = useLocalization();
   const navigation = useNavigation();
-  const names = abbreviateNames(useParentLabels().names, MAX_NAME_LENGTH);
+  const names = useShortParentNames(MAX_NAME_LENGTH);
   const today = useToday();
   const stay = getCurrentStay(today, useCurrentTime(), useDayResolver(child));
   if (!stay) return null;

@@ -22,7 +22,7 @@ function describeDate(
   date: LocalDate,
   dayCount: number,
 ): string {
-  if (dayCount === 0) return t('calendar.today.today');
+  if (dayCount === 0) return t('common.day.today');
   if (dayCount === 1) return t('calendar.today.tomorrow');
   if (dayCount < 7)
     return t('calendar.today.onDay', { day: formatWeekday(getWeekday(date), 'long') });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { AssumedNights } from '../../../domain/totals/countAssumedNights';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Banner } from '../../../ui/Banner';
+import { joinSentences } from '../../../ui/joinTexts';
 
 /** Renders nothing when every counted night is between the plan's start and today. */
 export function AssumedNightsBanner({ nights }: { nights: AssumedNights }): ReactElement | null {
@@ -14,5 +15,5 @@ export function AssumedNightsBanner({ nights }: { nights: AssumedNights }): Reac
     beforePlanCount > 0 && t('statistics.beforePlan', { count: beforePlanCount, date }),
     futureCount > 0 && t('statistics.future', { count: futureCount }),
   ];
-  return <Banner tone="info" message={sentences.filter(Boolean).join(' ')} />;
+  return <Banner tone="info" message={joinSentences(...sentences)} />;
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useParentLabels } from '../../../components/ParentsProvider';
 import { StepHeader } from '../../../components/pickers/StepHeader';
-import { abbreviateNames } from '../../../domain/family/abbreviateNames';
+import { useShortParentNames } from '../../../components/useShortParentNames';
 import { PARENT_SLOTS } from '../../../domain/family/parentSlot';
 import type { MonthNightCounts } from '../../../domain/totals/countNightsByMonth';
 import { useLocalization } from '../../../i18n/useLocalization';
@@ -18,7 +17,7 @@ const MAX_NAME_LENGTH = 10;
 /** Effective nights by month. A period of more than 12 months is shown a page at a time. */
 export function MonthChart({ months }: { months: MonthNightCounts[] }): ReactElement {
   const { t, formatMonth } = useLocalization();
-  const names = abbreviateNames(useParentLabels().names, MAX_NAME_LENGTH);
+  const names = useShortParentNames(MAX_NAME_LENGTH);
   const [startIndex, setStartIndex] = useState(0);
   const endIndex = startIndex + MONTHS_PER_PAGE;
   const pageMonths = months.slice(startIndex, endIndex);

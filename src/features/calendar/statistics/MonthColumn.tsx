@@ -7,7 +7,7 @@ import type { ParentCounts } from '../../../domain/totals/countNights';
 import { capitalizeText } from '../../../i18n/createFormatter';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
-import { joinLabels } from '../../../ui/RowContent';
+import { joinLabels } from '../../../ui/joinTexts';
 import { Text } from '../../../ui/Text';
 import { getParentToken } from '../../../ui/theme';
 import { describeParentNights } from '../describeParentNights';

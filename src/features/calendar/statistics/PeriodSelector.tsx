@@ -11,15 +11,6 @@ const PERIOD_CHOICES = [...PERIOD_PRESETS, 'custom'] as const;
 
 type PeriodChoice = (typeof PERIOD_CHOICES)[number];
 
-const LABEL_KEYS = {
-  thisYear: 'common.period.thisYear',
-  yearToDate: 'statistics.yearToDate',
-  lastYear: 'common.period.lastYear',
-  last12Months: 'statistics.last12Months',
-  last24Months: 'statistics.last24Months',
-  custom: 'common.period.custom',
-} as const;
-
 type PeriodSelectorProps = {
   range: DateRange;
   error: string | undefined;
@@ -40,7 +31,7 @@ export function PeriodSelector({ range, error, onChange }: PeriodSelectorProps):
     <Box gap="s">
       <ChipGroup
         label={t('common.period.label')}
-        options={PERIOD_CHOICES.map((value) => ({ value, label: t(LABEL_KEYS[value]) }))}
+        options={PERIOD_CHOICES.map((value) => ({ value, label: t(`common.period.${value}`) }))}
         value={choice}
         onChange={selectChoice}
       />

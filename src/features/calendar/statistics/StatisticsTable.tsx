@@ -8,9 +8,9 @@ import { getPercentages } from '../../../domain/totals/getPercentages';
 import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
+import { joinLabels } from '../../../ui/joinTexts';
 import { ListCard } from '../../../ui/ListCard';
 import { Row } from '../../../ui/Row';
-import { joinLabels } from '../../../ui/RowContent';
 import { Text } from '../../../ui/Text';
 
 const LABEL_FLEX = 1.7;

@@ -8,7 +8,7 @@ import { countNights, type ParentCounts } from '../../../domain/totals/countNigh
 import { capitalizeText } from '../../../i18n/createFormatter';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
-import { joinLabels } from '../../../ui/RowContent';
+import { joinLabels } from '../../../ui/joinTexts';
 import { describeParentNights } from '../describeParentNights';
 import { MiniMonth } from './MiniMonth';
 

@@ -1,49 +1,44 @@
 import type { ReactElement } from 'react';
-import { useParentLabels } from '../../../components/ParentsProvider';
-import { abbreviateNames } from '../../../domain/family/abbreviateNames';
+import { useShortParentNames } from '../../../components/useShortParentNames';
 import { PARENT_SLOTS } from '../../../domain/family/parentSlot';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
-import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { getParentToken } from '../../../ui/theme';
 import { LegendItem } from '../LegendItem';
-import { StatisticsLink } from '../StatisticsLink';
+import { LegendRow } from '../LegendRow';
 import { BAND_RADII } from './buildMiniMonthPaths';
 
 const MAX_NAME_LENGTH = 10;
 
 export function YearLegend({ year }: { year: number }): ReactElement {
   const { t } = useLocalization();
-  const names = abbreviateNames(useParentLabels().names, MAX_NAME_LENGTH);
+  const names = useShortParentNames(MAX_NAME_LENGTH);
   return (
-    <Row justifyContent="space-between" gap="m">
-      <Row flexShrink={1} flexWrap="wrap" columnGap="m" rowGap="xxs">
-        {PARENT_SLOTS.map((slot) => (
-          <LegendItem key={slot} label={names[slot]}>
-            <Box
-              width={22}
-              height={14}
-              backgroundColor={getParentToken(slot)}
-              style={{ borderRadius: BAND_RADII[slot] }}
-            />
-          </LegendItem>
-        ))}
-        <LegendItem label={t('calendar.legend.holiday')}>
-          <Box borderBottomWidth={1} borderColor="text">
-            <Text
-              variant="caption"
-              color="text"
-              fontSize={10}
-              lineHeight={12}
-              allowFontScaling={false}
-            >
-              24
-            </Text>
-          </Box>
+    <LegendRow year={year}>
+      {PARENT_SLOTS.map((slot) => (
+        <LegendItem key={slot} label={names[slot]}>
+          <Box
+            width={22}
+            height={14}
+            backgroundColor={getParentToken(slot)}
+            style={{ borderRadius: BAND_RADII[slot] }}
+          />
         </LegendItem>
-      </Row>
-      <StatisticsLink year={year} />
-    </Row>
+      ))}
+      <LegendItem label={t('calendar.legend.holiday')}>
+        <Box borderBottomWidth={1} borderColor="text">
+          <Text
+            variant="caption"
+            color="text"
+            fontSize={10}
+            lineHeight={12}
+            allowFontScaling={false}
+          >
+            24
+          </Text>
+        </Box>
+      </LegendItem>
+    </LegendRow>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { useYearSteps } from '../../../components/pickers/useYearSteps';
 import { YearPicker } from '../../../components/pickers/YearPicker';
 import { Sheet } from '../../../components/Sheet';
 import { getYearRange } from '../../../domain/dates/dateRange';
-import { MAX_YEAR, MIN_YEAR } from '../../../domain/dates/localDate';
 import { getMonthParts } from '../../../domain/dates/months';
 import type { Child } from '../../../domain/family/types';
 import { countNights } from '../../../domain/totals/countNights';
@@ -23,6 +23,7 @@ export function YearView({ child, view }: { child: Child; view: CalendarView }):
   const resolveRange = useDayResolver(child);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { year } = getMonthParts(view.month);
+  const yearSteps = useYearSteps(year, view.showYear);
 
   function pickYear(pickedYear: number): void {
     view.showYear(pickedYear);
@@ -38,16 +39,7 @@ export function YearView({ child, view }: { child: Child; view: CalendarView }):
             label: t('common.picker.chooseYear', { year }),
             onPress: () => setIsPickerOpen(true),
           }}
-          previous={{
-            label: t('common.picker.previousYear'),
-            isDisabled: year <= MIN_YEAR,
-            onPress: () => view.showYear(year - 1),
-          }}
-          next={{
-            label: t('common.picker.nextYear'),
-            isDisabled: year >= MAX_YEAR,
-            onPress: () => view.showYear(year + 1),
-          }}
+          {...yearSteps}
           onTodayPress={view.showToday}
         />
         <Box marginTop="s">

@@ -126,7 +126,7 @@ export function DeviationFormScreen({ route }: DeviationFormProps): ReactElement
     >
       <ListCard>
         <DeviationRangeField
-          label={t('deviations.form.nights')}
+          label={t('common.picker.nights')}
           value={range}
           error={formState.errors.endDate ?? formState.errors.startDate}
           checkedChildren={checkedChildren}

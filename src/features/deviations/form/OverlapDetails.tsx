@@ -31,7 +31,7 @@ export function OverlapDetails({ checkedChildren, overlaps }: OverlapDetailsProp
       ))}
       <Text variant="control">
         {conflicts.length < checkedChildren.length
-          ? t('deviations.overlap.untickChildren', { names: conflictingNames })
+          ? t('deviations.overlap.uncheckChildren', { names: conflictingNames })
           : t('deviations.overlap.chooseOtherNights')}
       </Text>
     </Box>

@@ -12,8 +12,8 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { joinLabels } from '../../../ui/joinTexts';
 import { Row } from '../../../ui/Row';
-import { joinLabels } from '../../../ui/RowContent';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 

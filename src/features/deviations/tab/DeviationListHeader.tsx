@@ -7,7 +7,7 @@ import type { DeviationDayCounts } from '../../../domain/totals/countDeviationDa
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
 import { Button } from '../../../ui/Button';
-import { Row } from '../../../ui/Row';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { BalanceCard } from '../BalanceCard';
 import { PERIOD_TYPES, type Period } from './usePeriod';
@@ -38,26 +38,22 @@ export function DeviationListHeader({ period, counts }: DeviationListHeaderProps
       )}
       {counts && (
         <BalanceCard counts={counts}>
-          <Row flexWrap="wrap" rowGap="none">
-            <Box flexGrow={1}>
-              <Button
-                variant="secondary"
-                isCompact
-                icon={ArrowLeftRight}
-                label={t('deviations.swap.title')}
-                onPress={() => navigation.navigate('SwapForm')}
-              />
-            </Box>
-            <Box flexGrow={1}>
-              <Button
-                variant="secondary"
-                isCompact
-                icon={ChartColumn}
-                label={t('deviations.statistics')}
-                onPress={() => navigation.navigate('Statistics', { range: period.range })}
-              />
-            </Box>
-          </Row>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              isCompact
+              icon={ArrowLeftRight}
+              label={t('deviations.swap.title')}
+              onPress={() => navigation.navigate('SwapForm')}
+            />
+            <Button
+              variant="secondary"
+              isCompact
+              icon={ChartColumn}
+              label={t('statistics.link')}
+              onPress={() => navigation.navigate('Statistics', { range: period.range })}
+            />
+          </ButtonRow>
         </BalanceCard>
       )}
     </Box>

@@ -8,8 +8,8 @@ import type { StoredDeviation } from '../../../domain/schedule/storedTypes';
 import type { DeviationSummary } from '../../../domain/totals/summarizeDeviations';
 import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
+import { joinDetails, joinLabels } from '../../../ui/joinTexts';
 import { ListRow } from '../../../ui/ListRow';
-import { joinLabels } from '../../../ui/RowContent';
 
 type DeviationRowProps = { summary: DeviationSummary<StoredDeviation> };
 
@@ -40,7 +40,7 @@ export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
   const dates = formatDateRange(deviation, isWithinOneYear ? 'dayMonth' : 'dateShort');
   const parentText = t('deviations.list.withParent', { name: names[actualParent] });
   const reasonText = reason ? t(`common.reasons.${reason}`) : undefined;
-  const subtitle = [reasonText, comment || parentText].filter(Boolean).join(' · ');
+  const subtitle = joinDetails(reasonText, comment || parentText);
   const countText = t('common.days', { count: countedDayCount });
   const countRemark = describeUncountedDays(localization, summary);
 

@@ -14,9 +14,9 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
 import type { IconGlyph } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
+import { joinDetails, joinLabels } from '../../../ui/joinTexts';
 import { ListRow } from '../../../ui/ListRow';
-import { joinLabels } from '../../../ui/RowContent';
-import { describeWeeks, joinDetails } from './describeRule';
+import { describeWeeks } from './describeRule';
 
 const MAX_LISTED_OCCURRENCES = 3;
 

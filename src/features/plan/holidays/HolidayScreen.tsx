@@ -27,7 +27,7 @@ export function HolidayScreen({
 
   async function deleteHoliday(): Promise<boolean> {
     const isConfirmed = await requestConfirmation({
-      title: t('holidays.detail.deleteTitle', { name }),
+      title: t('common.deleteTitle', { name }),
       message: t('holidays.detail.deleteMessage'),
     });
     return isConfirmed && writePlan((current) => deleteCustomHoliday(current, holidayId));

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useParentLabels } from '../../../components/ParentsProvider';
-import { abbreviateNames } from '../../../domain/family/abbreviateNames';
+import { useShortParentNames } from '../../../components/useShortParentNames';
 import type { ParentSlot } from '../../../domain/family/parentSlot';
 import type { HolidayOccurrence } from '../../../domain/schedule/listHolidayOccurrences';
 import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
+import { joinDetails } from '../../../ui/joinTexts';
 import { Text } from '../../../ui/Text';
 import { getParentToken } from '../../../ui/theme';
-import { joinDetails } from './describeRule';
 
 const HALF_WIDTH_NAME_LENGTH = 11;
 const FULL_WIDTH_NAME_LENGTH = 22;
@@ -36,10 +35,8 @@ export function OccurrenceBands({
 }: {
   occurrences: HolidayOccurrence[];
 }): ReactElement {
-  const { names } = useParentLabels();
   const bands = listBands(occurrences, useLocalization());
-  const shortNames = abbreviateNames(
-    names,
+  const shortNames = useShortParentNames(
     bands.length > 1 ? HALF_WIDTH_NAME_LENGTH : FULL_WIDTH_NAME_LENGTH,
   );
   return (

@@ -1,12 +1,11 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useParentLabels } from '../../../components/ParentsProvider';
 import type { HolidayOccurrence } from '../../../domain/schedule/listHolidayOccurrences';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
-import { Icon } from '../../../ui/Icon';
+import { DisclosureIcon } from '../../../ui/DisclosureIcon';
+import { joinLabels } from '../../../ui/joinTexts';
 import { Row } from '../../../ui/Row';
-import { joinLabels } from '../../../ui/RowContent';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { listBands, OccurrenceBands } from './OccurrenceBands';
@@ -50,7 +49,7 @@ export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps)
           </Text>
         )}
       </Box>
-      {onPress && <Icon icon={ChevronRight} size={18} color="textMuted" />}
+      {onPress && <DisclosureIcon />}
     </Row>
   );
 

@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { useYearSteps } from '../../../components/pickers/useYearSteps';
 import { listYears } from '../../../domain/dates/listYears';
-import { MAX_YEAR, MIN_YEAR } from '../../../domain/dates/localDate';
 import { getModulo } from '../../../domain/dates/weeks';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
@@ -17,6 +17,7 @@ type YearStepperProps = { value: number; currentYear: number; onChange: (year: n
 /** Four years at a time, the first page starting last year, with steps to any other year. */
 export function YearStepper({ value, currentYear, onChange }: YearStepperProps): ReactElement {
   const { t } = useLocalization();
+  const { previous, next } = useYearSteps(value, onChange);
   const firstYear = value - getModulo(value - (currentYear - 1), YEARS_PER_PAGE);
   const options = listYears(firstYear, YEARS_PER_PAGE).map((year) => ({
     value: year,
@@ -24,12 +25,7 @@ export function YearStepper({ value, currentYear, onChange }: YearStepperProps):
   }));
   return (
     <Row gap="none">
-      <IconButton
-        icon={ChevronLeft}
-        label={t('common.picker.previousYear')}
-        isDisabled={value <= MIN_YEAR}
-        onPress={() => onChange(value - 1)}
-      />
+      <IconButton icon={ChevronLeft} {...previous} />
       <Box flex={1}>
         <SegmentedControl
           label={t('holidays.year')}
@@ -38,12 +34,7 @@ export function YearStepper({ value, currentYear, onChange }: YearStepperProps):
           onChange={onChange}
         />
       </Box>
-      <IconButton
-        icon={ChevronRight}
-        label={t('common.picker.nextYear')}
-        isDisabled={value >= MAX_YEAR}
-        onPress={() => onChange(value + 1)}
-      />
+      <IconButton icon={ChevronRight} {...next} />
     </Row>
   );
 }

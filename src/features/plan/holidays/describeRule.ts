@@ -9,6 +9,7 @@ import type { ParentSlot } from '../../../domain/family/parentSlot';
 import type { HolidayTerms } from '../../../domain/plan/holidayRuleEdits';
 import type { HolidayDateRule, HolidayRule, HolidaySplit } from '../../../domain/schedule/types';
 import type { Localization } from '../../../i18n/createLocalization';
+import { joinDetails } from '../../../ui/joinTexts';
 
 /** A leap year, so that 29 February is written as it was entered. */
 const EXAMPLE_YEAR = 2028;
@@ -21,10 +22,6 @@ export const ORDINALS = [
   { value: 4, key: 'fourth' },
   { value: LAST_ORDINAL, key: 'last' },
 ] as const;
-
-export function joinDetails(...texts: (string | null | undefined | false)[]): string {
-  return texts.filter(Boolean).join(' · ');
-}
 
 /** "Week 8" or "Weeks 27–29". */
 export function describeWeeks({ startWeek, endWeek }: WeeksRule, { t }: Localization): string {
@@ -85,7 +82,7 @@ function describeParent(
   names: Record<ParentSlot, string>,
   { t }: Localization,
 ): string {
-  if (assignment === 'previous_night') return t('holidays.summary.previousNight');
+  if (assignment === 'previous_night') return t('holidays.form.modes.previous_night');
   if (assignment !== 'A' && assignment !== 'B') return t('holidays.summary.alternates');
   const key = split ? 'holidays.summary.alwaysFirst' : 'holidays.summary.always';
   return t(key, { name: names[assignment] });

@@ -17,7 +17,7 @@ const KIND_ICONS: Record<HolidayKind, IconGlyph> = {
   custom: Star,
 };
 
-/** A custom holiday whose name starts with that of a ready-made one gets its icon. */
+/** A custom holiday whose name starts with that of a preset gets its icon. */
 export function useHolidayIcon(planId: string): (holiday: Holiday) => IconGlyph {
   const suggestions = useHolidaySuggestions(planId);
   return ({ kind, name }) =>

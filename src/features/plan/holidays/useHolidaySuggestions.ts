@@ -49,7 +49,7 @@ export type HolidaySuggestion = {
   terms: HolidayTerms | undefined;
 };
 
-/** The ready-made holidays: the birthdays of the plan's children, then the presets. */
+/** The suggested holidays: the birthdays of the plan's children, then the presets. */
 export function useHolidaySuggestions(planId: string): HolidaySuggestion[] {
   const { t, regionCode } = useLocalization();
   const children = usePlanChildren(planId);

@@ -13,6 +13,7 @@ import { isNewRule } from '../../../domain/plan/holidayRuleYears';
 import type { StoredHoliday } from '../../../domain/schedule/storedTypes';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useToday } from '../../../state/useClock';
+import { joinSentences } from '../../../ui/joinTexts';
 import { describeRule } from './describeRule';
 import { useHolidayPlan } from './useHolidayPlan';
 
@@ -53,7 +54,7 @@ export function useHolidaySwitch(holiday: StoredHoliday, year: number): (isOn: b
     ];
     const isConfirmed = await requestConfirmation({
       title: t('holidays.switchOff.title', { name: getHolidayName(holiday) }),
-      message: sentences.filter(Boolean).join(' '),
+      message: joinSentences(...sentences),
       confirmLabel: t('holidays.switchOff.confirm'),
     });
     if (isConfirmed)

@@ -16,11 +16,12 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { useServices } from '../../../services';
 import { Box } from '../../../ui/Box';
 import { Button } from '../../../ui/Button';
+import { ButtonRow } from '../../../ui/ButtonRow';
 import { Card } from '../../../ui/Card';
 import { createStylesHook } from '../../../ui/createStylesHook';
 import { FONT_FAMILIES } from '../../../ui/fonts';
+import { joinLabels } from '../../../ui/joinTexts';
 import { Row } from '../../../ui/Row';
-import { joinLabels } from '../../../ui/RowContent';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
@@ -108,28 +109,24 @@ export function NightGrid({
             </Row>
           </Box>
         ))}
-        <Row flexWrap="wrap" rowGap="none" paddingHorizontal="xxs">
-          <Box flexGrow={1}>
+        <ButtonRow paddingHorizontal="xxs">
+          <Button
+            variant="secondary"
+            isCompact
+            icon={ArrowLeftRight}
+            label={t('rotation.grid.swap')}
+            onPress={() => onChange(swapParents(cycle))}
+          />
+          {canShift && (
             <Button
               variant="secondary"
               isCompact
-              icon={ArrowLeftRight}
-              label={t('rotation.grid.swap')}
-              onPress={() => onChange(swapParents(cycle))}
+              icon={ChevronsRight}
+              label={t('rotation.grid.shift')}
+              onPress={() => onChange(shiftByWeek(cycle))}
             />
-          </Box>
-          {canShift && (
-            <Box flexGrow={1}>
-              <Button
-                variant="secondary"
-                isCompact
-                icon={ChevronsRight}
-                label={t('rotation.grid.shift')}
-                onPress={() => onChange(shiftByWeek(cycle))}
-              />
-            </Box>
           )}
-        </Row>
+        </ButtonRow>
       </Card>
     </Section>
   );

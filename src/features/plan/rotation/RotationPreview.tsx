@@ -4,7 +4,7 @@ import { StepHeader } from '../../../components/pickers/StepHeader';
 import { useMonthSteps } from '../../../components/pickers/useMonthSteps';
 import { buildMonthLayout } from '../../../domain/calendar/buildMonthLayout';
 import type { YearMonth } from '../../../domain/dates/types';
-import { resolveDays } from '../../../domain/schedule/resolveDays';
+import { resolveRotationDays } from '../../../domain/schedule/resolveRotationDays';
 import type { Rotation, RotationCycle } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useToday } from '../../../state/useClock';
@@ -31,10 +31,7 @@ export function RotationPreview({
   const [month, setMonth] = useState(initialMonth);
   const monthSteps = useMonthSteps(month, setMonth);
   const layout = useMemo(
-    () =>
-      buildMonthLayout(month, firstWeekday, (range) =>
-        resolveDays({ rotations, holidays: [], visitRules: [] }, [], range),
-      ),
+    () => buildMonthLayout(month, firstWeekday, (range) => resolveRotationDays(rotations, range)),
     [month, firstWeekday, rotations],
   );
 

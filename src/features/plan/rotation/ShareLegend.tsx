@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { ParentSwatch } from '../../../components/ParentSwatch';
 import { PARENT_SLOTS } from '../../../domain/family/parentSlot';
 import type { RotationCycle } from '../../../domain/schedule/types';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
-import { ParentSwatch } from '../ParentSwatch';
 import { useShareLabels } from './useShareLabels';
 
 export function ShareLegend({ cycle }: { cycle: RotationCycle }): ReactElement {

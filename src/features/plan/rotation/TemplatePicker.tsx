@@ -28,7 +28,7 @@ export function TemplatePicker({ draft, onChange }: DraftProps): ReactElement {
   const { t } = useLocalization();
   const { playHaptic } = useServices();
   const name = getDraftName(draft);
-  // Changing a night renames the pattern. The cards follow the last choice, so that the grid stays put.
+  // Changing a night renames the pattern. The cards follow the last choice, so that the grid does not move.
   const [chosenName, setChosenName] = useState<CycleName>(name);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

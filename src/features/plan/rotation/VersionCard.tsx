@@ -1,13 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import type { RotationVersion } from '../../../domain/plan/rotationVersions';
 import { getCycleName } from '../../../domain/rotation/templates';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
+import { DisclosureIcon } from '../../../ui/DisclosureIcon';
+import { joinDetails, joinLabels } from '../../../ui/joinTexts';
 import { Row } from '../../../ui/Row';
-import { joinLabels } from '../../../ui/RowContent';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { useRangeLabel } from '../useRangeLabel';
@@ -37,9 +36,9 @@ export function VersionCard({ version, onPress }: VersionCardProps): ReactElemen
         <Row>
           <Box flex={1}>
             <Text variant="heading">{title}</Text>
-            <Text variant="secondary">{details.join(' · ')}</Text>
+            <Text variant="secondary">{joinDetails(...details)}</Text>
           </Box>
-          <Icon icon={ChevronRight} size={18} color="textMuted" />
+          <DisclosureIcon />
         </Row>
         <NightStrip cycle={rotation} />
         <ShareLegend cycle={rotation} />

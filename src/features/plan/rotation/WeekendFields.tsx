@@ -3,8 +3,7 @@ import type { RotationCycle } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Chip } from '../../../ui/Chip';
 import { FieldRow } from '../../../ui/FieldRow';
-import { ListCard } from '../../../ui/ListCard';
-import { OptionRow } from '../../../ui/OptionRow';
+import { OptionList } from '../../../ui/OptionList';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import type { CycleProps } from './draftProps';
@@ -50,16 +49,12 @@ export function WeekendBasisField({ cycle, onChange }: WeekendProps): ReactEleme
   const label = t('rotation.weekends.basisLabel');
   return (
     <Section title={label}>
-      <ListCard role="radiogroup" aria-label={label}>
-        {BASES.map((weekendBasis) => (
-          <OptionRow
-            key={weekendBasis}
-            title={t(`rotation.weekends.${weekendBasis}`)}
-            isChecked={cycle.weekendBasis === weekendBasis}
-            onPress={() => onChange({ ...cycle, weekendBasis })}
-          />
-        ))}
-      </ListCard>
+      <OptionList
+        label={label}
+        options={BASES.map((value) => ({ value, label: t(`rotation.weekends.${value}`) }))}
+        value={cycle.weekendBasis}
+        onChange={(weekendBasis) => onChange({ ...cycle, weekendBasis })}
+      />
     </Section>
   );
 }

@@ -53,7 +53,7 @@ export function useGridRows(cycle: PatternCycle, date: LocalDate): GridRow[] {
     }
   }
 
-  function nameNight(nightIndex: number, weekday: number, rowTitle: string): string {
+  function describeNight(nightIndex: number, weekday: number, rowTitle: string): string {
     if (cycle.type !== 'custom') return `${rowTitle}, ${formatWeekday(weekday, 'long')}`;
     const dateText = formatDate(addDays(cycle.startDate, nightIndex), 'weekdayDayMonth');
     return `${t('rotation.grid.dayNumber', { number: nightIndex + 1 })}, ${dateText}`;
@@ -65,7 +65,7 @@ export function useGridRows(cycle: PatternCycle, date: LocalDate): GridRow[] {
     const nights = parents.map((parent, columnIndex) => {
       const nightIndex = rowIndex * 7 + columnIndex;
       const weekday = weekdays[columnIndex] ?? 1;
-      return { nightIndex, parent, weekday, name: nameNight(nightIndex, weekday, row.title) };
+      return { nightIndex, parent, weekday, name: describeNight(nightIndex, weekday, row.title) };
     });
     return { ...row, nights };
   });

@@ -7,8 +7,7 @@ import { TimeField } from '../../../components/pickers/TimeField';
 import { useErrorMessage } from '../../../components/useErrorMessage';
 import type { DayResolver, VisitRule } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
-import { ChipGroup } from '../../../ui/ChipGroup';
-import { FieldRow } from '../../../ui/FieldRow';
+import { ChipField } from '../../../ui/ChipField';
 import { ListCard } from '../../../ui/ListCard';
 
 type VisitFieldsProps = { control: Control<VisitRule>; resolveRange: DayResolver };
@@ -24,7 +23,7 @@ export function VisitFields({ control, resolveRange }: VisitFieldsProps): ReactE
   const endTime = useController({ control, name: 'endTime' });
   const intervalOptions = [
     { value: 1, label: t('visits.form.weekly') },
-    { value: 2, label: t('visits.form.fortnightly') },
+    { value: 2, label: t('visits.form.everyOtherWeek') },
   ];
 
   return (
@@ -41,21 +40,19 @@ export function VisitFields({ control, resolveRange }: VisitFieldsProps): ReactE
           resolveRange={resolveRange}
           onChange={startDate.field.onChange}
         />
-        <FieldRow label={t('visits.form.interval')}>
-          <ChipGroup
-            label={t('visits.form.interval')}
-            options={intervalOptions}
-            value={intervalWeeks.field.value}
-            onChange={intervalWeeks.field.onChange}
-          />
-        </FieldRow>
+        <ChipField
+          label={t('visits.form.interval')}
+          options={intervalOptions}
+          value={intervalWeeks.field.value}
+          onChange={intervalWeeks.field.onChange}
+        />
         <TimeField
-          label={t('visits.form.startTime')}
+          label={t('common.picker.startTime')}
           value={startTime.field.value}
           onChange={startTime.field.onChange}
         />
         <TimeField
-          label={t('visits.form.endTime')}
+          label={t('common.picker.endTime')}
           value={endTime.field.value}
           error={getErrorMessage(endTime.fieldState.error)}
           onChange={endTime.field.onChange}
@@ -67,7 +64,7 @@ export function VisitFields({ control, resolveRange }: VisitFieldsProps): ReactE
       >
         <ListCard>
           <DateField
-            label={t('visits.form.endDate')}
+            label={t('common.picker.lastDay')}
             value={endDate.field.value}
             error={getErrorMessage(endDate.fieldState.error)}
             resolveRange={resolveRange}

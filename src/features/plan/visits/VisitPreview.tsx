@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ParentSwatch } from '../../../components/ParentSwatch';
 import type { LocalDate } from '../../../domain/dates/types';
 import { listUpcomingVisitDates } from '../../../domain/plan/visitRuleForm';
 import type { StoredPlan } from '../../../domain/schedule/storedTypes';
@@ -9,7 +10,6 @@ import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { ParentSwatch } from '../ParentSwatch';
 
 const SHOWN_VISIT_COUNT = 4;
 

@@ -29,10 +29,10 @@ function readVisitRules(app: TestApp) {
   return app.readData()?.plans[0].visitRules;
 }
 
-test('lists a new fortnightly visit', async () => {
+test('lists a new visit for every other week', async () => {
   await renderVisits();
 
-  await addVisit({ ...THURSDAY_INPUT, isFortnightly: true });
+  await addVisit({ ...THURSDAY_INPUT, isEveryOtherWeek: true });
 
   const name = 'Sam, Every other Thursday, 18:00–20:00 · From 18 Mar 2027';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

@@ -11,6 +11,7 @@ import { usePlan } from '../../../state/useFamily';
 import { useRequiredChild } from '../../../state/useSelectedChild';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { joinDetails } from '../../../ui/joinTexts';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
@@ -30,7 +31,7 @@ function VisitRow({ visitRule }: { visitRule: StoredVisitRule }): ReactElement {
       leading={<ParentAvatar slot={visitRule.parent} />}
       overline={names[visitRule.parent]}
       title={describeVisit(visitRule)}
-      subtitle={`${formatTimeRange(visitRule)} · ${rangeLabel}`}
+      subtitle={joinDetails(formatTimeRange(visitRule), rangeLabel)}
       onPress={() => navigation.navigate('VisitForm', { visitRuleId: visitRule.id })}
     />
   );

@@ -12,8 +12,7 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { useFamily } from '../../../state/useFamily';
 import { useSelectedChild } from '../../../state/useSelectedChild';
 import { Banner } from '../../../ui/Banner';
-import { ListCard } from '../../../ui/ListCard';
-import { OptionRow } from '../../../ui/OptionRow';
+import { OptionList } from '../../../ui/OptionList';
 import { Section } from '../../../ui/Section';
 import { listPlanOptions } from './listPlanOptions';
 import { useChildDeletion } from './useChildDeletion';
@@ -76,17 +75,16 @@ export function ChildFormScreen({
       <ChildInputs control={form.control} />
       {options.length > 1 && (
         <Section title={t('settings.plan.label')} footnote={t('settings.children.footnote')}>
-          <ListCard role="radiogroup" aria-label={t('settings.plan.label')}>
-            {options.map(({ title, subtitle }, index) => (
-              <OptionRow
-                key={index}
-                title={title}
-                subtitle={subtitle}
-                isChecked={index === optionIndex}
-                onPress={() => setOptionIndex(index)}
-              />
-            ))}
-          </ListCard>
+          <OptionList
+            label={t('settings.plan.label')}
+            options={options.map(({ title, subtitle }, index) => ({
+              value: index,
+              label: title,
+              hint: subtitle,
+            }))}
+            value={optionIndex}
+            onChange={setOptionIndex}
+          />
           {planDeletionMessage !== null && <Banner tone="warning" message={planDeletionMessage} />}
         </Section>
       )}

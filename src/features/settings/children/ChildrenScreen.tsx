@@ -10,9 +10,9 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { useFamily } from '../../../state/useFamily';
 import { Button } from '../../../ui/Button';
 import { IconTile } from '../../../ui/IconTile';
+import { joinLabels } from '../../../ui/joinTexts';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
-import { joinLabels } from '../../../ui/RowContent';
 import { Section } from '../../../ui/Section';
 
 function ChildRow({ child }: { child: Child }): ReactElement {

@@ -31,7 +31,7 @@ export function useChildDeletion(child: Child | undefined): (() => Promise<boole
 
     // Android cuts a dialog's title after two lines, so the counts are in the message.
     const isConfirmed = await requestConfirmation({
-      title: t('settings.children.deleteTitle', { name: child.name }),
+      title: t('common.deleteTitle', { name: child.name }),
       message: `${t('settings.children.deleteItems', { items: formatList(items) })} ${planSentence}`,
     });
     return isConfirmed && write((database) => deleteChild(database, child.id));

@@ -101,7 +101,7 @@ export function DatesSection({
         )}
         {hasPickedDates && isDaytime && (
           <DateField
-            label={t('holidays.form.firstDay')}
+            label={t('common.picker.firstDay')}
             value={range.startDate}
             resolveRange={resolveRange}
             onChange={(startDate) =>
@@ -111,7 +111,7 @@ export function DatesSection({
         )}
         {hasPickedDates && isDaytime && (
           <DateField
-            label={t('holidays.form.lastDay')}
+            label={t('common.picker.lastDay')}
             error={rangeError}
             value={range.endDate}
             resolveRange={resolveRange}

@@ -21,7 +21,7 @@ export function DaytimeFields({ terms, getError, onChange }: TermsFieldProps): R
       />
       {visitTimes && (
         <TimeField
-          label={t('holidays.form.startTime')}
+          label={t('common.picker.startTime')}
           error={getError('visitTimes.startTime')}
           value={visitTimes.startTime}
           onChange={(startTime) => onChange({ visitTimes: { ...visitTimes, startTime } })}
@@ -29,7 +29,7 @@ export function DaytimeFields({ terms, getError, onChange }: TermsFieldProps): R
       )}
       {visitTimes && (
         <TimeField
-          label={t('holidays.form.endTime')}
+          label={t('common.picker.endTime')}
           error={getError('visitTimes.endTime')}
           value={visitTimes.endTime}
           onChange={(endTime) => onChange({ visitTimes: { ...visitTimes, endTime } })}

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { NumberField } from '../../../../components/pickers/NumberField';
 import type { HolidayRule } from '../../../../domain/schedule/types';
 import { useLocalization } from '../../../../i18n/useLocalization';
-import { ChipGroup } from '../../../../ui/ChipGroup';
-import { FieldRow } from '../../../../ui/FieldRow';
+import { ChipField } from '../../../../ui/ChipField';
 import { ListCard } from '../../../../ui/ListCard';
 
 type FirstYearFieldsProps = {
@@ -29,7 +28,6 @@ export function FirstYearFields({
   onChange,
 }: FirstYearFieldsProps): ReactElement {
   const { t } = useLocalization();
-  const label = t('rotation.appliesFrom.label');
 
   function describeAllDates(): string {
     if (openedRule === null) return t('holidays.form.allDatesHint');
@@ -39,17 +37,16 @@ export function FirstYearFields({
 
   return (
     <ListCard>
-      <FieldRow label={label} hint={value === null ? describeAllDates() : undefined}>
-        <ChipGroup
-          label={label}
-          options={[
-            { value: true, label: String(value ?? suggestedYear) },
-            { value: false, label: t('rotation.appliesFrom.allDates') },
-          ]}
-          value={value !== null}
-          onChange={(hasYear) => onChange(hasYear ? (value ?? suggestedYear) : null)}
-        />
-      </FieldRow>
+      <ChipField
+        label={t('rotation.appliesFrom.label')}
+        hint={value === null ? describeAllDates() : undefined}
+        options={[
+          { value: true, label: String(value ?? suggestedYear) },
+          { value: false, label: t('rotation.appliesFrom.allDates') },
+        ]}
+        value={value !== null}
+        onChange={(hasYear) => onChange(hasYear ? (value ?? suggestedYear) : null)}
+      />
       {value !== null && (
         <NumberField
           label={t('holidays.form.firstYear')}

@@ -39,16 +39,16 @@ export function HolidayRuleFormScreen({
   const getError = useFieldErrors(form.control, 'terms');
   const terms = termsField.value;
   // Fields keep the position that they had when the form opened.
-  const [isDaytimeCommon] = useState(terms.visitTimes !== null);
-  const [isFirstYearCommon] = useState(
+  const [isDaytimeProminent] = useState(terms.visitTimes !== null);
+  const [isFirstYearProminent] = useState(
     appliesFrom !== null || typeof openedRule?.lastYear === 'number',
   );
   const bounds = getFirstYearBounds(holiday, openedRule);
   const isCustom = holiday.kind === 'custom';
   const offersOneYear = !isCustom && holiday.rules.length === 0;
   const isFirstSummerBlock = holiday.kind === 'summer' && holiday.rules.length === 0;
-  // A ready-made holiday has its dates, so the parent is the first question.
-  const isReadyMade = route.params.terms !== undefined;
+  // A preset holiday has its dates, so the parent is the first question.
+  const isPreset = route.params.terms !== undefined;
   const fieldProps: TermsFieldProps = {
     kind: holiday.kind,
     terms,
@@ -68,8 +68,8 @@ export function HolidayRuleFormScreen({
     />
   );
   const hasHiddenError =
-    (!isDaytimeCommon && getError('visitTimes.startTime', 'visitTimes.endTime') !== undefined) ||
-    (!isFirstYearCommon && firstYearError !== undefined);
+    (!isDaytimeProminent && getError('visitTimes.startTime', 'visitTimes.endTime') !== undefined) ||
+    (!isFirstYearProminent && firstYearError !== undefined);
 
   async function confirmRemoval(rule: StoredHolidayRule): Promise<boolean> {
     if (!(await form.trigger('appliesFrom'))) return false;
@@ -100,7 +100,7 @@ export function HolidayRuleFormScreen({
     >
       <AffectedChildren planId={plan.id} />
       {isCustom && <HolidayNameField control={form.control} name="name" />}
-      {isReadyMade && <SharingSection {...fieldProps} />}
+      {isPreset && <SharingSection {...fieldProps} />}
       <DatesSection
         {...fieldProps}
         footnote={isFirstSummerBlock ? t('holidays.form.firstBlockHint') : undefined}
@@ -108,8 +108,8 @@ export function HolidayRuleFormScreen({
       {ruleForm.isPostponed && (
         <Banner tone="info" message={t('holidays.form.postponed', { year: appliesFrom })} />
       )}
-      {isDaytimeCommon && <DaytimeFields {...fieldProps} />}
-      {!isReadyMade && <SharingSection {...fieldProps} />}
+      {isDaytimeProminent && <DaytimeFields {...fieldProps} />}
+      {!isPreset && <SharingSection {...fieldProps} />}
       <RulePreview
         holiday={holiday}
         terms={terms}
@@ -117,11 +117,11 @@ export function HolidayRuleFormScreen({
         lastYear={bounds.maxYear}
         rotations={plan.rotations}
       />
-      {isFirstYearCommon && firstYearFields}
-      {!(isDaytimeCommon && isFirstYearCommon) && (
+      {isFirstYearProminent && firstYearFields}
+      {!(isDaytimeProminent && isFirstYearProminent) && (
         <MoreOptions hasError={hasHiddenError}>
-          {!isDaytimeCommon && <DaytimeFields {...fieldProps} />}
-          {!isFirstYearCommon && firstYearFields}
+          {!isDaytimeProminent && <DaytimeFields {...fieldProps} />}
+          {!isFirstYearProminent && firstYearFields}
         </MoreOptions>
       )}
       {offersOneYear && (

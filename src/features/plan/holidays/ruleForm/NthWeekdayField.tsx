@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { createWeekdayOptions } from '../../../../components/pickers/createWeekdayOptions';
 import { PickerField } from '../../../../components/pickers/PickerField';
 import { Sheet } from '../../../../components/Sheet';
 import { listWeekdays } from '../../../../domain/dates/weeks';
@@ -21,7 +22,7 @@ type NthWeekdayFieldProps = {
 /** "Fourth Thursday of November", chosen in one sheet. */
 export function NthWeekdayField({ value, hint, onChange }: NthWeekdayFieldProps): ReactElement {
   const localization = useLocalization();
-  const { t, firstWeekday, formatWeekday, formatMonthName } = localization;
+  const { t, firstWeekday, formatMonthName } = localization;
   const valueText = describeNthWeekday(value, localization);
 
   function renderChoice(
@@ -46,10 +47,7 @@ export function NthWeekdayField({ value, hint, onChange }: NthWeekdayFieldProps)
       value: ordinal.value,
       label: t(`holidays.ordinals.${ordinal.key}`),
     }));
-    const weekdays = listWeekdays(firstWeekday).map((weekday) => ({
-      value: weekday,
-      label: capitalizeText(formatWeekday(weekday, 'long')),
-    }));
+    const weekdays = createWeekdayOptions(listWeekdays(firstWeekday), localization);
     const months = MONTHS.map((month) => ({
       value: month,
       label: capitalizeText(formatMonthName(month, 'long')),

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { ParentField } from '../../../../components/ParentField';
-import { useParentLabels } from '../../../../components/ParentsProvider';
 import { DateField } from '../../../../components/pickers/DateField';
 import { SelectField } from '../../../../components/pickers/SelectField';
+import { useShortParentNames } from '../../../../components/useShortParentNames';
 import { listYears } from '../../../../domain/dates/listYears';
-import { abbreviateNames } from '../../../../domain/family/abbreviateNames';
 import { getOtherParent } from '../../../../domain/family/parentSlot';
 import { getExampleRange, getMonthDay } from '../../../../domain/holidays/fitDateRule';
 import {
@@ -38,7 +37,7 @@ export function SharingSection({
   onChange,
 }: TermsFieldProps): ReactElement {
   const { t } = useLocalization();
-  const { names } = useParentLabels();
+  const shortNames = useShortParentNames(HINT_NAME_LENGTH);
   const { assignment, split } = terms;
   const mode = getAssignmentMode(assignment);
   const parent = assignment === 'previous_night' ? null : getAssignedParent(assignment, year);
@@ -54,7 +53,6 @@ export function SharingSection({
   }
 
   function describeAlternation(): string {
-    const shortNames = abbreviateNames(names, HINT_NAME_LENGTH);
     const evenYearParent = assignment === 'alternate_even_A' ? 'A' : 'B';
     return t('holidays.form.alternation', {
       evenName: shortNames[evenYearParent],

@@ -32,7 +32,7 @@ export type HolidayRuleFormParams = {
   holidayId?: string;
   /** Without it, the form adds a rule. */
   ruleId?: string;
-  /** The name and terms of a ready-made holiday. */
+  /** The name and terms of a preset holiday. */
   name?: string;
   terms?: HolidayTerms;
 };

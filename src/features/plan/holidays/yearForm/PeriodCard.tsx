@@ -10,8 +10,7 @@ import type { DayResolver, HolidayKind, HolidayPeriod } from '../../../../domain
 import type { PeriodDraft } from '../../../../domain/validation/holidayFormSchemas';
 import { isoWeeksSchema } from '../../../../domain/validation/holidayRuleSchema';
 import { useLocalization } from '../../../../i18n/useLocalization';
-import { ChipGroup } from '../../../../ui/ChipGroup';
-import { FieldRow } from '../../../../ui/FieldRow';
+import { ChipField } from '../../../../ui/ChipField';
 import { IconButton } from '../../../../ui/IconButton';
 import { ListCard } from '../../../../ui/ListCard';
 import { Row } from '../../../../ui/Row';
@@ -78,21 +77,19 @@ export function PeriodCard({
         </Row>
       )}
       {WEEK_BASED_KINDS.includes(kind) && (
-        <FieldRow label={t('holidays.yearForm.enterAs')}>
-          <ChipGroup
-            label={t('holidays.yearForm.enterAs')}
-            options={[
-              { value: true, label: t('holidays.yearForm.weeks') },
-              { value: false, label: t('holidays.yearForm.dates') },
-            ]}
-            value={weeks !== null}
-            onChange={(usesWeeks) =>
-              changeWeeks(
-                usesWeeks ? (findExactWeeks(period, period.year) ?? fitWeeks(period)) : null,
-              )
-            }
-          />
-        </FieldRow>
+        <ChipField
+          label={t('holidays.yearForm.enterAs')}
+          options={[
+            { value: true, label: t('holidays.yearForm.weeks') },
+            { value: false, label: t('holidays.yearForm.dates') },
+          ]}
+          value={weeks !== null}
+          onChange={(usesWeeks) =>
+            changeWeeks(
+              usesWeeks ? (findExactWeeks(period, period.year) ?? fitWeeks(period)) : null,
+            )
+          }
+        />
       )}
       {weeks ? (
         <WeekFields
@@ -105,7 +102,7 @@ export function PeriodCard({
         />
       ) : (
         <NightRangeField
-          label={t('holidays.yearForm.nights')}
+          label={t('common.picker.nights')}
           error={getError(...rangePaths)}
           value={period}
           resolveRange={resolveRange}

@@ -1,3 +1,0 @@
-import { ExportScreen } from '../../features/export/ExportScreen';
-
-export const exportScreens = { Export: ExportScreen };
