@@ -24,7 +24,8 @@ test.each([
     0,
     'Date,Weekday,Week,Planned parent,Actual parent,Deviation,Handover,Handover time,Holiday,Daytime visits',
   ],
-  [2, '2027-03-02,Tuesday,9,Alex,Sam,1,1,16:00,,'],
+  [2, '2027-03-02,Tuesday,9,Alex,Sam,1,1,,,'],
+  [5, '2027-03-05,Friday,9,Sam,Sam,0,1,16:00,,'],
   [22, '2027-03-22,Monday,12,Sam,Sam,0,0,,Easter,'],
 ])('row %i holds its values', (rowIndex, expectedValues) => {
   expect(parseRows(buildText())[rowIndex]).toEqual(expectedValues.split(','));

@@ -47,7 +47,7 @@ function createRow(
     actual: day.effectiveParent ? names[day.effectiveParent] : '',
     deviation: Number(day.isDeviation),
     handover: Number(day.isHandover),
-    handoverTime: day.isHandover ? (day.handoverTime ?? '') : '',
+    handoverTime: day.isPlannedHandover ? (day.handoverTime ?? '') : '',
     holiday: holiday ? localization.getHolidayName(holiday) : '',
     visits: day.visits
       .map((visit) => `${names[visit.parent]} ${visit.startTime}–${visit.endTime}`)

@@ -48,7 +48,7 @@ function renderBandLabel(band: MonthBand, cells: MonthCell[], source: DocumentSo
   if (!band.parent || !firstDay) return null;
   const { t, formatTime } = source.localization;
   const names = getParentNames(source.parents, band.columnCount * NAME_CHARACTERS_PER_COLUMN);
-  const time = firstDay.isHandover ? firstDay.handoverTime : null;
+  const time = firstDay.isPlannedHandover ? firstDay.handoverTime : null;
   return renderHtml`
     <div class="band-label single-line">
       ${names[band.parent]}

@@ -15,6 +15,7 @@ export function createDayWindow(range: EpochRange): DayWindow {
     effectiveParent: null,
     isDeviation: false,
     isHandover: false,
+    isPlannedHandover: false,
     handoverTime: null,
     source: null,
     visits: EMPTY_LIST,

@@ -41,6 +41,16 @@ test('a handover is a change of effective parent', () => {
   ]);
 });
 
+test('a handover at either end of a deviation is not a planned one', () => {
+  const plan = createSchedulePlan({
+    rotations: [createRotation(createCustomCycle('AAAAAAABBBBBBB', '2027-01-04'))],
+  });
+  const days = resolveRange(plan, '2027-01-05', '2027-01-12', deviations);
+  expect(days.filter((day) => day.isPlannedHandover).map((day) => day.date)).toEqual([
+    '2027-01-11',
+  ]);
+});
+
 test('a deviation that ends before the range makes its first date a handover', () => {
   expect(resolveDate(createSchedulePlan(), '2027-01-08', deviations).isHandover).toBe(true);
 });

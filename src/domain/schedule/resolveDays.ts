@@ -28,16 +28,19 @@ function compareVisits(first: Visit, second: Visit): number {
 /** Marks handovers, and drops each visit whose parent has both that night and the one before. */
 function applyPreviousNights(dayWindow: DayWindow): void {
   let previousParent: ParentSlot | null = null;
+  let wasDeviation = false;
   for (const day of dayWindow.days) {
     const parent = day.effectiveParent;
     const isSameParent = parent === previousParent;
     day.isHandover = !isSameParent && parent !== null && previousParent !== null;
+    day.isPlannedHandover = day.isHandover && !day.isDeviation && !wasDeviation;
     if (day.visits.length > 0) {
       day.visits = day.visits
         .filter((visit) => !(isSameParent && visit.parent === parent))
         .sort(compareVisits);
     }
     previousParent = parent;
+    wasDeviation = day.isDeviation;
   }
 }
 

@@ -109,6 +109,8 @@ export type ResolvedDay = {
   isDeviation: boolean;
   /** True where this date and the date before have different, non-null effective parents. */
   isHandover: boolean;
+  /** False for a handover that a deviation causes: nothing records the time of that one. */
+  isPlannedHandover: boolean;
   /** The handover time of the rotation version in force, on every date, also under a holiday. */
   handoverTime: LocalTime | null;
   /** What decided `plannedParent`. */
