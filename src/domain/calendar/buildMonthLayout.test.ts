@@ -45,6 +45,11 @@ test.each([
   expect(buildRows('2027-01', firstWeekday)[0].weekNumber).toBe(expectedWeek);
 });
 
+test('a band that starts late in the row is open when its stay continues', () => {
+  const plan = createCyclePlan(createCustomCycle('AAAAABB BAAAAAA', '2027-03-01'));
+  expect(buildRows('2027-03', 1, plan)[0].bands[1].isStayEnd).toBe(false);
+});
+
 test('a band is closed where its stay ends with the row', () => {
   const plan = createCyclePlan(createCustomCycle('AAAAAAA BBBBBBB', '2027-03-01'));
   expect(buildRows('2027-03', 1, plan)[1].bands).toEqual([

@@ -45,6 +45,7 @@ describe('createDateRule', () => {
     ['iso_weeks', '2027-02-22', '2027-02-28', createWeeksRule(8, 8)],
     ['iso_weeks', '2027-03-20', '2027-03-29', createWeeksRule(12, 12)],
     ['iso_weeks', '2027-05-17', '2027-05-17', createWeeksRule(20, 20)],
+    ['iso_weeks', '2027-02-25', '2027-03-07', createWeeksRule(8, 9)],
     ['iso_weeks', '2027-02-22', '2027-03-14', createWeeksRule(8, 10)],
     ['iso_weeks', '2027-02-22', '2027-03-02', createWeeksRule(8, 9)],
     ['easter', '2027-05-17', '2027-05-17', createEasterRule([-8, 1])],

@@ -111,7 +111,7 @@ describe('after a Christmas 2027 that A starts', () => {
     expect(suggestTerms(christmas, 2027, TODAY)).toMatchObject({
       dateRule: { startMonthDay: '12-22', endMonthDay: '01-02' },
       assignment: 'alternate_even_B',
-      split: { monthDay: '12-28' },
+      split: { type: 'fixed_date', monthDay: '12-28' },
     });
   });
 });

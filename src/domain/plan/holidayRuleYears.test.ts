@@ -1,7 +1,7 @@
-import { createWeekRule } from '../../../preview/scenarios/builders';
+import { createHoliday, createWeekRule } from '../../../preview/scenarios/builders';
 import { createWinterPlan } from '../../../test/support/planFixtures';
 import { createFixedDatesRule, createNthWeekdayRule, createWeeksRule } from '../holidays/dateRules';
-import { getDefaultFirstYear, getFirstUnstartedYear } from './holidayRuleYears';
+import { getDefaultFirstYear, getFirstUnstartedYear, getFirstYearBounds } from './holidayRuleYears';
 
 const TODAY = '2027-03-10';
 
@@ -49,5 +49,13 @@ describe('getDefaultFirstYear', () => {
     const [opened] = createWinterPlan([createWeekRule(8, 8, 'A', { firstYear: 2026 })], TODAY)
       .holidays[0].rules;
     expect(getDefaultFirstYear(createWinterPlan([]), opened, opened.dateRule, TODAY)).toBe(2026);
+  });
+});
+
+test('a rule for one year can be edited from that year', () => {
+  const rule = createWeekRule(8, 8, 'A', { firstYear: 2028, lastYear: 2028 });
+  expect(getFirstYearBounds(createHoliday('winter', [rule]), rule)).toEqual({
+    minYear: 1990,
+    maxYear: 2028,
   });
 });

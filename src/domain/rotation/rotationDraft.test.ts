@@ -168,6 +168,11 @@ describe('followAppliesFrom', () => {
   });
 });
 
+test('a start date that the user set outlasts Applies from and a later template', () => {
+  const movedDraft = followAppliesFrom(setStartDate(draft, '2027-04-05'), '2027-09-01');
+  expect(selectTemplate(movedDraft, 'twoWeeks').cycle).toMatchObject({ startDate: '2027-04-05' });
+});
+
 test('the custom grid opens with the nights of the current cycle', () => {
   expect(getNights(customDraft)).toBe('AAAAAAABBBBBBB');
 });

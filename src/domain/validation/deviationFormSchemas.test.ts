@@ -17,6 +17,7 @@ describe('deviationFormSchema', () => {
   test.each([
     ['367 nights', { endDate: '2028-01-02' }, 'endDate: rangeTooLong'],
     ['a reversed range', { endDate: '2026-12-31' }, 'endDate: endBeforeStart'],
+    ['an unknown reason', { reason: 'illness' }, 'reason: invalidValue'],
     ['a comment of 501 characters', { comment: 'a'.repeat(501) }, 'comment: commentTooLong'],
     ['no child', { childIds: [] }, 'childIds: childRequired'],
   ])('rejects %s', (_, fields, expectedError) => {

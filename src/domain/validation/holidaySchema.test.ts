@@ -30,6 +30,8 @@ describe('holidayRuleSchema', () => {
     { ...EASTER, startOffsetDays: -70, endOffsetDays: 70 },
     { ...EASTER, startOffsetDays: 39, endOffsetDays: 39 },
     { ...NTH_WEEKDAY, ordinal: 4 },
+    { ...NTH_WEEKDAY, month: 1 },
+    { ...NTH_WEEKDAY, month: 12 },
     createFixedDatesRule('02-29', '02-29'),
     createFixedDatesRule('04-01', '09-30'),
     createFixedDatesRule('10-01', '03-31'),
@@ -49,6 +51,7 @@ describe('holidayRuleSchema', () => {
     [{ ...NTH_WEEKDAY, startOffsetDays: 2 }, 'endOffsetDays: endBeforeStart'],
     [{ ...NTH_WEEKDAY, ordinal: 5 }, 'ordinal: invalidValue'],
     [{ ...NTH_WEEKDAY, month: 13 }, 'month: invalidValue'],
+    [{ ...NTH_WEEKDAY, month: 0 }, 'month: invalidValue'],
     [createFixedDatesRule('02-30', '03-05'), 'startMonthDay: invalidValue'],
     [createFixedDatesRule('04-01', '10-01'), 'endMonthDay: fixedDatesTooLong'],
     [createFixedDatesRule('10-01', '04-01'), 'endMonthDay: fixedDatesTooLong'],
@@ -75,6 +78,7 @@ describe('holidayRuleSchema', () => {
     [{ visitTimes: { ...DAYTIME, endTime: '24:00' } }, 'visitTimes.endTime: invalidValue'],
     [{ split: { type: 'fixed_date', monthDay: '02-30' } }, 'split.monthDay: invalidValue'],
     [{ split: { type: 'daily' } }, 'split.type: invalidValue'],
+    [{ assignment: 'C' }, 'assignment: invalidValue'],
   ])('rejects %j with %s', (fields, expectedError) => {
     expect(listValidationErrors(holidayRuleSchema, { ...RULE, ...fields })).toEqual([
       expectedError,
@@ -164,6 +168,12 @@ describe('holidaySchema', () => {
     const periods = [PERIOD, createPeriodOf2027('2027-12-10', '2027-12-20')];
     const errors = listValidationErrors(holidaySchema, createHoliday('winter', [], periods));
     expect(errors).toEqual(['periods.1.startDate: periodOverlap']);
+  });
+
+  test('rejects an unknown kind', () => {
+    expect(listValidationErrors(holidaySchema, createHoliday('spring', []))).toEqual([
+      'kind: invalidValue',
+    ]);
   });
 
   test('rejects a second Christmas period in one year', () => {

@@ -26,6 +26,28 @@ test.each([
     ['rotations.0.pattern: invalidValue'],
   ],
   ['weekends 1 and 5', createWeekends([1, 5]), []],
+  ['weekend 0', createWeekends([0]), ['rotations.0.weekendOrdinals.0: invalidValue']],
+  [
+    'an unknown weekend basis',
+    { ...createWeekends([1]), weekendBasis: 'sunday' },
+    ['rotations.0.weekendBasis: invalidValue'],
+  ],
+  [
+    'an unknown type',
+    { ...ONE_WEEK_ROTATION, type: 'three_week' },
+    ['rotations.0.type: invalidValue'],
+  ],
+  [
+    'parent C',
+    { ...ONE_WEEK_ROTATION, startParent: 'C' },
+    ['rotations.0.startParent: invalidValue'],
+  ],
+  [
+    'weekday 0',
+    { ...ONE_WEEK_ROTATION, handoverWeekday: 0 },
+    ['rotations.0.handoverWeekday: invalidValue'],
+  ],
+  ['weekday 7', { ...ONE_WEEK_ROTATION, handoverWeekday: 7 }, []],
   ['no weekend', createWeekends([]), ['rotations.0.weekendOrdinals: weekendOrdinalsEmpty']],
   ['a repeated weekend', createWeekends([1, 1]), ['rotations.0.weekendOrdinals: invalidValue']],
   ['weekend 6', createWeekends([6]), ['rotations.0.weekendOrdinals.0: invalidValue']],
