@@ -11,7 +11,7 @@ import { RowBackground } from './RowBackground';
 import { MAX_GRID_FONT_SCALE, useGridStyles } from './useGridStyles';
 
 /** The height of the rows together, the same for months of 4, 5 and 6 rows. */
-const FULL_HEIGHT = 416;
+const FULL_HEIGHT = 440;
 const COMPACT_HEIGHT = 320;
 
 type MonthGridProps = {

@@ -72,7 +72,11 @@ export function RowBackground({
           key={index}
           numberOfLines={1}
           allowFontScaling={false}
-          style={[styles.pill, getSpanPosition(pill)]}
+          style={[
+            styles.pill,
+            pill.columnCount === 1 && styles.pillInOneColumn,
+            getSpanPosition(pill),
+          ]}
         >
           {labels.getHolidayName(pill.holiday)}
         </Text>

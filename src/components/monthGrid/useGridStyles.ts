@@ -10,6 +10,8 @@ export const MAX_GRID_FONT_SCALE = 1.15;
 const BAND_GAP = 1.5;
 const NUMBER_SIZE = 26;
 const PILL_HEIGHT = 15;
+/** Keeps a pill inside a band's rounded corner. */
+const PILL_INSET = 5;
 const WEEK_NUMBER_WIDTH = 20;
 
 type Percentage = `${number}%`;
@@ -54,7 +56,7 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
     surface: { backgroundColor: colors.surface },
     name: {
       position: 'absolute',
-      bottom: 5,
+      bottom: 6,
       paddingLeft: 10,
       fontFamily: FONT_FAMILIES.medium,
       fontSize: 11.5,
@@ -62,11 +64,11 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
       color: colors.onParent,
     },
     nameInOneColumn: { paddingLeft: 0, textAlign: 'center' },
-    nameAbovePill: { bottom: PILL_HEIGHT + 3 },
+    nameAbovePill: { bottom: PILL_INSET + PILL_HEIGHT + 1 },
     pill: {
       position: 'absolute',
-      bottom: 3,
-      marginHorizontal: 3,
+      bottom: PILL_INSET,
+      marginHorizontal: PILL_INSET,
       paddingHorizontal: 5,
       borderRadius: PILL_HEIGHT / 2,
       overflow: 'hidden',
@@ -76,13 +78,16 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
       lineHeight: PILL_HEIGHT,
       color: colors.onParent,
     },
+    pillInOneColumn: { paddingHorizontal: 1, textAlign: 'center', fontSize: 10 },
     selection: {
       position: 'absolute',
       top: 0,
       bottom: 0,
       borderRadius: band,
       borderWidth: 2.5,
-      borderColor: colors.text,
+      borderColor: colors.onParent,
+      // The ink border shows on a parent color, and this ring on a dark background.
+      boxShadow: `0 0 0 1.5px ${LIGHT_COLORS.surface}`,
     },
     cell: { flex: 1, alignItems: 'center', paddingTop: 3, borderRadius: band },
     pressedCell: { backgroundColor: colors.pressedOverlay },
@@ -104,9 +109,9 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
       color: LIGHT_COLORS.surface,
     },
     numberTodayUnassigned: { backgroundColor: colors.text, color: colors.textInverse },
-    marks: { flexDirection: 'row', gap: 2 },
+    marks: { flexDirection: 'row', gap: 2, marginTop: 1 },
     noteMark: { width: 10, height: 3, marginTop: 2.5, borderRadius: 2 },
-    deviationMark: { position: 'absolute', top: 6, right: 5, width: 7, height: 7, borderRadius: 4 },
+    deviationMark: { position: 'absolute', top: 5, right: 6, width: 6, height: 6, borderRadius: 3 },
     visitMark: {
       width: 16,
       height: 8,
