@@ -33,7 +33,13 @@ export default defineConfig<VariantOptions>({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'light', testDir: 'e2e/screenshots' },
-    { name: 'dark', testDir: 'e2e/screenshots', use: { colorScheme: 'dark' } },
+    // Exported files are the same in both themes.
+    {
+      name: 'dark',
+      testDir: 'e2e/screenshots',
+      testIgnore: 'sampleFiles.spec.ts',
+      use: { colorScheme: 'dark' },
+    },
     {
       name: 'small-norwegian',
       testDir: 'e2e/screenshots',

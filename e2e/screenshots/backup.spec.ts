@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { renameFamily, type FamilyNames } from '../../preview/scenarios/names';
 import { toFamilyData } from '../../preview/scenarios/toFamilyData';
 import { typical } from '../../preview/scenarios/typical';
@@ -15,14 +14,9 @@ async function pickText(app: PreviewApp, buttonLabel: string, text: string) {
   await app.pickFile(() => app.pressButton(buttonLabel), { fileName: 'backup.json', text });
 }
 
-async function openBackupScreen(app: PreviewApp, t: TFunction) {
-  await app.openTab('settings');
-  await app.pressButton(new RegExp(`^${t('backup.title')}`));
-}
-
 test('create a backup, then erase', async ({ app, page, t }) => {
   await app.launch('typical');
-  await openBackupScreen(app, t);
+  await app.openSetting(t('backup.title'));
   await app.capture('backup-never', { isFullHeight: true });
 
   await app.setFaults(['slowShare', 'share']);
@@ -44,7 +38,7 @@ test('create a backup, then erase', async ({ app, page, t }) => {
 test('restore, then undo', async ({ app, page, t, names }) => {
   const text = createBackupText(names);
   await app.launch('full');
-  await openBackupScreen(app, t);
+  await app.openSetting(t('backup.title'));
   await app.pressButton(new RegExp(`^${t('backup.restore.action')}`));
   await app.capture('restore-start');
 
@@ -70,7 +64,7 @@ test('restore, then undo', async ({ app, page, t, names }) => {
   await app.capture('restore-done');
 
   await app.pressButton(t('backup.restore.openCalendar'));
-  await openBackupScreen(app, t);
+  await app.openSetting(t('backup.title'));
   await app.capture('backup-undo', { isFullHeight: true });
   await app.pressButton(t('backup.snapshot.undoAction'));
   await app.capture('backup-undo-confirmation');

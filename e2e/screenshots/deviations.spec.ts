@@ -1,8 +1,6 @@
 import { createDeviation, createScenario } from '../../preview/scenarios/builders';
 import { expect, test } from '../support/test';
 
-const FULL_HEIGHT = { isFullHeight: true };
-
 test('deviation list', async ({ app, page, t }) => {
   await app.launch('typical');
   await app.openTab('deviations');
@@ -10,7 +8,7 @@ test('deviation list', async ({ app, page, t }) => {
 
   await page.getByRole('radio', { name: t('common.period.custom') }).click();
   await app.pickers.pickDate(t('common.picker.from'), '2027-01-19');
-  await app.capture('deviations-custom-period', FULL_HEIGHT);
+  await app.capture('deviations-custom-period', { isFullHeight: true });
 
   await app.pickers.pickDate(t('common.picker.to'), '2027-01-10');
   await app.capture('deviations-reversed-period');
@@ -31,14 +29,14 @@ test('deviation list with special characters', async ({ app }) => {
 test('no deviations', async ({ app }) => {
   await app.launch('minimal');
   await app.openTab('deviations');
-  await app.capture('deviations-empty', FULL_HEIGHT);
+  await app.capture('deviations-empty', { isFullHeight: true });
 });
 
 test('no deviations in the period', async ({ app }) => {
   const deviations = [createDeviation('2025-05-05', '2025-05-06', 'A')];
   await app.launch(createScenario({ deviations }));
   await app.openTab('deviations');
-  await app.capture('deviations-empty-period', FULL_HEIGHT);
+  await app.capture('deviations-empty-period', { isFullHeight: true });
 });
 
 test('no child', async ({ app }) => {
@@ -55,7 +53,7 @@ test('new deviation', async ({ app, page, t }) => {
   await app.capture('deviation-form-new');
 
   await app.pickers.pickNightRange(nightsLabel, '2027-03-09', '2027-03-12');
-  await app.capture('deviation-form-warning', FULL_HEIGHT);
+  await app.capture('deviation-form-warning', { isFullHeight: true });
 
   await app.pressButton(new RegExp(`^${nightsLabel}, `));
   await app.capture('deviation-form-picker');
@@ -74,7 +72,7 @@ test('deviation past its limits', async ({ app, page, t }) => {
   await page.getByLabel(t('deviations.form.comment')).fill('Long story. '.repeat(43));
   await app.pickers.pickNightRange(t('common.picker.nights'), '2027-04-01', '2027-08-31');
   await app.pressButton(t('common.save'));
-  await app.capture('deviation-form-long', FULL_HEIGHT);
+  await app.capture('deviation-form-long', { isFullHeight: true });
 });
 
 test('deviation that overlaps for a sibling only', async ({ app, t }) => {
@@ -83,14 +81,14 @@ test('deviation that overlaps for a sibling only', async ({ app, t }) => {
   await app.openTab('deviations');
   await app.pressButton(t('deviations.add'));
   await app.pressButton(t('common.save'));
-  await app.capture('deviation-form-overlap', FULL_HEIGHT);
+  await app.capture('deviation-form-overlap', { isFullHeight: true });
 });
 
 test('edit a deviation', async ({ app, t }) => {
   await app.launch('typical');
   await app.openTab('deviations');
   await app.pressButton(/Alex away for work/);
-  await app.capture('deviation-form-edit', FULL_HEIGHT);
+  await app.capture('deviation-form-edit', { isFullHeight: true });
 
   await app.pressButton(t('deviations.form.delete'));
   await app.capture('deviation-form-delete');
@@ -106,9 +104,9 @@ test('swap', async ({ app, t, names }) => {
 
   await app.pickers.pickNightRange(givenLabel, '2027-03-12', '2027-03-13');
   await app.pickers.pickNightRange(receivedLabel, '2027-03-19', '2027-03-21');
-  await app.capture('swap-filled', FULL_HEIGHT);
+  await app.capture('swap-filled', { isFullHeight: true });
 
   await app.pickers.pickNightRange(givenLabel, '2027-03-03', '2027-03-05');
   await app.pressButton(t('common.save'));
-  await app.capture('swap-overlap', FULL_HEIGHT);
+  await app.capture('swap-overlap', { isFullHeight: true });
 });

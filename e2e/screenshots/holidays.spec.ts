@@ -1,26 +1,13 @@
-import type { TFunction } from 'i18next';
 import { createHoliday, createScenario, createWeekRule } from '../../preview/scenarios/builders';
-import type { PreviewApp } from '../support/PreviewApp';
 import { expect, test } from '../support/test';
-
-const FULL_HEIGHT = { isFullHeight: true };
-
-async function pressRow(app: PreviewApp, title: string) {
-  await app.pressButton(new RegExp(`^${title}, `));
-}
-
-async function openHolidays(app: PreviewApp, t: TFunction) {
-  await app.openTab('settings');
-  await pressRow(app, t('holidays.title'));
-}
 
 test('first holiday', async ({ app, page, t }) => {
   await app.launch('afterSetup');
-  await openHolidays(app, t);
+  await app.openSetting(t('holidays.title'));
   await app.capture('holidays-empty');
 
-  await pressRow(app, t('common.holidayKinds.winter'));
-  await app.capture('holiday-form-weeks', FULL_HEIGHT);
+  await app.pressRow(t('common.holidayKinds.winter'));
+  await app.capture('holiday-form-weeks', { isFullHeight: true });
 
   await page.getByRole('textbox', { name: t('holidays.form.lastWeek') }).fill('54');
   await app.pressButton(t('common.save'));
@@ -35,7 +22,7 @@ test('first holiday', async ({ app, page, t }) => {
 
 test('holiday list and order', async ({ app, t }) => {
   await app.launch('typical');
-  await openHolidays(app, t);
+  await app.openSetting(t('holidays.title'));
   await app.capture('holidays-list');
 
   await app.pressButton(t('holidays.list.reorder'));
@@ -44,24 +31,24 @@ test('holiday list and order', async ({ app, t }) => {
 
 test('very full holiday list', async ({ app, t }) => {
   await app.launch('full');
-  await openHolidays(app, t);
-  await app.capture('holidays-full', FULL_HEIGHT);
+  await app.openSetting(t('holidays.title'));
+  await app.capture('holidays-full', { isFullHeight: true });
 });
 
 test('preset holidays', async ({ app, t }) => {
   await app.launch('typical');
-  await openHolidays(app, t);
+  await app.openSetting(t('holidays.title'));
   await app.pressButton(t('holidays.list.add'));
-  await app.capture('holidays-add', FULL_HEIGHT);
+  await app.capture('holidays-add', { isFullHeight: true });
 
-  await pressRow(app, t('holidays.presets.mothersDay'));
-  await app.capture('holiday-form-daytime', FULL_HEIGHT);
+  await app.pressRow(t('holidays.presets.mothersDay'));
+  await app.capture('holiday-form-daytime', { isFullHeight: true });
 
   await app.pressButton(t('common.save'));
   await app.capture('holidays-added');
 
-  await pressRow(app, t('holidays.presets.mothersDay'));
-  await app.capture('holiday-daytime', FULL_HEIGHT);
+  await app.pressRow(t('holidays.presets.mothersDay'));
+  await app.capture('holiday-daytime', { isFullHeight: true });
 
   await app.pressButton(t('holidays.detail.delete'));
   await app.capture('holiday-delete');
@@ -69,38 +56,38 @@ test('preset holidays', async ({ app, t }) => {
 
 test('holidays of a Texas order', async ({ app, t }) => {
   await app.launch('texas');
-  await openHolidays(app, t);
-  await app.capture('holidays-texas', FULL_HEIGHT);
+  await app.openSetting(t('holidays.title'));
+  await app.capture('holidays-texas', { isFullHeight: true });
 });
 
 test('holiday on a weekday of a month', async ({ app, t }) => {
   await app.launch('minimal');
-  await openHolidays(app, t);
+  await app.openSetting(t('holidays.title'));
   await app.pressButton(t('holidays.list.add'));
-  await pressRow(app, t('holidays.presets.presidentsDay'));
-  await app.capture('holiday-form-long-weekend', FULL_HEIGHT);
+  await app.pressRow(t('holidays.presets.presidentsDay'));
+  await app.capture('holiday-form-long-weekend', { isFullHeight: true });
 
-  await pressRow(app, t('holidays.form.day'));
+  await app.pressRow(t('holidays.form.day'));
   await app.capture('holiday-form-weekday-picker');
 });
 
 test('own holiday', async ({ app, t }) => {
   await app.launch('minimal');
-  await openHolidays(app, t);
+  await app.openSetting(t('holidays.title'));
   await app.pressButton(t('holidays.list.add'));
-  await pressRow(app, t('holidays.add.own'));
+  await app.pressRow(t('holidays.add.own'));
   await app.pressButton(t('common.save'));
-  await app.capture('holiday-form-own', FULL_HEIGHT);
+  await app.capture('holiday-form-own', { isFullHeight: true });
 
-  await pressRow(app, t('holidays.form.dateType'));
+  await app.pressRow(t('holidays.form.dateType'));
   await app.capture('holiday-form-date-types');
 });
 
 test('holiday for one year', async ({ app, t }) => {
   await app.launch('minimal');
-  await openHolidays(app, t);
+  await app.openSetting(t('holidays.title'));
   await app.pressButton(t('holidays.list.add'));
-  await pressRow(app, t('holidays.add.oneYear', { year: 2027 }));
+  await app.pressRow(t('holidays.add.oneYear', { year: 2027 }));
   await app.capture('holiday-year-own');
 });
 
@@ -111,10 +98,10 @@ test('a later version', async ({ app, t }) => {
     createWeekRule(8, 8, 'alternate_even_A', { firstYear: 2028, split }),
   ];
   await app.launch(createScenario({ holidays: [createHoliday('winter', rules)] }));
-  await openHolidays(app, t);
-  await pressRow(app, t('common.holidayKinds.winter'));
+  await app.openSetting(t('holidays.title'));
+  await app.pressRow(t('common.holidayKinds.winter'));
   await app.pressButton(new RegExp(t('common.week', { week: 8 })));
-  await app.capture('holiday-form-unsplit-year', FULL_HEIGHT);
+  await app.capture('holiday-form-unsplit-year', { isFullHeight: true });
 
   await app.pressButton(t('holidays.form.remove'));
   await app.capture('holiday-remove-version');
@@ -122,8 +109,8 @@ test('a later version', async ({ app, t }) => {
 
 test('Easter', async ({ app, page, t }) => {
   await app.launch('typical');
-  await openHolidays(app, t);
-  await pressRow(app, t('common.holidayKinds.easter'));
+  await app.openSetting(t('holidays.title'));
+  await app.pressRow(t('common.holidayKinds.easter'));
   await app.capture('holiday-easter');
 
   await page.getByRole('switch', { name: t('holidays.detail.repeats') }).click();
@@ -131,24 +118,24 @@ test('Easter', async ({ app, page, t }) => {
   await app.answerConfirmation(false);
 
   await app.pressButton(new RegExp(`^${t('holidays.summary.easter')}`));
-  await app.capture('holiday-form-easter', FULL_HEIGHT);
+  await app.capture('holiday-form-easter', { isFullHeight: true });
 });
 
 test('first summer block', async ({ app, t }) => {
   await app.launch('minimal');
-  await openHolidays(app, t);
-  await pressRow(app, t('common.holidayKinds.summer'));
-  await app.capture('holiday-form-summer', FULL_HEIGHT);
+  await app.openSetting(t('holidays.title'));
+  await app.pressRow(t('common.holidayKinds.summer'));
+  await app.capture('holiday-form-summer', { isFullHeight: true });
 });
 
 test('summer blocks', async ({ app, t }) => {
   await app.launch('typical');
-  await openHolidays(app, t);
-  await pressRow(app, t('common.holidayKinds.summer'));
-  await app.capture('holiday-summer', FULL_HEIGHT);
+  await app.openSetting(t('holidays.title'));
+  await app.pressRow(t('common.holidayKinds.summer'));
+  await app.capture('holiday-summer', { isFullHeight: true });
 
-  await pressRow(app, '2027');
-  await app.capture('holiday-year-summer', FULL_HEIGHT);
+  await app.pressRow('2027');
+  await app.capture('holiday-year-summer', { isFullHeight: true });
 });
 
 test('summer with versions and overlapping blocks', async ({ app, t }) => {
@@ -158,18 +145,17 @@ test('summer with versions and overlapping blocks', async ({ app, t }) => {
     createWeekRule(30, 32, 'alternate_even_A', { firstYear: 2028 }),
   ];
   await app.launch(createScenario({ holidays: [createHoliday('summer', rules)] }));
-  await openHolidays(app, t);
-  await pressRow(app, t('common.holidayKinds.summer'));
-  await app.capture('holiday-summer-full', FULL_HEIGHT);
+  await app.openSetting(t('holidays.title'));
+  await app.pressRow(t('common.holidayKinds.summer'));
+  await app.capture('holiday-summer-full', { isFullHeight: true });
 });
 
 test('Christmas by year', async ({ app, t }) => {
   await app.launch('typical');
-  await app.openTab('settings');
-  await pressRow(app, t('holidays.christmasByYear'));
+  await app.openSetting(t('holidays.christmasByYear'));
   await app.capture('christmas-years');
 
-  await pressRow(app, '2026');
+  await app.pressRow('2026');
   await app.capture('christmas-year-form');
 
   await app.pickers.pickDate(t('holidays.form.splitDate'), '2026-12-19');

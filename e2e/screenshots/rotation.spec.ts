@@ -1,10 +1,6 @@
-import type { TFunction } from 'i18next';
 import { createRotation, createScenario } from '../../preview/scenarios/builders';
 import { createTemplateCycle } from '../../src/domain/rotation/templates';
-import type { PreviewApp } from '../support/PreviewApp';
 import { expect, test } from '../support/test';
-
-const FULL_HEIGHT = { isFullHeight: true };
 
 const versionedScenario = createScenario({
   children: [{ name: 'Emma' }, { name: 'Noah' }],
@@ -18,14 +14,9 @@ const versionedScenario = createScenario({
   ],
 });
 
-async function openRotation(app: PreviewApp, t: TFunction) {
-  await app.openTab('settings');
-  await app.pressButton(new RegExp(`^${t('rotation.title')}`));
-}
-
 test('no rotation', async ({ app, t }) => {
   await app.launch('noRotation');
-  await openRotation(app, t);
+  await app.openSetting(t('rotation.title'));
   await app.capture('rotation-empty');
   await app.pressButton(t('rotation.empty.action'));
   await app.capture('rotation-form-first');
@@ -33,8 +24,8 @@ test('no rotation', async ({ app, t }) => {
 
 test('versions', async ({ app, page, t }) => {
   await app.launch(versionedScenario);
-  await openRotation(app, t);
-  await app.capture('rotation-versions', FULL_HEIGHT);
+  await app.openSetting(t('rotation.title'));
+  await app.capture('rotation-versions', { isFullHeight: true });
 
   await app.pressButton(t('rotation.versions.add'));
   await app.pickers.pickDate(t('rotation.appliesFrom.label'), '2027-08-16');
@@ -43,7 +34,7 @@ test('versions', async ({ app, page, t }) => {
   await app.answerConfirmation(true);
 
   await app.pressButton(new RegExp(`^${t('rotation.names.twoTwoThree')}`));
-  await app.capture('rotation-form', FULL_HEIGHT);
+  await app.capture('rotation-form', { isFullHeight: true });
 
   await page.getByRole('radio', { name: t('rotation.appliesFrom.allDates') }).click();
   await page.getByRole('radio', { name: t('rotation.names.oneWeek') }).click();
@@ -58,26 +49,26 @@ test('versions', async ({ app, page, t }) => {
 
 test('editor', async ({ app, page, t }) => {
   await app.launch('minimal');
-  await openRotation(app, t);
+  await app.openSetting(t('rotation.title'));
   await app.capture('rotation');
   await app.pressButton(new RegExp(`^${t('rotation.names.oneWeek')}`));
 
   await app.pressButton(t('rotation.morePatterns'));
   await page.getByRole('radio', { name: t('rotation.names.evenOddWeeks') }).click();
-  await app.capture('rotation-form-even-odd', FULL_HEIGHT);
+  await app.capture('rotation-form-even-odd', { isFullHeight: true });
 
   await app.pressButton(t('rotation.morePatterns'));
   await page.getByRole('radio', { name: t('rotation.names.oddWeekends') }).click();
   await app.pressButton(t('common.moreOptions'));
-  await app.capture('rotation-form-weekends', FULL_HEIGHT);
+  await app.capture('rotation-form-weekends', { isFullHeight: true });
 
   await app.pressButton(t('rotation.custom'));
   const lengthField = page.getByRole('textbox', { name: t('rotation.cycleLength') });
   await lengthField.fill('56');
-  await app.capture('rotation-form-custom-56', FULL_HEIGHT);
+  await app.capture('rotation-form-custom-56', { isFullHeight: true });
 
   await lengthField.fill('3');
   await lengthField.fill('57');
   await app.pressButton(t('common.save'));
-  await app.capture('rotation-form-custom-error', FULL_HEIGHT);
+  await app.capture('rotation-form-custom-error', { isFullHeight: true });
 });

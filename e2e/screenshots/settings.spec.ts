@@ -1,16 +1,12 @@
 import { createScenario } from '../../preview/scenarios/builders';
 import { expect, test } from '../support/test';
 
-function matchRow(title: string) {
-  return new RegExp(`^${title}, `);
-}
-
 test('settings and children', async ({ app, page, t, names }) => {
   await app.launch('typical');
   await app.openTab('settings');
   await app.capture('settings', { isFullHeight: true });
 
-  await app.pressButton(matchRow(t('settings.children.title')));
+  await app.pressRow(t('settings.children.title'));
   await app.capture('children');
 
   await app.pressButton(t('common.child.add'));
@@ -21,7 +17,7 @@ test('settings and children', async ({ app, page, t, names }) => {
   await app.capture('child-form-invalid');
 
   await app.pressButton(t('common.cancel'));
-  await app.pressButton(matchRow(names.children[0]));
+  await app.pressRow(names.children[0]);
   await app.pressButton(t('settings.children.delete'));
   await app.capture('child-form-delete');
 
@@ -33,9 +29,8 @@ test('settings and children', async ({ app, page, t, names }) => {
 
 test('joining a sibling’s plan', async ({ app, page, t, names }) => {
   await app.launch(createScenario({ children: [{ name: 'Emma' }, { name: 'Noah', ownPlan: {} }] }));
-  await app.openTab('settings');
-  await app.pressButton(matchRow(t('settings.children.title')));
-  await app.pressButton(matchRow(names.children[1]));
+  await app.openSetting(t('settings.children.title'));
+  await app.pressRow(names.children[1]);
   await page.getByRole('radio').last().click();
   await app.capture('child-form-join-plan', { isFullHeight: true });
 });
@@ -45,7 +40,7 @@ test('full family', async ({ app, t }) => {
   await app.openTab('settings');
   await app.capture('settings-full', { isFullHeight: true });
 
-  await app.pressButton(matchRow(t('settings.children.title')));
+  await app.pressRow(t('settings.children.title'));
   await app.capture('children-full', { isFullHeight: true });
 });
 
@@ -54,14 +49,13 @@ test('no child', async ({ app, t }) => {
   await app.openTab('settings');
   await app.capture('settings-no-child');
 
-  await app.pressButton(matchRow(t('settings.about.title')));
+  await app.pressRow(t('settings.about.title'));
   await app.capture('about', { isFullHeight: true });
 });
 
 test('parents and preferences', async ({ app, page, t }) => {
   await app.launch('minimal');
-  await app.openTab('settings');
-  await app.pressButton(matchRow(t('settings.parents.title')));
+  await app.openSetting(t('settings.parents.title'));
   await app.capture('parents');
 
   await page.getByLabel(t('common.parent.A'), { exact: true }).fill('');
@@ -77,9 +71,9 @@ test('parents and preferences', async ({ app, page, t }) => {
 
   await app.pressButton(t('common.cancel'));
   await app.answerConfirmation(true);
-  await app.pressButton(matchRow(t('settings.preferences.title')));
+  await app.pressRow(t('settings.preferences.title'));
   await app.capture('preferences');
 
-  await app.pressButton(matchRow(t('settings.preferences.language')));
+  await app.pressRow(t('settings.preferences.language'));
   await app.capture('preferences-language');
 });

@@ -1,7 +1,5 @@
-import type { TFunction } from 'i18next';
 import { createScenario } from '../../preview/scenarios/builders';
 import { WEDNESDAY_VISIT } from '../../test/support/planFixtures';
-import type { PreviewApp } from '../support/PreviewApp';
 import { expect, test } from '../support/test';
 
 const scenario = createScenario({
@@ -14,14 +12,9 @@ const scenario = createScenario({
   ],
 });
 
-async function openVisits(app: PreviewApp, t: TFunction) {
-  await app.openTab('settings');
-  await app.pressButton(new RegExp(`^${t('visits.title')}`));
-}
-
 test('first visit', async ({ app, t }) => {
   await app.launch('minimal');
-  await openVisits(app, t);
+  await app.openSetting(t('visits.title'));
   await app.capture('visits-empty');
 
   await app.pressButton(t('visits.add'));
@@ -39,7 +32,7 @@ test('first visit', async ({ app, t }) => {
 
 test('several visits', async ({ app, t, localization }) => {
   await app.launch(scenario);
-  await openVisits(app, t);
+  await app.openSetting(t('visits.title'));
   await app.capture('visits', { isFullHeight: true });
 
   await app.pressButton(

@@ -8,6 +8,7 @@ import type { ScenarioName } from '../../preview/scenarios/scenarios';
 import { DATABASE_STORAGE_KEY } from '../../preview/services/browserStorage';
 import type { LocaleTag } from '../../preview/services/deviceLocales';
 import type { Fault } from '../../preview/services/faults';
+import type { DocumentType } from '../../src/features/export/exportSettings';
 import type { Localization } from '../../src/i18n/createLocalization';
 import { createPickerSteps, type PickerSteps } from '../../test/support/createPickerSteps';
 import { captureScreen, type CaptureOptions } from './captureScreen';
@@ -77,9 +78,26 @@ export class PreviewApp {
     await this.page.getByRole('button', { name, exact: true }).last().click();
   }
 
+  /** Presses the button whose label starts with `<title>, `. */
+  async pressRow(title: string) {
+    await this.pressButton(new RegExp(`^${title}, `));
+  }
+
+  /** From any tab. `title` is that of a row in Settings. */
+  async openSetting(title: string) {
+    await this.openTab('settings');
+    await this.pressRow(title);
+  }
+
   async openTab(tab: 'calendar' | 'deviations' | 'notes' | 'settings') {
     const name = this.settings.localization.t(`common.tabs.${tab}`);
     await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** On the Export screen. */
+  async selectDocument(documentType: DocumentType) {
+    const name = this.settings.localization.t(`exporting.documents.${documentType}.name`);
+    await this.page.getByRole('radio', { name, exact: true }).last().click();
   }
 
   /** `time` is `HH:mm`. */
