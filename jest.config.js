@@ -19,6 +19,7 @@ const TRANSFORMED_PACKAGES = [
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 const CROSS_PLATFORM_TESTS = '<rootDir>/test/(acceptance|phone)/**/*.test.tsx';
+const ANDROID_TESTS = '<rootDir>/test/android/**/*.test.tsx';
 
 function createProject(displayName, preset, testMatch) {
   return {
@@ -40,6 +41,8 @@ function createPhoneProject(displayName, preset, testMatch) {
     ...projectOptions,
     ...createProject(displayName, preset, testMatch),
     resolver: 'react-native-reanimated/jest/resolver',
+    // The tab navigator sets state from a timer. A fake one fires only while a step waits, inside act().
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
   };
@@ -49,9 +52,11 @@ function createPhoneProject(displayName, preset, testMatch) {
 module.exports = {
   // The first test of a file also loads the app, which takes long with an empty transform cache.
   testTimeout: 60_000,
+  // The default, one fewer than the cores, would run the files one by one on two cores.
+  maxWorkers: 2,
   projects: [
     createProject('node', nodePreset, ['<rootDir>/**/*.test.ts']),
-    createPhoneProject('ios', iosPreset, ['<rootDir>/**/*.test.tsx']),
-    createPhoneProject('android', androidPreset, [CROSS_PLATFORM_TESTS]),
+    createPhoneProject('ios', iosPreset, ['<rootDir>/**/*.test.tsx', `!${ANDROID_TESTS}`]),
+    createPhoneProject('android', androidPreset, [CROSS_PLATFORM_TESTS, ANDROID_TESTS]),
   ],
 };

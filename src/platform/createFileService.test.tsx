@@ -31,13 +31,12 @@ function mockPickedFile(text: string) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   clearDirectory(Paths.cache);
   printMock.mockReset().mockImplementation(writePrintedFile);
   shareMock.mockReset();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.clearAllTimers());
 
 describe('sharePdf', () => {
   test.each([

@@ -8,12 +8,12 @@ import { findPastChanges, type PastChanges } from '../domain/plan/findPastChange
 import type { StoredPlan } from '../domain/schedule/storedTypes';
 import { useWrite, type WriteOptions } from './useWrite';
 
-/** `children` go from `oldPlan` to `newPlan` when `store` runs. */
+/** `children` go from `oldPlan` to `newPlan` when `storeChange` runs. */
 type PlanChange = {
   oldPlan: StoredPlan;
   newPlan: StoredPlan;
   children: Child[];
-  store: (database: Database) => void;
+  storeChange: (database: Database) => void;
 };
 
 /** Resolves to false when the write fails or the user declines it. */
@@ -28,10 +28,10 @@ export function createPlanReplacement(
   newPlan: StoredPlan,
   children: Child[],
 ): PlanChange {
-  function store(database: Database): void {
+  function storeChange(database: Database): void {
     if (!isEqual(newPlan, oldPlan)) savePlan(database, newPlan);
   }
-  return { oldPlan, newPlan, children, store };
+  return { oldPlan, newPlan, children, storeChange };
 }
 
 /** Runs the past-days check before each write, and calls `confirmPastChanges` with its findings. */
@@ -44,16 +44,16 @@ export function useCheckedPlanWrite(
     const pending: { confirmAndStore?: () => Promise<boolean> } = {};
     // The check runs inside `write`, so that a broken rule or a failed read reaches the screen.
     const isSuccessful = write((database, context) => {
-      const { oldPlan, newPlan, children, store } = createChange(context);
+      const { oldPlan, newPlan, children, storeChange } = createChange(context);
       const pastChanges = findPastChanges(
         oldPlan,
         newPlan,
         children.map(({ id, name }) => ({ name, deviations: listDeviations(database, id) })),
         getTimestampDate(context.timestamp),
       );
-      if (!pastChanges) return store(database);
+      if (!pastChanges) return storeChange(database);
       pending.confirmAndStore = async () =>
-        (await confirmPastChanges(pastChanges)) && write(store, options);
+        (await confirmPastChanges(pastChanges)) && write(storeChange, options);
     }, options);
     return pending.confirmAndStore?.() ?? isSuccessful;
   };

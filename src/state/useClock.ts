@@ -5,10 +5,10 @@ import { useServices } from '../services';
 import { subscribeToForeground } from './subscribeToForeground';
 
 /** Polling also catches a changed clock or time zone, which a timer set for midnight would miss. */
-const POLL_INTERVAL_MILLISECONDS = 10_000;
+const POLL_INTERVAL_MS = 10_000;
 
 function subscribeToClock(listener: () => void): () => void {
-  const intervalId = setInterval(listener, POLL_INTERVAL_MILLISECONDS);
+  const intervalId = setInterval(listener, POLL_INTERVAL_MS);
   const unsubscribeFromForeground = subscribeToForeground(listener);
   return () => {
     clearInterval(intervalId);

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createDeviation, createScenario } from '../../preview/scenarios/builders';
 import { renderApp } from '../support/renderApp';
-import { layOutLists, openTab, pickNightRange, pressButton } from '../support/userSteps';
+import {
+  findButton,
+  layOutLists,
+  openTab,
+  pickNightRange,
+  pressButton,
+} from '../support/userSteps';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
@@ -69,9 +75,7 @@ describe('check 8: delete a deviation', () => {
 
     await openTab('Calendar');
 
-    expect(
-      await screen.findByRole('button', { name: 'Tuesday 2 March, with Alex' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Tuesday 2 March, with Alex')).toBeOnTheScreen();
     expect(screen.queryByTestId('band-2027-03-02', INCLUDE_HIDDEN)).toBeNull();
     expect(screen.queryByTestId('deviation-mark')).toBeNull();
   });

@@ -1,8 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createPdf, openExport } from '../support/exportSteps';
 import { getDayColor, getPrintedText, listPageHeadings } from '../support/readPdfHtml';
 import { renderApp } from '../support/renderApp';
-import { openTab, pickMonth, pressButton } from '../support/userSteps';
+import { chooseColor, openSetting, openTab, pickMonth, pressButton } from '../support/userSteps';
 
 const TEAL = '#70CDC7';
 const APRICOT = '#FCCA94';
@@ -29,10 +28,8 @@ test('check 11: exporting 3 months shares a PDF with 3 colored month grids and l
 
 test('check 10: the next PDF uses a parent’s new color', async () => {
   const app = await renderApp({ scenario: 'minimal' });
-  await openTab('Settings');
-  await pressButton(/^Parents/);
-  const palette = screen.getByLabelText('Colour for Alex');
-  await fireEvent.press(within(palette).getByRole('radio', { name: 'Lavender' }));
+  await openSetting('Parents');
+  await chooseColor('Alex', 'Lavender');
   await pressButton('Save');
   await openTab('Calendar');
   await openExport();

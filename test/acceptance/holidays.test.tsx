@@ -1,23 +1,21 @@
-import { screen } from '@testing-library/react-native';
 import { createHoliday, createScenario } from '../../preview/scenarios/builders';
-import { openChristmasYears, openHolidays, pressRow, setUpHoliday } from '../support/holidaySteps';
+import { setUpHoliday } from '../support/holidaySteps';
 import { renderApp, type TestApp } from '../support/renderApp';
 import {
+  findButton,
+  openSetting,
   pickDate,
   pickMonth,
   pickNightRange,
   pressButton,
   pressControl,
+  pressRow,
   setSwitch,
 } from '../support/userSteps';
 
 async function relaunchOnMonth(app: TestApp, month: string) {
   await app.relaunch();
   await pickMonth('March 2027', month);
-}
-
-function findButton(name: string) {
-  return screen.findByRole('button', { name });
 }
 
 describe('check 4: a winter break in week 8 with Alex in even years', () => {
@@ -27,7 +25,7 @@ describe('check 4: a winter break in week 8 with Alex in even years', () => {
     ['2033-02', 'Monday 21 February, with Sam, Winter break'],
   ])('overrides the rotation in %s', async (month, expectedLabel) => {
     const app = await renderApp({ scenario: 'minimal' });
-    await openHolidays();
+    await openSetting('Holidays');
 
     await setUpHoliday('Winter break', { weeks: [8, 8], mode: 'Alternates', parent: 'Alex' });
 
@@ -48,7 +46,7 @@ describe('check 5: Christmas 2025 with Sam first and a split on 27 December', ()
   async function enterChristmas2025() {
     const scenario = createScenario({ holidays: [createHoliday('christmas', [], [period2024])] });
     const app = await renderApp({ scenario });
-    await openChristmasYears();
+    await openSetting('Christmas by year');
     await pressButton('Earlier years');
     await pressRow('2025');
     await pickNightRange('Nights', '2025-12-20', '2026-01-01');

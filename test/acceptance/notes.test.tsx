@@ -1,7 +1,15 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createNote, createScenario } from '../../preview/scenarios/builders';
 import { renderApp } from '../support/renderApp';
-import { enterText, layOutLists, openTab, pressButton } from '../support/userSteps';
+import {
+  chooseColor,
+  enterText,
+  findButton,
+  layOutLists,
+  openSetting,
+  openTab,
+  pressButton,
+} from '../support/userSteps';
 
 const DENTIST_SCENARIO = createScenario({
   notes: [createNote('2027-03-16', 'Dentist', 'At 14:30')],
@@ -25,9 +33,7 @@ describe('check 9: notes', () => {
 
     await screen.findByRole('searchbox');
     await layOutLists();
-    expect(
-      await screen.findByRole('button', { name: 'Fever, Home from school, 10 March 2027' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Fever, Home from school, 10 March 2027')).toBeOnTheScreen();
   });
 
   test('lists an edited note with its new text', async () => {
@@ -37,9 +43,7 @@ describe('check 9: notes', () => {
     await enterText('Note', 'Moved to 15:00');
     await pressButton('Save');
 
-    expect(
-      await screen.findByRole('button', { name: 'Dentist, Moved to 15:00, 16 March 2027' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Dentist, Moved to 15:00, 16 March 2027')).toBeOnTheScreen();
   });
 
   test('removes a deleted note from the list', async () => {
@@ -60,18 +64,15 @@ describe('check 9: notes', () => {
     await enterText('Title (optional)', 'Dentist');
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: 'Dentist' })).toBeOnTheScreen();
+    expect(await findButton('Dentist')).toBeOnTheScreen();
   });
 });
 
 describe('check 10: color change', () => {
   async function changeAlexToLavender() {
     await renderApp({ scenario: 'minimal' });
-    await openTab('Settings');
-    await pressButton('Parents, Alex and Sam');
-    await fireEvent.press(
-      within(screen.getByLabelText('Colour for Alex')).getByRole('radio', { name: 'Lavender' }),
-    );
+    await openSetting('Parents');
+    await chooseColor('Alex', 'Lavender');
     await pressButton('Save');
     await openTab('Calendar');
   }

@@ -1,21 +1,16 @@
-import { addHoliday, openHolidays, pressRow, setUpHoliday } from '../support/holidaySteps';
-import {
-  chooseTemplate,
-  enterFamily,
-  finishSetup,
-  openRotation,
-  openVisits,
-  toggleNights,
-} from '../support/planSteps';
+import { addHoliday, setUpHoliday } from '../support/holidaySteps';
+import { chooseTemplate, enterFamily, finishSetup, toggleNights } from '../support/planSteps';
 import { renderApp } from '../support/renderApp';
 import {
   createLocalizedPickerSteps,
   enterText,
+  openSetting,
   openTab,
   pickOption,
   pickTime,
   pressButton,
   pressControl,
+  pressRow,
   setSwitch,
 } from '../support/userSteps';
 
@@ -31,7 +26,7 @@ export async function enterNorwegianAgreement() {
   await pressButton('Shift by a week');
   await finishSetup();
 
-  await openHolidays();
+  await openSetting('Holidays');
   await setUpHoliday('Summer', { weeks: [28, 30], parent: 'Sam' });
   await setUpHoliday('Autumn break', { weeks: [40, 40], parent: 'Alex' });
   await setUpHoliday('Christmas', {
@@ -60,7 +55,7 @@ export async function enterTexasAgreement() {
   await pickTime('Handover time', '18:00');
   await finishSetup();
 
-  await openVisits();
+  await openSetting('Daytime visits');
   await pressButton('Add a visit');
   await usPickers.pickDate('First visit', '2027-03-11');
   await pickTime('From', '18:00');
@@ -68,7 +63,7 @@ export async function enterTexasAgreement() {
   await pressButton('Save');
 
   await app.relaunch();
-  await openHolidays();
+  await openSetting('Holidays');
   await pressRow('Summer');
   await pickOption('Dates follow', 'The same dates');
   await usPickers.pickNightRange('Nights in 2027', '2027-07-01', '2027-07-30');
@@ -101,7 +96,7 @@ export async function enterUtahAgreement() {
   await pressButton('Shift by a week');
   await finishSetup();
 
-  await openVisits();
+  await openSetting('Daytime visits');
   await pressButton('Add a visit');
   await pickTime('From', '17:30');
   await pickTime('Until', '20:30');
@@ -110,11 +105,11 @@ export async function enterUtahAgreement() {
   await pressButton('Save');
 
   await app.relaunch();
-  await openHolidays();
+  await openSetting('Holidays');
   await addHoliday('Mother’s Day', { times: ['09:00', '19:00'], parent: 'Alex' });
 
   await app.relaunch();
-  await openRotation();
+  await openSetting('Rotation');
   await pressButton('Plan a change from a date');
   await usPickers.pickDate('Applies from', '2027-08-30');
   await chooseTemplate('Every other weekend and a weeknight');
@@ -130,7 +125,7 @@ export async function enterEqualTimeAgreement() {
   await pressButton('Shift by a week');
   await finishSetup();
 
-  await openHolidays();
+  await openSetting('Holidays');
   await setUpHoliday('Summer', { weeks: [25, 32], split: 'Week by week', parent: 'Alex' });
   await setUpHoliday('Winter break', { weeks: [8, 8], split: 'In half', parent: 'Sam' });
 

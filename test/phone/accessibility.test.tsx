@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { getStyle, listAncestors, type HostElement } from '../support/hostElements';
 import { renderApp } from '../support/renderApp';
-import { enterText, layOutLists, openTab, pressButton } from '../support/userSteps';
+import { enterText, getButton, layOutLists, openTab, pressButton } from '../support/userSteps';
 
 const SWITCH_TYPES = ['RCTSwitch', 'AndroidSwitch'];
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -91,9 +91,7 @@ test('each control in setup has a role, a label and a 44-point target', async ()
 test('a day reads as a sentence', async () => {
   await renderApp({ scenario: 'typical' });
 
-  expect(
-    screen.getByRole('button', { name: 'Tuesday 2 March, with Sam, planned with Alex, 1 note' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Tuesday 2 March, with Sam, planned with Alex, 1 note')).toBeOnTheScreen();
 });
 
 describe('selected states', () => {

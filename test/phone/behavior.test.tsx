@@ -1,22 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createScenario } from '../../preview/scenarios/builders';
-import { pressHardwareBack } from '../support/deviceSteps';
 import { listAncestorProps, listAncestors, listAncestorStyles } from '../support/hostElements';
 import { renderApp } from '../support/renderApp';
-import { enterText, openTab, pickDate, pressButton } from '../support/userSteps';
+import { enterText, getButton, openTab, pickDate, pressButton } from '../support/userSteps';
 
 const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
 const DAY = /^Tuesday 2 March/;
-
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
 
 async function openNoteForm() {
   const app = await renderApp({ scenario: 'minimal' });
@@ -150,26 +143,6 @@ describe('unsaved-input guard', () => {
     expect(listAncestorProps(screen.getByLabelText('Note'))).toContainEqual(
       expect.objectContaining({ preventNativeDismiss: true }),
     );
-  });
-});
-
-describeOnAndroid('Android back', () => {
-  test('closes an edited form only after Discard', async () => {
-    const app = await openEditedForm();
-
-    await pressHardwareBack();
-    await app.answerConfirmation(true);
-
-    expect(screen.queryByLabelText('Note')).toBeNull();
-  });
-
-  test('closes day detail', async () => {
-    await renderApp({ scenario: 'minimal' });
-    await pressButton(DAY);
-
-    await pressHardwareBack();
-
-    expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
   });
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { renderApp } from '../support/renderApp';
-import { openTab, pressButton } from '../support/userSteps';
+import { findButton, getButton, openTab, pressButton } from '../support/userSteps';
 
 const LOAD_ERROR = "Data couldn't be loaded";
 const FIRST_DAY = /^Monday 1 March, with Alex/;
@@ -18,7 +18,7 @@ afterEach(() => {
 test('the calendar is already on screen when the splash screen goes', async () => {
   await renderApp({ scenario: 'minimal' });
 
-  expect(screen.getByRole('button', { name: FIRST_DAY })).toBeOnTheScreen();
+  expect(getButton(FIRST_DAY)).toBeOnTheScreen();
 });
 
 test('a launch deletes the exports of earlier runs', async () => {
@@ -39,7 +39,7 @@ test('a retry after a load error opens the calendar', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByRole('button', { name: FIRST_DAY })).toBeOnTheScreen();
+  expect(await findButton(FIRST_DAY)).toBeOnTheScreen();
 });
 
 test('a read that fails after start-up shows the load error', async () => {
@@ -66,5 +66,5 @@ test('a rendering error offers a way back to the calendar', async () => {
 
   await pressButton('Back to the calendar');
 
-  expect(await screen.findByRole('button', { name: FIRST_DAY })).toBeOnTheScreen();
+  expect(await findButton(FIRST_DAY)).toBeOnTheScreen();
 });

@@ -3,18 +3,18 @@ import { addDays } from '../../src/domain/dates/localDate';
 import { createTimestamp } from '../../src/domain/dates/timestamp';
 import { PARENT_PALETTE } from '../../src/domain/family/parentPalette';
 
-const record = (model) => fc.record(model, { noNullPrototype: true });
-const integer = (min, max) => fc.integer({ min, max });
-const list = (arbitrary, maxLength) => fc.array(arbitrary, { maxLength });
-const nullable = (arbitrary) => fc.option(arbitrary, { freq: 2 });
+const generateRecord = (model) => fc.record(model, { noNullPrototype: true });
+const generateInteger = (min, max) => fc.integer({ min, max });
+const generateList = (arbitrary, maxLength) => fc.array(arbitrary, { maxLength });
+const generateNullable = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 
 const slot = fc.constantFrom('A', 'B');
-const weekday = integer(1, 7);
-const date = integer(0, 1400).map((dayCount) => addDays('2025-01-01', dayCount));
+const weekday = generateInteger(1, 7);
+const date = generateInteger(0, 1400).map((dayCount) => addDays('2025-01-01', dayCount));
 const monthDay = fc.constantFrom('02-29', '03-01', '05-17');
 const timeRange = { startTime: fc.constant('09:00'), endTime: fc.constantFrom('17:30', '23:59') };
 const timestamp = fc
-  .tuple(integer(1_700_000_000, 1_900_000_000), fc.constantFrom(-360, 0, 60, 345, 780))
+  .tuple(generateInteger(1_700_000_000, 1_900_000_000), fc.constantFrom(-360, 0, 60, 345, 780))
   .map(([seconds, offsetMinutes]) => createTimestamp(seconds * 1000, offsetMinutes));
 const stored = { id: fc.constant(''), createdAt: timestamp, updatedAt: timestamp };
 
@@ -25,7 +25,8 @@ const textUnit = fc.oneof(
 const text = fc.string({ unit: textUnit, maxLength: 30 }).map((value) => value.trim());
 const name = text.map((value) => `A${[...value].slice(0, 39).join('')}`.trim());
 
-const pattern = (minLength, maxLength) => fc.array(slot, { minLength, maxLength, size: 'max' });
+const generatePattern = (minLength, maxLength) =>
+  fc.array(slot, { minLength, maxLength, size: 'max' });
 const cycles = [
   {
     type: fc.constantFrom('one_week', 'two_week'),
@@ -33,44 +34,44 @@ const cycles = [
     startParent: slot,
     handoverWeekday: weekday,
   },
-  { type: fc.constant('custom'), startDate: date, pattern: pattern(1, 56) },
-  { type: fc.constant('week_parity'), handoverWeekday: weekday, pattern: pattern(14, 14) },
+  { type: fc.constant('custom'), startDate: date, pattern: generatePattern(1, 56) },
+  { type: fc.constant('week_parity'), handoverWeekday: weekday, pattern: generatePattern(14, 14) },
   {
     type: fc.constant('monthly_weekends'),
     weekendOrdinals: fc.subarray([1, 2, 3, 4, 5], { minLength: 1 }),
     weekendBasis: fc.constantFrom('friday', 'full_weekend'),
-    pattern: pattern(14, 14),
+    pattern: generatePattern(14, 14),
   },
 ];
 const rotation = fc.oneof(
   ...cycles.map((cycle) =>
-    record({ ...cycle, ...stored, handoverTime: nullable(timeRange.endTime) }),
+    generateRecord({ ...cycle, ...stored, handoverTime: generateNullable(timeRange.endTime) }),
   ),
 );
-const rotations = list(rotation, 3).map((versions) =>
+const rotations = generateList(rotation, 3).map((versions) =>
   versions.map((version, index) => ({
     ...version,
     validFrom: [null, '2026-08-17', '2027-09-01'][index],
   })),
 );
 
-const offsets = { startOffsetDays: integer(-70, 0), endOffsetDays: integer(0, 70) };
+const offsets = { startOffsetDays: generateInteger(-70, 0), endOffsetDays: generateInteger(0, 70) };
 const dateRule = fc.oneof(
-  record({
+  generateRecord({
     type: fc.constant('iso_weeks'),
-    startWeek: integer(1, 30),
-    endWeek: integer(30, 53),
+    startWeek: generateInteger(1, 30),
+    endWeek: generateInteger(30, 53),
     startOffsetDays: fc.constant(0),
   }),
-  record({ type: fc.constant('easter'), ...offsets }),
-  record({
+  generateRecord({ type: fc.constant('easter'), ...offsets }),
+  generateRecord({
     type: fc.constant('fixed_dates'),
     startMonthDay: monthDay,
     endMonthDay: fc.constant('06-01'),
   }),
-  record({
+  generateRecord({
     type: fc.constant('nth_weekday'),
-    month: integer(1, 12),
+    month: generateInteger(1, 12),
     weekday,
     ordinal: fc.constantFrom(1, 2, 3, 4, -1),
     ...offsets,
@@ -78,70 +79,76 @@ const dateRule = fc.oneof(
 );
 const ruleFields = {
   ...stored,
-  firstYear: nullable(integer(2024, 2026)),
-  lastYear: nullable(integer(2026, 2028)),
+  firstYear: generateNullable(generateInteger(2024, 2026)),
+  lastYear: generateNullable(generateInteger(2026, 2028)),
   dateRule,
   assignment: fc.constantFrom('A', 'B', 'alternate_even_A', 'alternate_even_B', 'previous_night'),
 };
 const split = fc.oneof(
-  record({ type: fc.constantFrom('half', 'weekly') }),
-  record({ type: fc.constant('fixed_date'), monthDay }),
+  generateRecord({ type: fc.constantFrom('half', 'weekly') }),
+  generateRecord({ type: fc.constant('fixed_date'), monthDay }),
 );
-const nightRule = record({ ...ruleFields, split: nullable(split), visitTimes: fc.constant(null) });
-const daytimeRule = record({
+const nightRule = generateRecord({
+  ...ruleFields,
+  split: generateNullable(split),
+  visitTimes: fc.constant(null),
+});
+const daytimeRule = generateRecord({
   ...ruleFields,
   split: fc.constant(null),
-  visitTimes: record(timeRange),
+  visitTimes: generateRecord(timeRange),
 });
 
-const periods = list(record({ ...stored, firstParent: slot, isSplit: fc.boolean() }), 2).map(
-  (rows) =>
-    rows.map(({ isSplit, ...row }, index) => ({
-      ...row,
-      year: 2027 - index,
-      startDate: `${2027 - index}-12-20`,
-      endDate: `${2028 - index}-01-02`,
-      splitDate: isSplit ? `${2027 - index}-12-27` : null,
-    })),
+const periods = generateList(
+  generateRecord({ ...stored, firstParent: slot, isSplit: fc.boolean() }),
+  2,
+).map((rows) =>
+  rows.map(({ isSplit, ...row }, index) => ({
+    ...row,
+    year: 2027 - index,
+    startDate: `${2027 - index}-12-20`,
+    endDate: `${2028 - index}-01-02`,
+    splitDate: isSplit ? `${2027 - index}-12-27` : null,
+  })),
 );
 
 const builtInHolidays = ['christmas', 'winter', 'autumn', 'easter', 'summer'].map((kind) =>
-  record({
+  generateRecord({
     id: stored.id,
     kind: fc.constant(kind),
     name: fc.constant(null),
-    rules: list(nightRule, 2),
+    rules: generateList(nightRule, 2),
     periods,
   }),
 );
-const customHoliday = record({
+const customHoliday = generateRecord({
   id: stored.id,
   kind: fc.constant('custom'),
   name,
-  rules: list(fc.oneof(nightRule, daytimeRule), 2),
+  rules: generateList(fc.oneof(nightRule, daytimeRule), 2),
   periods: fc.constant([]),
 });
 const holidays = fc
-  .tuple(list(customHoliday, 2), ...builtInHolidays)
+  .tuple(generateList(customHoliday, 2), ...builtInHolidays)
   .chain((groups) => fc.shuffledSubarray(groups.flat(), { minLength: groups.flat().length }));
 
-const visitRule = record({
+const visitRule = generateRecord({
   ...stored,
   ...timeRange,
   parent: slot,
   startDate: date,
-  endDate: nullable(fc.constant('2029-01-01')),
+  endDate: generateNullable(fc.constant('2029-01-01')),
   intervalWeeks: fc.constantFrom(1, 2),
 });
 
-const deviation = record({
+const deviation = generateRecord({
   ...stored,
-  nightCount: integer(1, 30),
+  nightCount: generateInteger(1, 30),
   actualParent: slot,
   reason: fc.constantFrom('agreed', 'swap', 'missed', null),
   comment: text,
 });
-const deviations = list(deviation, 8).map((rows) =>
+const deviations = generateList(deviation, 8).map((rows) =>
   rows.map(({ nightCount, ...row }, index) => ({
     ...row,
     startDate: addDays('2026-11-01', index * 30),
@@ -149,20 +156,20 @@ const deviations = list(deviation, 8).map((rows) =>
   })),
 );
 
-const child = record({
+const child = generateRecord({
   name,
-  birthDate: nullable(date),
+  birthDate: generateNullable(date),
   createdAt: timestamp,
   isSharingPlan: fc.boolean(),
-  plan: record({
+  plan: generateRecord({
     id: stored.id,
     createdAt: timestamp,
     rotations,
     holidays,
-    visitRules: list(visitRule, 2),
+    visitRules: generateList(visitRule, 2),
   }),
   deviations,
-  notes: list(record({ ...stored, date, title: name, body: text }), 8),
+  notes: generateList(generateRecord({ ...stored, date, title: name, body: text }), 8),
 });
 
 function assignIds(value) {
@@ -196,13 +203,13 @@ function toFamilyData({ parentNames, colors, children, preferences }) {
 }
 
 /** Valid `FamilyData` with 0 to 3 children and every type of rotation and holiday rule. */
-export const familyArbitrary = record({
+export const familyArbitrary = generateRecord({
   parentNames: fc.tuple(name, name),
   colors: fc.shuffledSubarray([...PARENT_PALETTE], { minLength: 2, maxLength: 2 }),
-  children: list(child, 3),
-  preferences: record({
+  children: generateList(child, 3),
+  preferences: generateRecord({
     language: fc.constantFrom('en', 'nb', null),
-    firstWeekday: nullable(weekday),
+    firstWeekday: generateNullable(weekday),
     colorScheme: fc.constantFrom('light', 'dark', null),
     isHolidayHintDismissed: fc.boolean(),
   }),

@@ -1,8 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createHoliday, createScenario, createWeekRule } from '../../preview/scenarios/builders';
-import { chooseTemplate, enterFamily, openRotation, openVisits } from '../support/planSteps';
+import { chooseTemplate, enterFamily } from '../support/planSteps';
 import { renderApp } from '../support/renderApp';
-import { enterText, openTab, pickNightRange, pickTime, pressButton } from '../support/userSteps';
+import {
+  enterText,
+  openSetting,
+  openTab,
+  pickNightRange,
+  pickTime,
+  pressButton,
+} from '../support/userSteps';
 
 /** Both holidays lie ahead, so no edit below asks to change the past. */
 const futureYears = { firstYear: 2028 };
@@ -12,11 +19,6 @@ const family = createScenario({
     createHoliday('autumn', [createWeekRule(40, 40, 'B', futureYears)]),
   ],
 });
-
-async function openSetting(...buttonNames) {
-  await openTab('Settings');
-  for (const name of buttonNames) await pressButton(name);
-}
 
 const FORMS = [
   {
@@ -30,7 +32,7 @@ const FORMS = [
   {
     name: 'parents',
     fillForm: async () => {
-      await openSetting(/^Parents/);
+      await openSetting('Parents');
       await enterText('Parent A', 'Kim');
     },
     readValue: (data) => data.parents.A.name,
@@ -39,7 +41,8 @@ const FORMS = [
   {
     name: 'child',
     fillForm: async () => {
-      await openSetting(/^Children/, 'Add a child');
+      await openSetting('Children');
+      await pressButton('Add a child');
       await enterText('Child’s name', 'Ida');
     },
     readValue: (data) => data.children[1]?.name,
@@ -48,7 +51,7 @@ const FORMS = [
   {
     name: 'rotation',
     fillForm: async () => {
-      await openRotation();
+      await openSetting('Rotation');
       await pressButton('Plan a change from a date');
       await chooseTemplate('4-3');
     },
@@ -58,7 +61,7 @@ const FORMS = [
   {
     name: 'visit',
     fillForm: async () => {
-      await openVisits();
+      await openSetting('Daytime visits');
       await pressButton('Add a visit');
       await pickTime('Until', '21:45');
     },
@@ -68,7 +71,9 @@ const FORMS = [
   {
     name: 'holiday rule',
     fillForm: async () => {
-      await openSetting(/^Holidays/, 'Add a holiday or special day', /^Your own holiday/);
+      await openSetting('Holidays');
+      await pressButton('Add a holiday or special day');
+      await pressButton(/^Your own holiday/);
       await enterText('Name', 'Eid');
     },
     readValue: (data) => data.plans[0].holidays[0].name,
@@ -77,7 +82,8 @@ const FORMS = [
   {
     name: 'holiday year',
     fillForm: async () => {
-      await openSetting(/^Christmas by year/, /^2027, /);
+      await openSetting('Christmas by year');
+      await pressButton(/^2027, /);
       await pickNightRange('Nights', '2027-12-18', '2027-12-30');
     },
     readValue: (data) => data.plans[0].holidays.flatMap(({ periods }) => periods)[0]?.startDate,
@@ -85,7 +91,11 @@ const FORMS = [
   },
   {
     name: 'holiday order',
-    fillForm: () => openSetting(/^Holidays/, 'Change the order', 'Move Autumn break up'),
+    fillForm: async () => {
+      await openSetting('Holidays');
+      await pressButton('Change the order');
+      await pressButton('Move Autumn break up');
+    },
     readValue: (data) => data.plans[0].holidays[0].kind,
     expectedValue: 'autumn',
   },

@@ -1,9 +1,9 @@
 import { SCENARIO_TODAY, type Scenario } from '../../preview/scenarios/builders';
 import { toFamilyData } from '../../preview/scenarios/toFamilyData';
-import { DEVICE_LOCALES, type LocaleTag } from '../../preview/services/deviceLocales';
+import type { LocaleTag } from '../../preview/services/deviceLocales';
 import { toFixedTimestamp } from '../../preview/services/toFixedTimestamp';
 import type { DocumentSource } from '../../src/documents/types';
-import { createLocalization, getSupportedLanguage } from '../../src/i18n/createLocalization';
+import { createTestLocalization } from './createTestLocalization';
 
 /** The source of the documents of the scenario's first child, created on `SCENARIO_TODAY`. */
 export function createDocumentSource(
@@ -14,16 +14,13 @@ export function createDocumentSource(
   const [child] = children;
   const [plan] = plans;
   if (!child || !plan) throw new Error('scenario has no child');
-  const locale = DEVICE_LOCALES[localeTag];
+
   return {
     child,
     parents,
     plan,
     deviations: deviations.filter((deviation) => deviation.childId === child.id),
-    localization: createLocalization({
-      ...locale,
-      language: getSupportedLanguage(locale.languageCode),
-    }),
+    localization: createTestLocalization(localeTag),
     createdAt: toFixedTimestamp(SCENARIO_TODAY),
   };
 }

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import type { DateRange, LocalDate, LocalTime } from '../../src/domain/dates/types';
 import {
   enterText,
-  openTab,
   pickDate,
   pickNightRange,
   pickOption,
   pickTime,
   pressButton,
   pressControl,
+  pressRow,
   setSwitch,
 } from './userSteps';
 
@@ -28,23 +28,6 @@ export type HolidayAnswers = {
   /** The parent in the year that the form asks about. */
   parent?: string;
 };
-
-/** A row's label starts with its title and a comma. */
-export async function pressRow(title: string) {
-  await pressButton(new RegExp(`^${title.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}, `));
-}
-
-/** From any tab. */
-export async function openHolidays() {
-  await openTab('Settings');
-  await pressButton(/^Holidays/);
-}
-
-/** From any tab. */
-export async function openChristmasYears() {
-  await openTab('Settings');
-  await pressButton(/^Christmas by year/);
-}
 
 export async function enterWeeks(startWeek: number, endWeek: number) {
   await enterText('First week', String(startWeek));

@@ -1,4 +1,4 @@
-import { enterText, openTab, pickDate, pickTime, pressButton, pressControl } from './userSteps';
+import { enterText, pickDate, pickTime, pressButton, pressControl, pressRow } from './userSteps';
 
 type SetupNames = { A?: string; B?: string; child?: string };
 
@@ -31,17 +31,7 @@ export async function chooseTemplate(name: string) {
 
 /** Each name starts a night's label: `Day 3`, or `Even weeks, Wednesday`. */
 export async function toggleNights(...nightNames: string[]) {
-  for (const nightName of nightNames) await pressButton(new RegExp(`^${nightName}, `));
-}
-
-export async function openRotation() {
-  await openTab('Settings');
-  await pressButton(/^Rotation/);
-}
-
-/** On the Rotation screen. `name` is the version's title. */
-export async function openRotationVersion(name: string) {
-  await pressButton(new RegExp(`^${name}, `));
+  for (const nightName of nightNames) await pressRow(nightName);
 }
 
 /** On the Rotation screen. */
@@ -50,11 +40,6 @@ export async function addRotationVersion(appliesFrom: string, templateName: stri
   await pickDate('Applies from', appliesFrom);
   await chooseTemplate(templateName);
   await pressButton('Save');
-}
-
-export async function openVisits() {
-  await openTab('Settings');
-  await pressButton(/^Daytime visits/);
 }
 
 /** On the Daytime visits screen. */

@@ -53,6 +53,14 @@ export async function pickTime(label: string, time: string) {
   await fireEvent.changeText(getLast(pickers, `time picker labeled "${label}"`), time);
 }
 
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
 /** Of several matches, the last belongs to the topmost screen. */
 export async function pressControl(role: string, name: string | RegExp) {
   await fireEvent.press(getLast(await screen.findAllByRole(role, { name }), `${role} ${name}`));
@@ -60,6 +68,11 @@ export async function pressControl(role: string, name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   await pressControl('button', name);
+}
+
+/** A row's label starts with its title and a comma. */
+export async function pressRow(title: string) {
+  await pressButton(new RegExp(`^${title.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}, `));
 }
 
 /** Replaces the text of the field. */
@@ -76,6 +89,18 @@ export async function setSwitch(name: string | RegExp, value: boolean) {
 
 export async function openTab(name: string) {
   await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+}
+
+/** From any tab. `title` is that of a row in Settings. */
+export async function openSetting(title: string) {
+  await openTab('Settings');
+  await pressRow(title);
+}
+
+/** In the form with both parents. */
+export async function chooseColor(parentName: string, colorName: string) {
+  const palette = within(screen.getByLabelText(`Colour for ${parentName}`));
+  await fireEvent.press(palette.getByRole('radio', { name: colorName }));
 }
 
 /** LegendList renders no row until a layout event gives it a size. */

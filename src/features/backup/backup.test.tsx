@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createPickedFile } from '../../../test/support/createFakeServices';
 import { createFamilyData } from '../../../test/support/createFamilyData';
 import { renderApp } from '../../../test/support/renderApp';
-import { openTab, pressButton } from '../../../test/support/userSteps';
+import {
+  findButton,
+  getButton,
+  openSetting,
+  openTab,
+  pressButton,
+} from '../../../test/support/userSteps';
 import { parseBackup } from '../../database/backup/parseBackup';
 import { serializeBackup } from '../../database/backup/serializeBackup';
 
@@ -10,14 +16,9 @@ const backupData = createFamilyData();
 const backupText = serializeBackup({ createdAt: '2027-02-01T20:15:00+01:00', data: backupData });
 const pickedFile = createPickedFile(backupText);
 
-async function openBackupScreen() {
-  await openTab('Settings');
-  await pressButton(/^Backup and restore/);
-}
-
 async function renderBackupScreen(options = {}) {
   const app = await renderApp({ scenario: 'minimal', pickedFile, ...options });
-  await openBackupScreen();
+  await openSetting('Backup and restore');
   return app;
 }
 
@@ -27,7 +28,7 @@ async function chooseBackupFile() {
 }
 
 async function startRestore() {
-  await screen.findByRole('button', { name: 'Choose another file' });
+  await findButton('Choose another file');
   await pressButton('Restore this backup');
 }
 
@@ -64,7 +65,7 @@ describe('creating a backup', () => {
     await screen.findByText('Nothing has changed since then.');
 
     await app.relaunch();
-    await openBackupScreen();
+    await openSetting('Backup and restore');
 
     expect(screen.getByText('10 March 2027 at 09:00')).toBeOnTheScreen();
   });
@@ -123,7 +124,7 @@ describe('restoring from Settings', () => {
     await app.answerConfirmation(true);
     await screen.findByText('Backup restored');
     await app.relaunch();
-    await openBackupScreen();
+    await openSetting('Backup and restore');
 
     await pressButton('Undo restore');
     await app.answerConfirmation(true);
@@ -138,7 +139,7 @@ describe('restoring from Settings', () => {
     await startRestore();
     await app.answerConfirmation(true);
     await pressButton('Show my calendar');
-    await openBackupScreen();
+    await openSetting('Backup and restore');
 
     await pressButton('Delete this copy');
     await app.answerConfirmation(true);
@@ -155,7 +156,7 @@ describe('restoring from Settings', () => {
     await app.answerConfirmation(true);
 
     expect(await screen.findByText("Couldn't save, changes not stored")).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Restore this backup' })).toBeEnabled();
+    expect(getButton('Restore this backup')).toBeEnabled();
   });
 });
 
@@ -167,7 +168,7 @@ describe('restoring from setup', () => {
 
     await pressButton('Show my calendar');
 
-    expect(await screen.findByRole('button', { name: /^Tuesday 2 March, with/ })).toBeOnTheScreen();
+    expect(await findButton(/^Tuesday 2 March, with/)).toBeOnTheScreen();
   });
 
   test('refuses a file over 50 MB without reading it', async () => {
@@ -213,7 +214,7 @@ describe("restoring from Data couldn't be loaded", () => {
 
     await app.answerConfirmation(true);
 
-    await screen.findByRole('button', { name: /^Tuesday 2 March, with/ });
+    await findButton(/^Tuesday 2 March, with/);
     expect(app.readData()).toEqual(backupData);
     expect(app.services.databaseFile.countMovedFiles()).toBe(1);
   });
@@ -228,7 +229,7 @@ describe("restoring from Data couldn't be loaded", () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByRole('button', { name: /^Tuesday 2 March, with/ })).toBeOnTheScreen();
+    expect(await findButton(/^Tuesday 2 March, with/)).toBeOnTheScreen();
   });
 
   test('a refused backup leaves the damaged file in place', async () => {

@@ -5,6 +5,8 @@ import { createPdf, createTextFile, openExport } from '../../../test/support/exp
 import { getPrintedText, listTableRows } from '../../../test/support/readPdfHtml';
 import { renderApp } from '../../../test/support/renderApp';
 import {
+  findButton,
+  getButton,
   pickDate,
   pickMonth,
   pickOption,
@@ -138,7 +140,7 @@ describe('the period', () => {
 
     await pickMonth('From', '2027-08');
 
-    expect(screen.getByRole('button', { name: 'To, August 2027' })).toBeOnTheScreen();
+    expect(getButton('To, August 2027')).toBeOnTheScreen();
   });
 
   test('of 13 months is refused before any work starts', async () => {
@@ -147,7 +149,7 @@ describe('the period', () => {
     await pickMonth('To', '2028-03');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose 12 months or fewer');
-    expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+    expect(getButton('Create PDF')).toBeDisabled();
   });
 
   test.each([
@@ -161,7 +163,7 @@ describe('the period', () => {
       await pickDate('To', endDate);
 
       expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-      expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+      expect(getButton('Create PDF')).toBeDisabled();
     },
   );
 });
@@ -174,7 +176,7 @@ describe('progress and failure', () => {
     await pressButton('Create PDF');
     requestFrame.mockRestore();
 
-    expect(screen.getByRole('button', { name: 'Creating…' })).toBeBusy();
+    expect(getButton('Creating…')).toBeBusy();
     expect(app.device.sharedPdfs).toEqual([]);
   });
 
@@ -185,7 +187,7 @@ describe('progress and failure', () => {
     await pressButton('Create PDF');
     await pressButton('Creating…');
     app.device.faults = [];
-    await screen.findByRole('button', { name: 'Create PDF' });
+    await findButton('Create PDF');
 
     expect(app.device.sharedPdfs).toHaveLength(1);
   });

@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { createNote, createScenario, type ScenarioNote } from '../../../preview/scenarios/builders';
-import { setAppState } from '../../../test/support/deviceSteps';
+import { setAppState } from '../../../test/support/setAppState';
 import { renderApp, type TestApp } from '../../../test/support/renderApp';
 import {
   enterText,
+  findButton,
+  getButton,
   layOutLists,
   openTab,
   pickOption,
@@ -66,7 +68,7 @@ describe('note list', () => {
 
     await pickOption('Child', 'Noah');
 
-    await screen.findByRole('button', { name: 'Child, Noah' });
+    await findButton('Child, Noah');
     await layOutLists();
     expect(listRowLabels()).toEqual(['Nursery photo day, Wear the green jumper., 5 March 2027']);
   });
@@ -175,16 +177,13 @@ describe('note form', () => {
     await pressButton('Save');
 
     await screen.findByRole('searchbox');
-    expect(screen.getByRole('button', { name: 'Child, Noah' })).toBeOnTheScreen();
+    expect(getButton('Child, Noah')).toBeOnTheScreen();
   });
 });
 
 describe('drafts', () => {
-  afterEach(() => jest.useRealTimers());
-
   test('stores a draft during uninterrupted typing', async () => {
     const app = await openNewNote();
-    jest.useFakeTimers();
 
     await enterText('Note', 'Half');
     await act(() => jest.advanceTimersByTime(400));

@@ -1,21 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import type { FakeServicesOptions } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
 import {
   enterText,
+  getButton,
+  openSetting,
   openTab,
   pickOption,
   pressButton,
   pressControl,
 } from '../../../test/support/userSteps';
 
-async function openSetting(
-  rowLabel: RegExp,
-  scenario: FakeServicesOptions['scenario'] = 'minimal',
-) {
-  const app = await renderApp({ scenario });
-  await openTab('Settings');
-  await pressButton(rowLabel);
+async function renderSetting(title: string) {
+  const app = await renderApp({ scenario: 'minimal' });
+  await openSetting(title);
   return app;
 }
 
@@ -25,7 +22,7 @@ describe('settings tab', () => {
 
     await openTab('Settings');
 
-    expect(screen.getByRole('button', { name: 'Rotation, One week each' })).toBeOnTheScreen();
+    expect(getButton('Rotation, One week each')).toBeOnTheScreen();
   });
 
   test.each([
@@ -45,7 +42,7 @@ describe('settings tab', () => {
 
 describe('parents', () => {
   test('shows a new name with markup, quotes and emoji as typed', async () => {
-    await openSetting(/^Parents/);
+    await renderSetting('Parents');
 
     await enterText('Parent A', '<b>"Al"</b> 🌻');
     await pressButton('Save');
@@ -57,7 +54,7 @@ describe('parents', () => {
     ['', 'Enter a name'],
     ['a'.repeat(41), 'Use 40 characters or fewer'],
   ])('rejects the name "%s"', async (name, expectedMessage) => {
-    await openSetting(/^Parents/);
+    await renderSetting('Parents');
 
     await enterText('Parent B', name);
     await pressButton('Save');
@@ -66,7 +63,7 @@ describe('parents', () => {
   });
 
   test('rejects equal colors', async () => {
-    await openSetting(/^Parents/);
+    await renderSetting('Parents');
 
     await pressControl('radio', 'Teal');
     await pressButton('Save');
@@ -85,7 +82,7 @@ describe('preferences', () => {
   });
 
   test('keeps a chosen language after a relaunch', async () => {
-    const app = await openSetting(/^Preferences/);
+    const app = await renderSetting('Preferences');
 
     await pickOption('Language', 'Norsk bokmål');
     await app.relaunch();
@@ -94,7 +91,7 @@ describe('preferences', () => {
   });
 
   test('applies a chosen appearance at once', async () => {
-    const app = await openSetting(/^Preferences/);
+    const app = await renderSetting('Preferences');
 
     await pickOption('Appearance', 'Dark');
 
@@ -102,16 +99,16 @@ describe('preferences', () => {
   });
 
   test('starts the calendar’s weeks on the chosen weekday', async () => {
-    const app = await openSetting(/^Preferences/);
+    const app = await renderSetting('Preferences');
 
     await pickOption('Week starts on', 'Sunday');
     await app.relaunch();
 
-    expect(screen.getByRole('button', { name: /^Sunday 28 February/ })).toBeOnTheScreen();
+    expect(getButton(/^Sunday 28 February/)).toBeOnTheScreen();
   });
 
   test('returns to the device’s setting with Automatic', async () => {
-    const app = await openSetting(/^Preferences/);
+    const app = await renderSetting('Preferences');
     await pickOption('Appearance', 'Dark');
 
     await pickOption('Appearance', 'Automatic');
@@ -124,7 +121,7 @@ describe('about', () => {
   test.each([/does not replace legal agreements/, /backed up to iCloud/])(
     'states %s',
     async (expectedText) => {
-      await openSetting(/^About/);
+      await renderSetting('About');
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },

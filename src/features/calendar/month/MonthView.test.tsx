@@ -4,13 +4,14 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createNote, createScenario } from '../../../../preview/scenarios/builders';
 import { typical } from '../../../../preview/scenarios/typical';
-import { setAppState } from '../../../../test/support/deviceSteps';
+import { setAppState } from '../../../../test/support/setAppState';
 import { renderApp } from '../../../../test/support/renderApp';
-import { pressButton, pressControl } from '../../../../test/support/userSteps';
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
+import {
+  findButton,
+  getButton,
+  pressButton,
+  pressControl,
+} from '../../../../test/support/userSteps';
 
 function getVisibleMonth() {
   return getButton(/, choose month and year$/);
@@ -48,16 +49,11 @@ describe('today card', () => {
     expect(getButton('Emma is with Sam, To Alex today at 16:00')).toBeOnTheScreen();
   });
 
-  describe('while the app stays open', () => {
-    beforeEach(() => jest.useFakeTimers());
-    afterEach(() => jest.useRealTimers());
-
-    test('shows the new day at midnight', async () => {
-      const app = await renderApp({ scenario: 'typical', now: '2027-03-10T23:59' });
-      app.device.now = '2027-03-11T00:00';
-      await act(() => jest.advanceTimersByTimeAsync(60_000));
-      expect(getButton('Emma is with Sam, To Alex tomorrow at 16:00')).toBeOnTheScreen();
-    });
+  test('shows the new day at midnight while the app stays open', async () => {
+    const app = await renderApp({ scenario: 'typical', now: '2027-03-10T23:59' });
+    app.device.now = '2027-03-11T00:00';
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(getButton('Emma is with Sam, To Alex tomorrow at 16:00')).toBeOnTheScreen();
   });
 });
 
@@ -156,9 +152,7 @@ test('the child picker shows the calendar of the chosen child', async () => {
   await renderApp({ scenario: 'typical' });
   await pressButton('Child, Emma');
   await pressControl('radio', 'Noah');
-  expect(
-    await screen.findByRole('button', { name: 'Friday 5 March, with Sam, 1 note' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Friday 5 March, with Sam, 1 note')).toBeOnTheScreen();
 });
 
 describe('holiday hint', () => {

@@ -7,6 +7,7 @@ import {
 import { renderApp, type TestApp } from '../../../../test/support/renderApp';
 import {
   enterText,
+  findButton,
   layOutLists,
   openTab,
   pickNightRange,
@@ -162,9 +163,7 @@ describe('an edited deviation', () => {
     await pickNightRange('Nights', '2027-03-02', '2027-03-05');
     await pressButton('Save');
 
-    expect(
-      await screen.findByRole('button', { name: /^2–5 March, Work trip, 4 days/ }),
-    ).toBeOnTheScreen();
+    expect(await findButton(/^2–5 March, Work trip, 4 days/)).toBeOnTheScreen();
     expect(readDeviations(app)).toHaveLength(1);
   });
 

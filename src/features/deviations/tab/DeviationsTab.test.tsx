@@ -7,6 +7,7 @@ import {
 import type { ScenarioName } from '../../../../preview/scenarios/scenarios';
 import { renderApp } from '../../../../test/support/renderApp';
 import {
+  findButton,
   layOutLists,
   openTab,
   pickDate,
@@ -119,5 +120,5 @@ test('widens an empty period to all deviations', async () => {
   await pressButton('Show all deviations');
   await layOutLists();
 
-  expect(await screen.findByRole('button', { name: /5–6 May/ })).toBeOnTheScreen();
+  expect(await findButton(/5–6 May/)).toBeOnTheScreen();
 });

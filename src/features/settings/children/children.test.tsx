@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { createRotation, createScenario } from '../../../../preview/scenarios/builders';
 import type { FakeServicesOptions } from '../../../../test/support/createFakeServices';
 import { renderApp, type TestApp } from '../../../../test/support/renderApp';
-import { enterText, openTab, pressButton, pressControl } from '../../../../test/support/userSteps';
+import {
+  enterText,
+  findButton,
+  openSetting,
+  openTab,
+  pressButton,
+  pressControl,
+} from '../../../../test/support/userSteps';
 
 const NAME_LABEL = 'Child’s name';
 
@@ -28,8 +35,7 @@ const SEPARATE_PLANS = createScenario({
 
 async function openChildForm(scenario: FakeServicesOptions['scenario'], rowLabel: string | RegExp) {
   const app = await renderApp({ scenario });
-  await openTab('Settings');
-  await pressButton(/^Children/);
+  await openSetting('Children');
   await pressButton(rowLabel);
   return app;
 }
@@ -52,9 +58,7 @@ describe('adding a child', () => {
     await enterText(NAME_LABEL, 'Noah');
     await pressButton('Save');
 
-    expect(
-      await screen.findByRole('button', { name: 'Noah, Same plan as Emma' }),
-    ).toBeOnTheScreen();
+    expect(await findButton('Noah, Same plan as Emma')).toBeOnTheScreen();
   });
 
   test('copies the sibling’s rotation into an own plan', async () => {
@@ -106,7 +110,7 @@ describe('editing a child', () => {
     await enterText(NAME_LABEL, 'Emmy');
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: 'Emmy' })).toBeOnTheScreen();
+    expect(await findButton('Emmy')).toBeOnTheScreen();
   });
 
   test('changes nothing on an unedited save', async () => {
@@ -125,7 +129,7 @@ describe('editing a child', () => {
     await pressControl('radio', /^Own plan/);
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /^Noah.*Own plan$/ })).toBeOnTheScreen();
+    expect(await findButton(/^Noah.*Own plan$/)).toBeOnTheScreen();
   });
 
   test('asks before deleting the plan that a child leaves', async () => {

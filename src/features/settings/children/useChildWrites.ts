@@ -34,7 +34,7 @@ export function useChildWrites(): ChildWrites {
           oldPlan,
           newPlan,
           children: [child],
-          store: (database) =>
+          storeChange: (database) =>
             updateChild(database, movedChild, choice.type === 'existing' ? null : newPlan),
         };
       }),

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 /** React Native's Jest mock of AppState records its listeners, but has no way to call them. */
 export async function setAppState(state: AppStateStatus) {
@@ -8,9 +8,4 @@ export async function setAppState(state: AppStateStatus) {
     .filter(([type], index) => type === 'change' && !results[index]?.value.remove.mock.calls.length)
     .map(([, listener]) => listener);
   await act(async () => activeListeners.forEach((listener) => listener(state)));
-}
-
-/** Has an effect under the Android preset only. */
-export async function pressHardwareBack() {
-  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
