@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { DEVIATION_REASONS } from '../../domain/schedule/types';
 import {
   checkDate,
   checkLength,
@@ -10,8 +11,6 @@ import {
   timestampColumns,
 } from './columns';
 import { childrenTable } from './familyTables';
-
-const DEVIATION_REASONS = ['agreed', 'swap', 'missed'] as const;
 
 const childIdColumn = {
   childId: text('child_id')

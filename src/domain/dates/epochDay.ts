@@ -14,7 +14,7 @@ export function getDateParts(date: LocalDate): DateParts {
   };
 }
 
-export function createLocalDate(year: number, month: number, day: number): LocalDate {
+function createLocalDate(year: number, month: number, day: number): LocalDate {
   return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
 }
 

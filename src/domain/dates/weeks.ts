@@ -3,6 +3,7 @@ import { getYear } from './localDate';
 import type { EpochDay, LocalDate } from './types';
 
 export const MONDAY = 1;
+export const WEDNESDAY = 3;
 export const THURSDAY = 4;
 export const FRIDAY = 5;
 export const SATURDAY = 6;
@@ -14,7 +15,7 @@ export function getModulo(dividend: number, divisor: number): number {
 }
 
 /** ISO weekday: Monday is 1. Epoch day 0 is a Thursday. */
-export function getEpochWeekday(epochDay: EpochDay): number {
+function getEpochWeekday(epochDay: EpochDay): number {
   return getModulo(epochDay + THURSDAY - 1, 7) + 1;
 }
 

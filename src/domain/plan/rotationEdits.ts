@@ -28,7 +28,7 @@ function sortRotations<Row extends Rotation>(rotations: Row[]): Row[] {
   );
 }
 
-function withRotations(plan: StoredPlan, rotations: StoredRotation[]): StoredPlan {
+function replaceRotations(plan: StoredPlan, rotations: StoredRotation[]): StoredPlan {
   return { ...plan, rotations: sortRotations(rotations) };
 }
 
@@ -81,17 +81,18 @@ export function applyRotationEdit(
 
   const opened = findOpenedRotation(plan, edit);
   if (!opened)
-    return withRotations(plan, [createStored({ ...rotation, validFrom: null }, context)]);
+    return replaceRotations(plan, [createStored({ ...rotation, validFrom: null }, context)]);
 
   const isInPlace =
     edit.rotationId !== null &&
     (edit.appliesFrom === null || edit.appliesFrom === opened.validFrom);
   const comparedRotation = isInPlace ? rotation : { ...rotation, validFrom: opened.validFrom };
   if (isEqual(comparedRotation, getStoredFields(opened))) return plan;
-  if (!isInPlace) return withRotations(plan, [...plan.rotations, createStored(rotation, context)]);
+  if (!isInPlace)
+    return replaceRotations(plan, [...plan.rotations, createStored(rotation, context)]);
 
   const otherRotations = plan.rotations.filter((other) => other !== opened);
-  return withRotations(plan, [...otherRotations, updateStored(opened, rotation, context)]);
+  return replaceRotations(plan, [...otherRotations, updateStored(opened, rotation, context)]);
 }
 
 /** The previous version takes over the dates, or the next one for the first. The only one stays. */

@@ -54,7 +54,7 @@ describe('applyVisitRuleEdit', () => {
     ]);
   });
 
-  test('keeps the weeks of a fortnightly series', () => {
+  test('keeps the weeks of a series with intervalWeeks 2', () => {
     const { visitRules } = applyVisitRuleEdit(plan, createEdit({ intervalWeeks: 2 }), context);
     expect(visitRules[1].startDate).toBe('2027-03-17');
   });

@@ -69,7 +69,7 @@ export function findVisitEditViolation(
 }
 
 /** What remains of `visitRule` before `date`: no row when it has not begun by then. */
-function keepBefore(
+function keepVisitsBefore(
   visitRule: StoredVisitRule,
   date: LocalDate,
   context: WriteContext,
@@ -109,7 +109,7 @@ export function applyVisitRuleEdit(
   const startDate = findNextVisitDate(visitRule, appliesFrom);
   const newRows = startDate ? [createStored({ ...visitRule, startDate }, context)] : [];
   return replaceVisitRule(plan, visitRuleId, [
-    ...keepBefore(opened, appliesFrom, context),
+    ...keepVisitsBefore(opened, appliesFrom, context),
     ...newRows,
   ]);
 }
@@ -124,7 +124,7 @@ export function stopVisitRule(
   return replaceVisitRule(
     plan,
     visitRuleId,
-    keepBefore(getVisitRule(plan, visitRuleId), date, context),
+    keepVisitsBefore(getVisitRule(plan, visitRuleId), date, context),
   );
 }
 

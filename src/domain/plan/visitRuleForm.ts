@@ -1,13 +1,12 @@
 import { addDays } from '../dates/localDate';
 import type { LocalDate } from '../dates/types';
-import { getWeekStart } from '../dates/weeks';
+import { getWeekStart, WEDNESDAY } from '../dates/weeks';
 import { getCycleShares } from '../rotation/cycleOperations';
 import { resolveDays } from '../schedule/resolveDays';
 import type { StoredPlan } from '../schedule/storedTypes';
 import type { VisitRule } from '../schedule/types';
 import { findVersionOn } from './rotationVersions';
 
-const WEDNESDAY = 3;
 const PREVIEW_DAY_COUNT = 12 * 7;
 
 /** Each Wednesday evening from today on, with the parent who has fewer nights. */

@@ -6,11 +6,11 @@ import type { RotationCycle } from '../schedule/types';
 import { getFirstWeekday, shiftByWeek, type PatternCycle } from './cycleOperations';
 import { getInitialCustomGrid, type RotationDraft } from './rotationDraft';
 
-const FORTNIGHT_LENGTH = 14;
+const TWO_WEEK_LENGTH = 14;
 
 /** True for the cycles whose 14 nights can either repeat strictly or follow even and odd weeks. */
 export function canToggleWeekNumbers(cycle: RotationCycle): boolean {
-  if (cycle.type === 'custom') return cycle.pattern.length === FORTNIGHT_LENGTH;
+  if (cycle.type === 'custom') return cycle.pattern.length === TWO_WEEK_LENGTH;
   return cycle.type === 'week_parity';
 }
 
@@ -24,7 +24,7 @@ function convertCycle(cycle: PatternCycle, date: LocalDate): PatternCycle {
       : {
           type: 'week_parity',
           handoverWeekday,
-          pattern: listCycleParents(cycle, { startDay, endDay: startDay + FORTNIGHT_LENGTH - 1 }),
+          pattern: listCycleParents(cycle, { startDay, endDay: startDay + TWO_WEEK_LENGTH - 1 }),
         };
   // A `week_parity` pattern lists the even week first, and a `custom` one the week of `startDate`.
   return getIsoWeek(startDay).week % 2 === 0 ? converted : shiftByWeek(converted);

@@ -28,7 +28,7 @@ export function isRuleInForce(rule: HolidayRule, year: number): boolean {
 }
 
 /** `range` is the result of `getDateRuleRange`. Null for `previous_night` without a rotation. */
-export function expandRule(
+function expandRule(
   rule: HolidayRule,
   year: number,
   range: EpochRange,

@@ -6,11 +6,11 @@ import {
   createRotation,
 } from '../../../preview/scenarios/builders';
 import { createFixedDatesRule, createWeeksRule } from '../holidays/dateRules';
-import {
-  getPeriodOccurrence,
-  getRuleOccurrence,
-  listHolidayOccurrences,
-} from './listHolidayOccurrences';
+import { getPeriodOccurrence, listHolidayOccurrences } from './listHolidayOccurrences';
+
+function getRuleOccurrence(rule, year, rotations) {
+  return listHolidayOccurrences(createCustomHoliday('Break', [rule]), year, rotations)[0] ?? null;
+}
 
 function getDates(dateRule, year) {
   const occurrence = getRuleOccurrence(createHolidayRule(dateRule, 'B'), year, []);

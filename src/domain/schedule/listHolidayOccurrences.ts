@@ -1,16 +1,8 @@
 import { type EpochRange, toDateRange } from '../dates/epochRange';
 import type { DateRange } from '../dates/types';
 import type { ParentSlot } from '../family/parentSlot';
-import {
-  type EpochOccurrence,
-  expandPeriod,
-  expandRule,
-  expandRules,
-  isRuleInForce,
-  sortByStartDay,
-} from './expandHoliday';
-import { getDateRuleRange } from './getDateRuleRange';
-import type { Holiday, HolidayPeriod, HolidayRule, Rotation } from './types';
+import { type EpochOccurrence, expandPeriod, expandRules, sortByStartDay } from './expandHoliday';
+import type { Holiday, HolidayPeriod, Rotation } from './types';
 
 export type OccurrencePart = DateRange & { parent: ParentSlot };
 
@@ -26,21 +18,6 @@ function toHolidayOccurrence(occurrence: EpochOccurrence): HolidayOccurrence {
   const { year, visitTimes, origin } = occurrence;
   const parts = occurrence.parts.map((part) => ({ ...toDateRange(part), parent: part.parent }));
   return { ...toDateRange(occurrence), year, parts, visitTimes, origin };
-}
-
-/**
- * Null when `year` is outside the rule's years, lacks its week 53, or the assignment is
- * `previous_night` and `rotations` is empty.
- */
-export function getRuleOccurrence(
-  rule: HolidayRule,
-  year: number,
-  rotations: Rotation[],
-): HolidayOccurrence | null {
-  if (!isRuleInForce(rule, year)) return null;
-  const range = getDateRuleRange(rule.dateRule, year);
-  const occurrence = range && expandRule(rule, year, range, rotations);
-  return occurrence && toHolidayOccurrence(occurrence);
 }
 
 export function getPeriodOccurrence(period: HolidayPeriod): HolidayOccurrence {

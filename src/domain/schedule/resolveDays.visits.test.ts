@@ -24,7 +24,7 @@ test('a weekly visit starts on startDate', () => {
   ]);
 });
 
-test('a fortnightly visit keeps its phase in a later range', () => {
+test('a visit with intervalWeeks 2 keeps its phase in a later range', () => {
   const plan = createSchedulePlan({
     visitRules: [createVisitRule('2027-01-13', { intervalWeeks: 2 })],
   });

@@ -89,7 +89,9 @@ export type VisitRule = Visit & {
 /** `holidays` is in list order: the first one that covers a date decides it. */
 export type Plan = { rotations: Rotation[]; holidays: Holiday[]; visitRules: VisitRule[] };
 
-export type DeviationReason = 'agreed' | 'swap' | 'missed';
+export const DEVIATION_REASONS = ['agreed', 'swap', 'missed'] as const;
+
+export type DeviationReason = (typeof DEVIATION_REASONS)[number];
 
 export type Deviation = DateRange & {
   actualParent: ParentSlot;

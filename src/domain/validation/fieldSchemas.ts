@@ -5,7 +5,7 @@ import type { DateRange } from '../dates/types';
 import { rejectValue, type ValidationCode } from './validationCode';
 
 const MAX_NAME_LENGTH = 40;
-export const MAX_RANGE_NIGHTS = 366;
+const MAX_RANGE_NIGHTS = 366;
 
 /** Counts code points, as SQLite's `length` does, so an emoji is not counted twice. */
 export function countCharacters(text: string): number {

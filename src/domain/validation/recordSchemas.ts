@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { DEVIATION_REASONS } from '../schedule/types';
 import {
   checkMaxLength,
   checkStayRange,
@@ -20,7 +21,7 @@ export const deviationSchema = type({
   startDate: localDateSchema,
   endDate: localDateSchema,
   actualParent: parentSlotSchema,
-  reason: "'agreed' | 'swap' | 'missed' | null",
+  reason: type.enumerated(...DEVIATION_REASONS, null),
   comment: commentSchema,
 }).narrow(checkStayRange);
 

@@ -1,7 +1,7 @@
 import type { Traversal } from 'arktype';
 
 /** Each code has a message under `validation` in the catalogs. */
-export const VALIDATION_CODES = [
+const VALIDATION_CODES = [
   'invalidValue',
   'nameRequired',
   'nameTooLong',

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import type { DeviationReason } from '../../../domain/schedule/types';
+import { DEVIATION_REASONS, type DeviationReason } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Section } from '../../../ui/Section';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-
-const REASONS: DeviationReason[] = ['agreed', 'swap', 'missed'];
 
 type ReasonFieldProps = {
   value: DeviationReason | null;
@@ -16,7 +14,7 @@ export function ReasonField({ value, onChange }: ReasonFieldProps): ReactElement
   const label = t('deviations.form.reason');
   const options = [
     { value: null, label: t('deviations.form.noReason') },
-    ...REASONS.map((reason) => ({ value: reason, label: t(`common.reasons.${reason}`) })),
+    ...DEVIATION_REASONS.map((reason) => ({ value: reason, label: t(`common.reasons.${reason}`) })),
   ];
   return (
     <Section title={label}>
