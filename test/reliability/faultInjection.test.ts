@@ -34,7 +34,7 @@ import {
 } from '../support/createFamilyData';
 import { openTestConnection } from '../support/createTestDatabase';
 import { dumpDatabase } from '../support/dumpDatabase';
-import { MIGRATIONS_WITH_REBUILD } from './rebuildMigration';
+import { MIGRATIONS_WITH_REBUILD } from './migrationsWithRebuild';
 
 const now = '2027-03-10T09:00:00+01:00';
 const data = createFamilyData();

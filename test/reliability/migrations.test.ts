@@ -14,7 +14,7 @@ import { restoreSnapshot } from '../../src/database/repositories/snapshotReposit
 import { createFamilyData, createStoredNote } from '../support/createFamilyData';
 import { createTestDatabase, openTestConnection } from '../support/createTestDatabase';
 import { dumpDatabase } from '../support/dumpDatabase';
-import { MIGRATIONS_WITH_REBUILD } from './rebuildMigration';
+import { MIGRATIONS_WITH_REBUILD } from './migrationsWithRebuild';
 
 const now = '2027-03-10T09:00:00+01:00';
 

@@ -1,21 +1,9 @@
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Chip } from '../../ui/Chip';
 import { FieldRow, type FieldProps } from '../../ui/FieldRow';
-import { IconButton } from '../../ui/IconButton';
 import { joinLabels } from '../../ui/joinTexts';
-
-export function ClearButton({
-  label,
-  onPress,
-}: {
-  label: string;
-  onPress: () => void;
-}): ReactElement {
-  const { t } = useLocalization();
-  return <IconButton icon={X} label={t('common.clearField', { label })} onPress={onPress} />;
-}
+import { ClearButton } from './ClearButton';
 
 type PickerFieldProps = FieldProps & {
   /** Null while the field has no value. */

@@ -6,7 +6,7 @@ import { Chip } from '../../ui/Chip';
 import { FieldRow, type FieldProps } from '../../ui/FieldRow';
 import { joinLabels } from '../../ui/joinTexts';
 import { useTheme } from '../../ui/theme';
-import { ClearButton } from './PickerField';
+import { ClearButton } from './ClearButton';
 
 const INITIAL_TIME: LocalTime = '17:00';
 

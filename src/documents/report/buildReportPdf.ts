@@ -8,7 +8,8 @@ import { TABLE_STYLES } from '../pdf/createTable';
 import { getBodyHeight, getPaperSize } from '../pdf/pageMetrics';
 import { createSection, paginateSections } from '../pdf/paginateSections';
 import type { DocumentSource, PdfFile } from '../types';
-import { createParagraph, createReportSummary, SUMMARY_STYLES } from './createReportSummary';
+import { createParagraph } from './createParagraph';
+import { createReportSummary, SUMMARY_STYLES } from './createReportSummary';
 import { createDeviationTable, createMonthTable, createNoteTable } from './reportTables';
 
 export type ReportPdfOptions = {

@@ -12,6 +12,7 @@ import { createSection, type Block, type Section } from '../pdf/paginateSections
 import { renderHtml, type Html } from '../pdf/renderHtml';
 import { splitLines } from '../pdf/splitLines';
 import type { DocumentSource } from '../types';
+import { createParagraph } from './createParagraph';
 
 const CARD_GAP = 12;
 const CARD_PADDING = 16;
@@ -19,13 +20,6 @@ const NAME_FONT_SIZE = 14;
 const NAME_LINE_HEIGHT = 18;
 /** A card without its name. */
 const CARD_HEIGHT = 126;
-const PARAGRAPH_GAP = 10;
-
-const PARAGRAPH_STYLES = {
-  net: { fontSize: 13, lineHeight: 18 },
-  notice: { fontSize: 12, lineHeight: 16 },
-  remark: { fontSize: 10, lineHeight: 14 },
-};
 
 export const SUMMARY_STYLES = renderHtml`
 .cards { display: flex; justify-content: space-between; padding-top: 6px; }
@@ -39,14 +33,6 @@ export const SUMMARY_STYLES = renderHtml`
 .net { font-weight: 700; }
 .remark { color: ${LIGHT_COLORS.textMuted}; }
 `;
-
-export function createParagraph(text: string, style: keyof typeof PARAGRAPH_STYLES): Block {
-  const { fontSize, lineHeight } = PARAGRAPH_STYLES[style];
-  return {
-    height: PARAGRAPH_GAP + splitLines(text, MIN_CONTENT_WIDTH, fontSize).length * lineHeight,
-    html: renderHtml`<p class="${style}" style="padding-top: ${PARAGRAPH_GAP}px; font-size: ${fontSize}px; line-height: ${lineHeight}px">${text}</p>`,
-  };
-}
 
 function renderCard(slot: ParentSlot, days: ResolvedDay[], source: DocumentSource): Html {
   const { t, formatPercent } = source.localization;

@@ -82,12 +82,20 @@ describe('creating a backup', () => {
     expect(reminder).not.toBeOnTheScreen();
   });
 
-  test('a failed share is reported and does not count as a backup', async () => {
+  test('a failed share is reported', async () => {
     await renderBackupScreen({ faults: ['share'] });
 
     await pressButton('Create backup file');
 
     expect(await screen.findByText('Couldn’t create the backup file, try again')).toBeOnTheScreen();
+  });
+
+  test('a failed share does not count as a backup', async () => {
+    await renderBackupScreen({ faults: ['share'] });
+
+    await pressButton('Create backup file');
+    await screen.findByRole('alert');
+
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
 });

@@ -85,7 +85,7 @@ describe('a new deviation', () => {
     expect(screen.getByRole('radio', { name: 'Alex' })).toBeChecked();
   });
 
-  test('shows the planned parent of each day and warns of those that will not count', async () => {
+  test('shows the planned parent of each day', async () => {
     await openNewForm();
 
     await pickNightRange('Nights', '2027-03-07', '2027-03-08');
@@ -94,6 +94,12 @@ describe('a new deviation', () => {
     expect(
       screen.getByLabelText('Monday 8 March, planned with Sam, Not counted'),
     ).toBeOnTheScreen();
+  });
+
+  test('warns of days that will not count', async () => {
+    await openNewForm();
+    await pickNightRange('Nights', '2027-03-07', '2027-03-08');
+
     expect(
       screen.getByText('1 day is already planned with Sam and will not count.'),
     ).toBeOnTheScreen();
@@ -208,15 +214,20 @@ describe('siblings', () => {
     expect(await screen.findByText('Choose at least one child')).toBeOnTheScreen();
   });
 
-  test('an overlap that only a sibling has names that sibling and stores nothing', async () => {
-    const app = await openNewForm(createSiblings([], [todayWithAlex]));
-
+  test('an overlap that only a sibling has names that sibling', async () => {
+    await openNewForm(createSiblings([], [todayWithAlex]));
     await pressButton('Save');
 
     expect(
       screen.getByText('Noah is already registered with Alex on 9–11 Mar 2027.'),
     ).toBeOnTheScreen();
     expect(screen.getByText('Choose other nights, or untick Noah below.')).toBeOnTheScreen();
+  });
+
+  test('an overlap that only a sibling has stores nothing', async () => {
+    const app = await openNewForm(createSiblings([], [todayWithAlex]));
+    await pressButton('Save');
+
     expect(readDeviations(app)).toHaveLength(1);
   });
 
@@ -251,13 +262,20 @@ describe('siblings', () => {
     expect(readDeviations(app)).toMatchObject([{ comment: 'Course' }, { comment: 'Fever' }]);
   });
 
-  test('a deletion names both children and removes both deviations', async () => {
+  test('the confirmation of a deletion names both children', async () => {
     const app = await openWorkTrip(createSiblings([workTrip], [workTrip]));
 
     await pressButton('Delete deviation');
     const { title } = await app.answerConfirmation(true);
 
     expect(title).toBe('Delete the deviation for Emma and Noah?');
+  });
+
+  test('a deletion removes both deviations', async () => {
+    const app = await openWorkTrip(createSiblings([workTrip], [workTrip]));
+    await pressButton('Delete deviation');
+    await app.answerConfirmation(true);
+
     expect(readDeviations(app)).toEqual([]);
   });
 

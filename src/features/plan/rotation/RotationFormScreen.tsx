@@ -44,12 +44,12 @@ export function RotationFormScreen({
   const removeRotation = useRemoveRotation(plan.id);
 
   const rotationId = route.params.rotationId ?? null;
-  const opened = rotationId === null ? null : getRotationVersion(plan, rotationId);
-  const source = opened ?? findVersionOn(plan, today);
+  const openedVersion = rotationId === null ? null : getRotationVersion(plan, rotationId);
+  const source = openedVersion ?? findVersionOn(plan, today);
   const { form, draft, onChange } = useDraftForm(
     source ? createDraft(source.rotation, today) : createDefaultDraft(today),
   );
-  const [validFrom, setValidFrom] = useState(opened?.startDate ?? null);
+  const [validFrom, setValidFrom] = useState(openedVersion?.startDate ?? null);
   const [choice, setChoice] = useState<{ appliesFrom: LocalDate | null }>();
 
   const appliesFrom = choice
@@ -58,7 +58,10 @@ export function RotationFormScreen({
   const edit = { rotationId, rotation: toRotation(draft, validFrom), appliesFrom };
   const violation = findRotationEditViolation(plan, edit);
   const error = violation ? t(`validation.${violation}`) : undefined;
-  const nearestDate = clampDate(today, { startDate: validFrom, endDate: opened?.endDate ?? null });
+  const nearestDate = clampDate(today, {
+    startDate: validFrom,
+    endDate: openedVersion?.endDate ?? null,
+  });
 
   function setAppliesFrom(date: LocalDate | null): void {
     setChoice({ appliesFrom: date });
@@ -67,18 +70,21 @@ export function RotationFormScreen({
 
   return (
     <FormScreen
-      title={t(opened ? 'rotation.form.editTitle' : 'rotation.form.addTitle')}
+      title={t(openedVersion ? 'rotation.form.editTitle' : 'rotation.form.addTitle')}
       form={form}
-      hasUnsavedInput={validFrom !== (opened?.startDate ?? null)}
+      hasUnsavedInput={validFrom !== (openedVersion?.startDate ?? null)}
       onSave={() => writePlan((oldPlan, context) => applyRotationEdit(oldPlan, edit, context))}
       deleteAction={
-        opened && plan.rotations.length > 1
-          ? { label: t('rotation.form.remove'), onPress: () => removeRotation(opened.rotation) }
+        openedVersion && plan.rotations.length > 1
+          ? {
+              label: t('rotation.form.remove'),
+              onPress: () => removeRotation(openedVersion.rotation),
+            }
           : undefined
       }
     >
       <AffectedChildren planId={plan.id} />
-      {opened && (
+      {openedVersion && (
         <AppliesFromField
           value={appliesFrom}
           suggestedDate={nearestDate}
@@ -96,7 +102,7 @@ export function RotationFormScreen({
           }
         />
       )}
-      {!opened && appliesFrom !== null && (
+      {!openedVersion && appliesFrom !== null && (
         <ListCard>
           <DateField
             label={t('rotation.appliesFrom.label')}

@@ -71,18 +71,30 @@ test('saving an unedited form changes nothing', async () => {
   expect(app.readData()).toEqual(dataBefore);
 });
 
-test('a change of past days asks with the count and the children, and No stores nothing', async () => {
+async function savePastChange() {
   const app = await renderRotation({ children: [{ name: 'Emma' }, { name: 'Noah' }] });
   await pressRow('One week each');
   await pressControl('radio', 'Sam');
   await pickDate('First day', '2027-03-07');
   await pressButton('Save');
+  return app;
+}
+
+test('a change of past days asks with the count and the children', async () => {
+  const app = await savePastChange();
 
   const request = await app.answerConfirmation(false);
 
   expect(request.message).toBe(
     'The plan changes for 3 days that have passed. Totals and reports for Emma and Noah will follow the changed plan.',
   );
+});
+
+test('a declined change of past days stores nothing', async () => {
+  const app = await savePastChange();
+
+  await app.answerConfirmation(false);
+
   expect(readRotations(app)).toHaveLength(1);
 });
 
