@@ -47,7 +47,7 @@ function FailureFallback({ error, resetErrorBoundary }: FallbackProps): ReactEle
       <FailureScreen
         error={error}
         onRetry={() => resetErrorBoundary()}
-        recoveryAction={<RecoveryRestore onRestored={() => resetErrorBoundary()} />}
+        recoveryActions={<RecoveryRestore onReopen={() => resetErrorBoundary()} />}
       />
     </PreferencesProvider>
   );

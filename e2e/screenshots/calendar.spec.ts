@@ -106,13 +106,13 @@ test('year view', async ({ app, t }) => {
   await app.capture('year-picker');
 });
 
-test('statistics', async ({ app, page, t }) => {
+test('statistics', async ({ app, t }) => {
   await app.launch('typical');
   await app.pressButton(t('statistics.title'));
   await app.capture('statistics', { isFullHeight: true });
-  await page.getByRole('radio', { name: t('common.period.last24Months') }).click();
+  await app.pickers.pickOption(t('common.period.label'), t('common.period.last24Months'));
   await app.capture('statistics-24-months');
-  await page.getByRole('radio', { name: t('common.period.custom') }).click();
+  await app.pickers.pickOption(t('common.period.label'), t('common.period.custom'));
   await app.pickers.pickDate(t('common.picker.from'), '2026-12-30');
   await app.capture('statistics-custom', { isFullHeight: true });
   await app.pickers.pickDate(t('common.picker.to'), '2026-12-01');
@@ -127,7 +127,7 @@ test('year view and statistics of an unequal plan', async ({ app, t }) => {
   await app.capture('statistics-weekends');
 });
 
-test('statistics without nights', async ({ app, page, t }) => {
+test('statistics without nights', async ({ app, t }) => {
   await app.launch(
     createScenario({
       rotations: [],
@@ -136,9 +136,6 @@ test('statistics without nights', async ({ app, page, t }) => {
   );
   await app.openTab('deviations');
   await app.pressButton(t('statistics.link'));
-  await page
-    .getByRole('radio', { name: t('common.period.lastYear') })
-    .last()
-    .click();
+  await app.pickers.pickOption(t('common.period.label'), t('common.period.lastYear'));
   await app.capture('statistics-empty');
 });

@@ -11,6 +11,8 @@ export type RowContentProps = {
   subtitle?: string;
   /** Truncates `subtitle`; unlimited by default. */
   subtitleLineCount?: number;
+  /** A remark below `subtitle`. */
+  footnote?: string;
   /** Stands after the title, or below it when large text leaves the title too little width. */
   detail?: ReactNode;
   leading?: ReactNode;
@@ -25,6 +27,7 @@ export function RowContent({
   overline,
   subtitle,
   subtitleLineCount,
+  footnote,
   detail,
   leading,
   trailing,
@@ -40,6 +43,11 @@ export function RowContent({
           {subtitle ? (
             <Text variant="secondary" numberOfLines={subtitleLineCount}>
               {subtitle}
+            </Text>
+          ) : null}
+          {footnote ? (
+            <Text variant="caption" paddingTop="xxs">
+              {footnote}
             </Text>
           ) : null}
         </Box>

@@ -3,6 +3,7 @@ import { Box } from './Box';
 import { createStylesHook } from './createStylesHook';
 import { ErrorText } from './ErrorText';
 import { FONT_FAMILIES } from './fonts';
+import { Row } from './Row';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import type { ColorToken } from './theme';
@@ -79,11 +80,17 @@ export function TextField({
           style={[styles.input, inputProps.multiline && [styles.multiline, { minHeight }]]}
         />
       </Box>
-      <ErrorText message={error} />
-      {counter ? (
-        <Text variant="caption" textAlign="right" isTabular>
-          {counter}
-        </Text>
+      {error || counter ? (
+        <Row alignItems="flex-start">
+          <Box flex={1}>
+            <ErrorText message={error} />
+          </Box>
+          {counter ? (
+            <Text variant="caption" paddingTop="xxs" isTabular>
+              {counter}
+            </Text>
+          ) : null}
+        </Row>
       ) : null}
     </Box>
   );

@@ -1,19 +1,35 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Box } from '../../ui/Box';
-import type { ChoiceProps } from '../../ui/ChipGroup';
+import type { ChoiceOption, ChoiceProps } from '../../ui/ChipGroup';
 import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-const styles = StyleSheet.create({ cell: { width: '33.33%', padding: 4 } });
+const CELL_SIZES = {
+  regular: { padding: 4, minHeight: 56, borderRadius: 'band', fontSize: 15 },
+  compact: { padding: 2, minHeight: MIN_TOUCH_SIZE, borderRadius: 'field', fontSize: 14 },
+} as const;
 
-/** Months or years in three columns. */
+/** `text` is shown in place of `label`, which screen readers still read. */
+export type GridOption<Value> = ChoiceOption<Value> & { text?: string };
+
+type ChoiceGridProps<Value> = ChoiceProps<Value, GridOption<Value>> & {
+  columnCount?: number;
+  size?: keyof typeof CELL_SIZES;
+};
+
+/** One choice among cells of equal width, such as months or years. */
 export function ChoiceGrid<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  columnCount = 3,
+  size = 'regular',
+}: ChoiceGridProps<Value>): ReactElement {
+  const { padding, minHeight, borderRadius, fontSize } = CELL_SIZES[size];
+  // Rounded down, so that the widths of a row never add up to more than 100%.
+  const widthPercent = Math.floor(10_000 / columnCount) / 100;
   return (
     <Box role="radiogroup" aria-label={label} flexDirection="row" flexWrap="wrap">
       {options.map((option) => {
@@ -25,21 +41,22 @@ export function ChoiceGrid<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.cell}
+            style={{ width: `${widthPercent}%`, padding }}
           >
             <Box
-              minHeight={56}
+              minHeight={minHeight}
               justifyContent="center"
-              borderRadius="band"
+              borderRadius={borderRadius}
               backgroundColor={isSelected ? 'text' : 'surfaceMuted'}
             >
               <Text
                 variant="control"
+                fontSize={fontSize}
                 color={isSelected ? 'textInverse' : 'text'}
                 textAlign="center"
                 maxFontSizeMultiplier={1.25}
               >
-                {option.label}
+                {option.text ?? option.label}
               </Text>
             </Box>
           </Touchable>

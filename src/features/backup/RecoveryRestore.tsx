@@ -8,15 +8,16 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services';
 import { Banner } from '../../ui/Banner';
 import { Box } from '../../ui/Box';
+import { Button } from '../../ui/Button';
 import { BackupPreview } from './BackupPreview';
 import { RestoreActions } from './RestoreActions';
 import { useBackupPicker } from './useBackupPicker';
 
 /**
- * Restores a backup in place of a database that cannot be read. It needs no navigation and no open
- * database. The caller reopens the database in `onRestored`.
+ * Retries a database that cannot be read, or restores a backup in its place. Both end in
+ * `onReopen`. It needs no navigation and no open database.
  */
-export function RecoveryRestore({ onRestored }: { onRestored: () => void }): ReactElement {
+export function RecoveryRestore({ onReopen }: { onReopen: () => void }): ReactElement {
   const { t } = useLocalization();
   const { databaseFile, getTimestamp } = useServices();
   const requestConfirmation = useConfirmation();
@@ -36,11 +37,12 @@ export function RecoveryRestore({ onRestored }: { onRestored: () => void }): Rea
       prepareDatabase(database);
       restoreBackup(database, backup, getTimestamp());
     });
-    onRestored();
+    onReopen();
   }
 
   return (
     <>
+      {!picker.backup && <Button label={t('common.tryAgain')} onPress={onReopen} />}
       {picker.backup && (
         <Box marginVertical="s">
           <BackupPreview backup={picker.backup} />
@@ -53,6 +55,14 @@ export function RecoveryRestore({ onRestored }: { onRestored: () => void }): Rea
         isRestoring={isBusy}
         onRestore={(backup) => void runTask(() => replaceDatabase(backup), confirmReplacement)}
       />
+      {picker.backup && (
+        <Button
+          variant="plain"
+          label={t('common.tryAgain')}
+          isDisabled={isBusy}
+          onPress={onReopen}
+        />
+      )}
     </>
   );
 }

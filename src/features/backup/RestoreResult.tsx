@@ -22,10 +22,18 @@ export function RestoreResult({ backupCreatedAt }: { backupCreatedAt: Timestamp 
 
   // After a restore from setup, this screen is the only one in the stack.
   const openCalendar = (): void => navigation.reset({ routes: [{ name: 'Tabs' }] });
+  const openBackupScreen = (): void =>
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'Backup' }] });
 
   const footer = (
     <>
-      {canUndo && <Banner tone="info" message={t('backup.restore.doneUndoHint')} />}
+      {canUndo && (
+        <Banner
+          tone="info"
+          message={t('backup.restore.doneUndoHint')}
+          action={{ label: t('backup.restore.openUndo'), onPress: openBackupScreen }}
+        />
+      )}
       <Button label={t('backup.restore.openCalendar')} onPress={openCalendar} />
     </>
   );

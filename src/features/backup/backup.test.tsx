@@ -74,7 +74,7 @@ describe('creating a backup', () => {
     await renderApp({ scenario: 'minimal' });
     await openTab('Settings');
     const reminder = await screen.findByText(/^Time for a backup/);
-    await pressButton(/^Backup and restore/);
+    await pressButton('Back up now');
 
     await pressButton('Create backup file');
 

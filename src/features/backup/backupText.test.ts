@@ -30,7 +30,7 @@ test.each([
 
 test('the message for a broken rule names the record and the rule', () => {
   expect(getRefusalMessage(backupText.replace('"2027-01-07"', '"2027-01-04"'))).toBe(
-    'This backup has an error in deviation 1 (5 Jan 2027): “The end date is before the start date”. Choose another backup.',
+    'This backup is damaged. Choose another one.\nThe problem is in deviation 1 (5 Jan 2027). The end date is before the start date.',
   );
 });
 

@@ -9,8 +9,11 @@ import { Touchable } from '../../ui/Touchable';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import { DOCUMENT_TYPES, type DocumentType } from './exportSettings';
 
-/** Three tiles fit a row of a phone at the default text size, and fewer under large text. */
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 96 } });
+/** Three equal columns. Large text widens a tile instead of breaking its name. */
+const styles = StyleSheet.create({
+  grid: { margin: -4 },
+  tile: { minWidth: '33.33%', maxWidth: '100%', padding: 4 },
+});
 
 type DocumentPickerProps = { value: DocumentType; onChange: (documentType: DocumentType) => void };
 
@@ -29,6 +32,8 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
       aria-label={t('exporting.document')}
       flexWrap="wrap"
       alignItems="stretch"
+      gap="none"
+      style={styles.grid}
     >
       {DOCUMENT_TYPES.map((documentType) => {
         const name = t(`exporting.documents.${documentType}.name`);
@@ -45,7 +50,7 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
             <Card
               flexGrow={1}
               alignItems="center"
-              padding="xs"
+              padding="xxs"
               paddingVertical="s"
               gap="xs"
               borderWidth={2}
@@ -53,7 +58,7 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
               backgroundColor={isSelected ? 'surface' : 'surfaceMuted'}
             >
               <DocumentThumbnail documentType={documentType} />
-              <Text variant="control" textAlign="center">
+              <Text variant="section" color="text" textAlign="center" maxFontSizeMultiplier={1.5}>
                 {name}
               </Text>
             </Card>

@@ -26,6 +26,7 @@ import {
   type ExportParams,
   type ExportSettings,
 } from './exportSettings';
+import { NoRotationBanner } from './NoRotationBanner';
 import { PrivacyNotice } from './PrivacyNotice';
 import { useShareDocument } from './useShareDocument';
 
@@ -96,9 +97,7 @@ export function ExportScreen({ route }: StaticScreenProps<ExportParams | undefin
       <Section footnote={t(`exporting.documents.${documentType}.description`)}>
         <DocumentPicker value={documentType} onChange={selectDocument} />
       </Section>
-      {!hasRotation && (
-        <Banner tone="warning" message={t('exporting.noRotation', { name: child.name })} />
-      )}
+      {!hasRotation && <NoRotationBanner child={child} />}
       {children.length > 1 && (
         <ListCard>
           <ChildSelectField value={child.id} onChange={selectChild} />

@@ -2,7 +2,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useFamily, usePlanChildren } from '../../state/useFamily';
-import { Banner } from '../../ui/Banner';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
 
 /** Names the children on the plan. Renders nothing in a family with one child. */
 export function AffectedChildren({ planId }: { planId: string }): ReactElement | null {
@@ -10,6 +12,10 @@ export function AffectedChildren({ planId }: { planId: string }): ReactElement |
   const { children } = useFamily();
   const names = usePlanChildren(planId).map((child) => child.name);
   if (children.length < 2) return null;
-  const message = t('rotation.affects', { names: formatList(names) });
-  return <Banner tone="info" icon={Users} message={message} />;
+  return (
+    <Row paddingHorizontal="xs">
+      <Icon icon={Users} size={16} color="textMuted" />
+      <Text variant="secondary">{t('rotation.affects', { names: formatList(names) })}</Text>
+    </Row>
+  );
 }

@@ -45,7 +45,7 @@ export function AppliesFromField({
         allDatesRow
       ) : (
         <DateField
-          label={t('common.picker.firstDay')}
+          label={t('rotation.appliesFrom.changeStart')}
           hint={t('rotation.appliesFrom.dateHint')}
           error={violation ? t(`validation.${violation}`) : undefined}
           value={value}

@@ -38,7 +38,16 @@ export function DataSection({ hasChild }: { hasChild: boolean }): ReactElement {
           onPress={() => navigation.navigate('Backup')}
         />
       </ListCard>
-      {isBackupDue && <Banner tone="info" message={t('settings.backup.reminder')} />}
+      {isBackupDue && (
+        <Banner
+          tone="info"
+          message={t('settings.backup.reminder')}
+          action={{
+            label: t('settings.backup.reminderAction'),
+            onPress: () => navigation.navigate('Backup'),
+          }}
+        />
+      )}
     </Section>
   );
 }

@@ -26,15 +26,15 @@ function getFailureKind(error: unknown): keyof typeof FAILURE_ICONS {
 type FailureScreenProps = {
   error: unknown;
   onRetry: () => void;
-  /** Offered only when the database could not be read. */
-  recoveryAction?: ReactNode;
+  /** Replaces the retry button when the database could not be read. */
+  recoveryActions: ReactNode;
 };
 
 /** What the app shows instead of its screens after a failed read or a rendering error. */
 export function FailureScreen({
   error,
   onRetry,
-  recoveryAction,
+  recoveryActions,
 }: FailureScreenProps): ReactElement {
   const { t } = useLocalization();
   const { hideSplashScreen } = useServices();
@@ -57,11 +57,14 @@ export function FailureScreen({
         hasWideActions
         message={t(`common.${kind}.message`)}
       >
-        <Button
-          label={t(kind === 'crash' ? 'common.crash.action' : 'common.tryAgain')}
-          onPress={onRetry}
-        />
-        {kind === 'loadError' && recoveryAction}
+        {kind === 'loadError' ? (
+          recoveryActions
+        ) : (
+          <Button
+            label={t(kind === 'crash' ? 'common.crash.action' : 'common.tryAgain')}
+            onPress={onRetry}
+          />
+        )}
       </ScrollingEmptyState>
     </Box>
   );

@@ -41,7 +41,8 @@ export const backup = {
     doneTitle: 'Backup restored',
     doneMessage: 'This phone now has the backup from {{date}}.',
     openCalendar: 'Show my calendar',
-    doneUndoHint: 'Wrong file? Undo restore is under Backup and restore in Settings.',
+    doneUndoHint: 'Wrong file? Your earlier data is kept on this phone.',
+    openUndo: 'Go to Undo restore',
   },
   recovery: {
     confirmMessage:
@@ -58,7 +59,8 @@ export const backup = {
     newerVersion:
       'This backup was made by a newer version of the app. Update the app to restore it.',
     tooLarge: 'This file is over 50 MB, which is too large to be a backup.',
-    brokenRule: 'This backup has an error in {{record}}: “{{rule}}”. Choose another backup.',
+    brokenRule:
+      'This backup is damaged. Choose another one.\nThe problem is in {{record}}. {{rule}}.',
   },
   records: {
     file: 'its date or structure',

@@ -50,6 +50,5 @@ export const exporting = {
     notes: 'Your notes are included',
     both: 'Your comments and notes are included',
   },
-  noRotation:
-    '{{name}} has no rotation yet, so regular weeks will be empty. Set one up in Settings.',
+  noRotation: '{{name}} has no rotation yet, so regular weeks will be empty.',
 };

@@ -13,6 +13,7 @@ export const settings = {
   },
   backup: {
     lastCreated: 'Last created {{date}}',
+    reminderAction: 'Back up now',
     reminder: 'Time for a backup. Your latest changes exist only on this phone.',
   },
   parents: {

@@ -10,7 +10,7 @@ export const statistics = {
   nightsPerMonth: 'Nights per month',
   weekendNights: 'Weekend nights',
   holidayNights: 'Holiday nights',
-  handovers: 'Handovers to',
+  handovers: 'Handovers to this parent',
   longestStay: 'Longest stay, nights',
   details: 'In detail',
   detailsFootnote:

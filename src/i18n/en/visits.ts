@@ -17,6 +17,8 @@ export const visits = {
     weekly: 'Weekly',
     everyOtherWeek: 'Every 2 weeks',
     nextVisits: 'Next visits',
+    skippedForHoliday: 'Skipped: {{holiday}}',
+    skippedForStay: 'Already with {{name}}',
     noVisits: 'No visit falls in the next 12 weeks.',
     footnote:
       'A visit is left out during holidays, and when the child already stays with that parent.',

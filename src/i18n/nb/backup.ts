@@ -44,7 +44,8 @@ export const backup: typeof english = {
     doneTitle: 'Sikkerhetskopien er gjenopprettet',
     doneMessage: 'Telefonen har nå sikkerhetskopien fra {{date}}.',
     openCalendar: 'Vis kalenderen',
-    doneUndoHint: 'Feil fil? Du kan angre under Sikkerhetskopi i Innstillinger.',
+    doneUndoHint: 'Feil fil? De tidligere dataene ligger fortsatt på telefonen.',
+    openUndo: 'Gå dit du kan angre',
   },
   recovery: {
     confirmMessage:
@@ -62,8 +63,7 @@ export const backup: typeof english = {
     newerVersion:
       'Sikkerhetskopien er laget av en nyere versjon av appen. Oppdater appen for å gjenopprette den.',
     tooLarge: 'Filen er over 50 MB, og det er for stort til å være en sikkerhetskopi.',
-    brokenRule:
-      'Sikkerhetskopien har en feil i {{record}}: «{{rule}}». Velg en annen sikkerhetskopi.',
+    brokenRule: 'Sikkerhetskopien er skadet. Velg en annen.\nFeilen er i {{record}}. {{rule}}.',
   },
   records: {
     file: 'datoen eller oppbygningen',

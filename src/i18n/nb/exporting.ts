@@ -49,6 +49,5 @@ export const exporting: typeof english = {
     notes: 'Notatene dine blir med',
     both: 'Kommentarene og notatene dine blir med',
   },
-  noRotation:
-    '{{name}} har ingen samværsordning ennå, så vanlige uker blir tomme. Sett den opp i Innstillinger.',
+  noRotation: '{{name}} har ingen samværsordning ennå, så vanlige uker blir tomme.',
 };

@@ -15,6 +15,7 @@ export const settings: typeof english = {
   },
   backup: {
     lastCreated: 'Sist laget {{date}}',
+    reminderAction: 'Ta sikkerhetskopi nå',
     reminder: 'På tide med en sikkerhetskopi. De siste endringene finnes bare på denne telefonen.',
   },
   parents: {

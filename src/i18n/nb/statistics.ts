@@ -12,7 +12,7 @@ export const statistics: typeof english = {
   nightsPerMonth: 'Netter per måned',
   weekendNights: 'Helgenetter',
   holidayNights: 'Ferienetter',
-  handovers: 'Overleveringer til',
+  handovers: 'Overleveringer til denne forelderen',
   longestStay: 'Lengste opphold, netter',
   details: 'Detaljer',
   detailsFootnote:

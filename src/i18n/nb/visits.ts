@@ -19,6 +19,8 @@ export const visits: typeof english = {
     weekly: 'Ukentlig',
     everyOtherWeek: 'Annenhver uke',
     nextVisits: 'Neste samvær',
+    skippedForHoliday: 'Utgår: {{holiday}}',
+    skippedForStay: 'Allerede hos {{name}}',
     noVisits: 'Ingen samvær de neste 12 ukene.',
     footnote: 'Samværet utgår i ferier, og når barnet allerede er hos den forelderen.',
     stop: 'Avslutt fra {{date}}',

@@ -5,8 +5,11 @@ import { ParentAvatar } from '../../../components/ParentAvatar';
 import { useParentLabels } from '../../../components/ParentsProvider';
 import { useShortParentNames } from '../../../components/useShortParentNames';
 import { getOtherParent } from '../../../domain/family/parentSlot';
+import { findVisitHoliday } from '../../../domain/holidays/findVisitHoliday';
 import type { ResolvedDay } from '../../../domain/schedule/types';
 import { useLocalization } from '../../../i18n/useLocalization';
+import { usePlan } from '../../../state/useFamily';
+import { useRequiredChild } from '../../../state/useSelectedChild';
 import { IconTile } from '../../../ui/IconTile';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
@@ -18,7 +21,17 @@ export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null 
   const { t, formatTime, formatTimeRange, getHolidayName } = useLocalization();
   const { names } = useParentLabels();
   const shortNames = useShortParentNames(MAX_HANDOVER_NAME_LENGTH);
+  const { rotations } = usePlan(useRequiredChild().planId);
   if (!day.isHandover && day.daytimeHolidays.length + day.visits.length === 0) return null;
+
+  const visits = day.visits.map((visit) => ({
+    visit,
+    holiday: findVisitHoliday(day, visit, rotations),
+  }));
+  const holidaysWithoutVisit = day.daytimeHolidays.filter(
+    (daytimeHoliday) => !visits.some(({ holiday }) => holiday === daytimeHoliday),
+  );
+
   return (
     <ListCard>
       {day.isHandover && day.effectiveParent && (
@@ -37,7 +50,7 @@ export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null 
           }
         />
       )}
-      {day.daytimeHolidays.map((holiday, index) => (
+      {holidaysWithoutVisit.map((holiday, index) => (
         <ListRow
           key={index}
           leading={<IconTile icon={Sun} />}
@@ -45,11 +58,11 @@ export function DaytimeCard({ day }: { day: ResolvedDay }): ReactElement | null 
           title={getHolidayName(holiday)}
         />
       ))}
-      {day.visits.map((visit, index) => (
+      {visits.map(({ visit, holiday }, index) => (
         <ListRow
           key={index}
           leading={<ParentAvatar slot={visit.parent} />}
-          overline={t('calendar.day.visit')}
+          overline={holiday ? getHolidayName(holiday) : t('calendar.day.visit')}
           title={names[visit.parent]}
           subtitle={formatTimeRange(visit)}
         />

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { PeriodFields } from '../../../components/pickers/PeriodFields';
+import { SelectField } from '../../../components/pickers/SelectField';
 import type { DateRange } from '../../../domain/dates/types';
 import { findPreset, getPresetRange, PERIOD_PRESETS } from '../../../domain/totals/periodPresets';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useToday } from '../../../state/useClock';
 import { Box } from '../../../ui/Box';
-import { ChipGroup } from '../../../ui/ChipGroup';
+import { ListCard } from '../../../ui/ListCard';
 
 const PERIOD_CHOICES = [...PERIOD_PRESETS, 'custom'] as const;
 
@@ -29,12 +30,14 @@ export function PeriodSelector({ range, error, onChange }: PeriodSelectorProps):
 
   return (
     <Box gap="s">
-      <ChipGroup
-        label={t('common.period.label')}
-        options={PERIOD_CHOICES.map((value) => ({ value, label: t(`common.period.${value}`) }))}
-        value={choice}
-        onChange={selectChoice}
-      />
+      <ListCard>
+        <SelectField
+          label={t('common.period.label')}
+          options={PERIOD_CHOICES.map((value) => ({ value, label: t(`common.period.${value}`) }))}
+          value={choice}
+          onChange={selectChoice}
+        />
+      </ListCard>
       {choice === 'custom' && <PeriodFields value={range} error={error} onChange={onChange} />}
     </Box>
   );

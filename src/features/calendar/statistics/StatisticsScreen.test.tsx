@@ -6,7 +6,7 @@ import {
   createWeekRule,
 } from '../../../../preview/scenarios/builders';
 import { renderApp } from '../../../../test/support/renderApp';
-import { pickDate, pressButton, pressControl } from '../../../../test/support/userSteps';
+import { pickDate, pickOption, pressButton } from '../../../../test/support/userSteps';
 
 /**
  * In 2027 the rotation gives each parent 26 weeks from 4 January, less 2 nights for Sam at the end,
@@ -38,7 +38,7 @@ test('shows the figures of this year', async () => {
     'Nights per month, Alex 14.4, Sam 16.0',
     'Weekend nights, Alex 50, Sam 55',
     'Holiday nights, Alex 0, Sam 7',
-    'Handovers to, Alex 26, Sam 26',
+    'Handovers to this parent, Alex 26, Sam 26',
     'Longest stay, nights, Alex 7, Sam 21',
   ]);
 });
@@ -61,7 +61,7 @@ test('the chart gives the nights of each month', async () => {
 
 test('the chart of 24 months pages to the later 12', async () => {
   await openStatistics();
-  await pressControl('radio', 'Last 24 months');
+  await pickOption('Period', 'Last 24 months');
   await pressButton('Later months');
   expect(
     screen.getByRole('img', { name: 'February 2027, Alex 14 nights, Sam 14 nights' }),
@@ -70,14 +70,14 @@ test('the chart of 24 months pages to the later 12', async () => {
 
 test('counts a custom range', async () => {
   await openStatistics();
-  await pressControl('radio', 'Custom');
+  await pickOption('Period', 'Custom');
   await pickDate('To', '2027-01-10');
   expect(listTableLabels()).toContain('Actual nights, Alex 5, Sam 5');
 });
 
 test('a reversed range gets a message and no figures', async () => {
   await openStatistics();
-  await pressControl('radio', 'Custom');
+  await pickOption('Period', 'Custom');
   await pickDate('To', '2026-12-31');
   expect(screen.getByText('The end date is before the start date')).toBeOnTheScreen();
   expect(screen.queryByText('Actual nights')).toBeNull();
@@ -87,5 +87,5 @@ test('opens on the year that the calendar shows', async () => {
   await renderApp({ scenario, now: '2027-01-10' });
   await pressButton('Previous month');
   await pressButton('Night statistics');
-  expect(screen.getByRole('radio', { name: 'Last year' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Period, Last year' })).toBeOnTheScreen();
 });

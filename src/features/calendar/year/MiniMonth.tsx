@@ -108,7 +108,9 @@ export function MiniMonth({ layout, title, label, today, onPress }: MiniMonthPro
         >
           <Path d={paths.A} fill={colors.parentA} />
           <Path d={paths.B} fill={colors.parentB} />
-          {paths.holidays !== '' && <Path d={paths.holidays} stroke={colors.onParent} />}
+          {paths.holidays !== '' && (
+            <Path d={paths.holidays} stroke={colors.onParent} strokeLinecap="round" />
+          )}
         </Svg>
         {COLUMN_INDEXES.map((columnIndex) => (
           <Text key={columnIndex} allowFontScaling={false} style={styles.numbers}>

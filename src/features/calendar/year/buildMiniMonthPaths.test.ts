@@ -22,9 +22,9 @@ test('starts one band for each run of a parent in a row', () => {
 });
 
 test('clips a band to the month', () => {
-  expect(paths.B).toMatch(/^M66 1h28a/);
+  expect(paths.B).toMatch(/^M68.5 1h23a/);
 });
 
 test('underlines only the holiday dates of the month', () => {
-  expect(paths.holidays).toBe('M67 15h26');
+  expect(paths.holidays).toBe('M68.5 14.5h23');
 });

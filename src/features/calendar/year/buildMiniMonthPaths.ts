@@ -11,12 +11,12 @@ export const COLUMN_WIDTH = 16;
 export const ROW_HEIGHT = 18;
 export const BAND_HEIGHT = 16;
 
-/** The cue besides color: A's bands are round and B's are square. */
-export const BAND_RADII: Record<ParentSlot, number> = { A: 7.5, B: 1.5 };
+/** The cue besides color: A's bands are pills and B's are rounded rectangles. */
+export const BAND_RADII: Record<ParentSlot, number> = { A: 7.5, B: 4 };
 
 const BAND_INSET = 0.5;
-const UNDERLINE_INSET = 3;
-const UNDERLINE_OFFSET = 15;
+const UNDERLINE_INSET = 4.5;
+const UNDERLINE_OFFSET = 14.5;
 
 /** SVG path data. One path for each parent replaces up to 31 views. */
 export type MiniMonthPaths = Record<ParentSlot | 'holidays', string>;

@@ -231,6 +231,16 @@ describe('siblings', () => {
     expect(readDeviations(app)).toHaveLength(1);
   });
 
+  test('children with the same overlap share one sentence', async () => {
+    await openNewForm(createSiblings([todayWithAlex], [todayWithAlex]));
+
+    await pressButton('Save');
+
+    expect(
+      screen.getByText('Emma and Noah are already registered with Alex on 9–11 Mar 2027.'),
+    ).toBeOnTheScreen();
+  });
+
   test('unchecking the sibling resolves its overlap', async () => {
     const app = await openNewForm(createSiblings([], [todayWithAlex]));
     await pressButton('Save');

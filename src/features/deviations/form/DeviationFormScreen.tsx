@@ -89,6 +89,9 @@ export function DeviationFormScreen({ route }: DeviationFormProps): ReactElement
   );
   // The default date is not the user's mistake, and a saved deviation overlaps itself.
   const shouldShowOverlaps = (formState.isDirty || formState.isSubmitted) && !isSaved;
+  const shownOverlaps = shouldShowOverlaps ? overlaps : [];
+  const rangeError = formState.errors.endDate ?? formState.errors.startDate;
+  const hasRangeError = rangeError !== undefined || shownOverlaps.length > 0;
   const { saveDeviation, confirmAndDelete } = useDeviationWrites(checkedChildren, checkedRows);
 
   function updateValues(values: Partial<DeviationFormValues>): void {
@@ -128,9 +131,9 @@ export function DeviationFormScreen({ route }: DeviationFormProps): ReactElement
         <DeviationRangeField
           label={t('common.picker.nights')}
           value={range}
-          error={formState.errors.endDate ?? formState.errors.startDate}
+          error={rangeError}
           checkedChildren={checkedChildren}
-          overlaps={shouldShowOverlaps ? overlaps : []}
+          overlaps={shownOverlaps}
           resolveRange={resolveRange}
           onChange={selectRange}
         />
@@ -140,7 +143,7 @@ export function DeviationFormScreen({ route }: DeviationFormProps): ReactElement
           onChange={selectParent}
         />
       </ListCard>
-      <UncountedDaysWarning days={days} actualParent={actualParent} />
+      {!hasRangeError && <UncountedDaysWarning days={days} actualParent={actualParent} />}
       <PlannedDays days={days} actualParent={actualParent} />
       <ChildrenField
         options={childOptions}

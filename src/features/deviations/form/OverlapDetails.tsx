@@ -8,7 +8,7 @@ import { Text } from '../../../ui/Text';
 
 type OverlapDetailsProps = { checkedChildren: Child[]; overlaps: StoredDeviation[] };
 
-/** Each child's first overlapping deviation, and how to resolve it. */
+/** Each child's first overlapping deviation, and how to resolve it. Equal ones share a sentence. */
 export function OverlapDetails({ checkedChildren, overlaps }: OverlapDetailsProps): ReactElement {
   const { t, formatDateRange, formatList } = useLocalization();
   const { names } = useParentLabels();
@@ -17,15 +17,23 @@ export function OverlapDetails({ checkedChildren, overlaps }: OverlapDetailsProp
     return deviation ? { child, deviation } : [];
   });
   const conflictingNames = formatList(conflicts.map(({ child }) => child.name));
+  const groups = new Map<string, { parent: string; dates: string; childNames: string[] }>();
+  for (const { child, deviation } of conflicts) {
+    const dates = formatDateRange(deviation, 'dateShort');
+    const key = `${deviation.actualParent} ${dates}`;
+    const childNames = [...(groups.get(key)?.childNames ?? []), child.name];
+    groups.set(key, { parent: names[deviation.actualParent], dates, childNames });
+  }
 
   return (
     <Box backgroundColor="dangerBackground" paddingHorizontal="l" paddingVertical="m" gap="xs">
-      {conflicts.map(({ child, deviation }) => (
-        <Text key={child.id} variant="secondary" color="text">
+      {[...groups].map(([key, { parent, dates, childNames }]) => (
+        <Text key={key} variant="secondary" color="text">
           {t('deviations.overlap.existing', {
-            child: child.name,
-            parent: names[deviation.actualParent],
-            dates: formatDateRange(deviation, 'dateShort'),
+            count: childNames.length,
+            names: formatList(childNames),
+            parent,
+            dates,
           })}
         </Text>
       ))}

@@ -10,15 +10,18 @@ type SwapRangeFieldProps = DeviationRangeFieldProps & {
   actualParent: ParentSlot;
 };
 
-/** One side of a swap, with its error and its warning. */
+/** One side of a swap, with its error or else its warning. */
 export function SwapRangeField({ actualParent, ...field }: SwapRangeFieldProps): ReactElement {
-  const { value, resolveRange } = field;
+  const { value, error, overlaps, resolveRange } = field;
+  const hasError = error !== undefined || overlaps.length > 0;
   return (
     <Box gap="s">
       <ListCard>
         <DeviationRangeField {...field} />
       </ListCard>
-      {value && <UncountedDaysWarning days={resolveRange(value)} actualParent={actualParent} />}
+      {value && !hasError && (
+        <UncountedDaysWarning days={resolveRange(value)} actualParent={actualParent} />
+      )}
     </Box>
   );
 }

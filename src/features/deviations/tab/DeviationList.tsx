@@ -12,6 +12,7 @@ import { useDayResolver } from '../../../state/useDayResolver';
 import { useDeviations } from '../../../state/useDeviations';
 import { DeviationListHeader } from './DeviationListHeader';
 import { DeviationRow } from './DeviationRow';
+import { EmptyPeriodState } from './EmptyPeriodState';
 import { NoDeviationsState } from './NoDeviationsState';
 import { usePeriod } from './usePeriod';
 
@@ -43,13 +44,22 @@ export function DeviationList({ child }: { child: Child }): ReactElement {
     };
   }, [resolveRange, range, deviations]);
 
+  const firstDeviation = deviations[0];
+  const lastDeviation = deviations[deviations.length - 1];
+  if (!firstDeviation || !lastDeviation) return <NoDeviationsState child={child} />;
+
+  const fullRange = { startDate: firstDeviation.startDate, endDate: lastDeviation.endDate };
+  const emptyState = (
+    <EmptyPeriodState child={child} onShowAll={() => period.selectCustomRange(fullRange)} />
+  );
+
   return (
     <MonthGroupedList
       items={items}
       getDate={getFirstDateInPeriod}
       renderRow={renderRow}
       header={<DeviationListHeader period={period} counts={isRangeValid ? counts : null} />}
-      emptyState={isRangeValid ? <NoDeviationsState child={child} period={period} /> : undefined}
+      emptyState={isRangeValid ? emptyState : undefined}
     />
   );
 }

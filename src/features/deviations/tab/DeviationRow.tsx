@@ -13,19 +13,19 @@ import { ListRow } from '../../../ui/ListRow';
 
 type DeviationRowProps = { summary: DeviationSummary<StoredDeviation> };
 
-/** Why the row counts fewer days than its dates span. Undefined when every date counts. */
+/** Why the row counts fewer days than its dates span. Empty when every date counts. */
 function describeUncountedDays(
-  { t, formatList }: Localization,
+  { t }: Localization,
   { deviation, clippedRange, countedDayCount }: DeviationSummary,
-): string | undefined {
+): string {
   const asPlannedCount = countDates(clippedRange) - countedDayCount;
   const outsideCount = countDates(deviation) - countDates(clippedRange);
-  const causes = [
-    ...(asPlannedCount > 0 ? [t('deviations.list.asPlanned', { count: asPlannedCount })] : []),
-    ...(outsideCount > 0 ? [t('deviations.list.outsidePeriod', { count: outsideCount })] : []),
-  ];
-  if (causes.length === 0) return undefined;
-  return t('deviations.list.notCounted', { days: formatList(causes) });
+  const totalCount = countDates(deviation);
+  if (asPlannedCount === totalCount) return t('deviations.list.allAsPlanned');
+  return joinDetails(
+    asPlannedCount > 0 && t('deviations.list.asPlanned', { count: asPlannedCount, totalCount }),
+    outsideCount > 0 && t('deviations.list.outsidePeriod', { count: outsideCount }),
+  );
 }
 
 export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
@@ -47,12 +47,12 @@ export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
   return (
     <ListRow
       leading={<ParentAvatar slot={actualParent} />}
-      overline={countRemark}
       title={dates}
       subtitle={subtitle}
       subtitleLineCount={2}
+      footnote={countRemark}
       value={countText}
-      label={joinLabels(countRemark, dates, subtitle, countText, comment && parentText)}
+      label={joinLabels(dates, subtitle, countText, countRemark, comment && parentText)}
       onPress={() => navigation.navigate('DeviationForm', { deviationId: id })}
     />
   );

@@ -80,7 +80,7 @@ test('says why a row counts fewer days than it spans', async () => {
   await openDeviationsTab(createScenario({ deviations }));
 
   expect(
-    await screen.findByText('Not counted: 3 days as planned and 1 day outside the period'),
+    await screen.findByText('3 of 5 days were already planned · 1 day is outside the period'),
   ).toBeOnTheScreen();
 });
 
@@ -100,8 +100,7 @@ test('opens the statistics of the chosen period', async () => {
   await pressControl('radio', 'Last year');
   await pressButton('Statistics');
 
-  expect(await screen.findByRole('radio', { name: 'Last 12 months' })).not.toBeChecked();
-  expect(screen.getByRole('radio', { name: 'Last year' })).toBeChecked();
+  expect(await screen.findByRole('button', { name: 'Period, Last year' })).toBeOnTheScreen();
 });
 
 test.each([
@@ -112,6 +111,12 @@ test.each([
   await openDeviationsTab(scenario);
 
   expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test('shows no balance before the first deviation', async () => {
+  await openDeviationsTab('minimal');
+
+  expect(screen.queryByText('The balance is even')).toBeNull();
 });
 
 test('widens an empty period to all deviations', async () => {

@@ -40,9 +40,7 @@ export function HolidayEditor({
   const pastRules = holiday.rules.filter((rule) => (rule.lastYear ?? MAX_YEAR) < currentYear);
   const currentRules = holiday.rules.filter((rule) => !pastRules.includes(rule));
   const canAddRule = isOn && holiday.kind !== 'christmas';
-  const addLabel = t(
-    holiday.kind === 'summer' ? 'holidays.detail.addBlock' : 'holidays.detail.addDates',
-  );
+  const addLabel = t('holidays.detail.addDates');
 
   function renderRule(rule: StoredHolidayRule): ReactElement {
     return <RuleRow key={rule.id} holidayId={holiday.id} rule={rule} year={year} />;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ParentChip } from '../../../components/ParentChip';
 import { useParentLabels } from '../../../components/ParentsProvider';
 import { addDays } from '../../../domain/dates/localDate';
+import { listEffectiveParts } from '../../../domain/holidays/listEffectiveParts';
 import {
   listHolidayOccurrences,
   type HolidayOccurrence,
@@ -11,11 +12,11 @@ import type { StoredHoliday } from '../../../domain/schedule/storedTypes';
 import type { Holiday, Rotation } from '../../../domain/schedule/types';
 import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
-import { Box } from '../../../ui/Box';
 import type { IconGlyph } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { joinDetails, joinLabels } from '../../../ui/joinTexts';
 import { ListRow } from '../../../ui/ListRow';
+import { Row } from '../../../ui/Row';
 import { describeWeeks } from './describeRule';
 
 const MAX_LISTED_OCCURRENCES = 3;
@@ -76,9 +77,7 @@ export function HolidayRow({ holiday, icon, year, rotations }: HolidayRowProps):
   const { names } = useParentLabels();
   const navigation = useNavigation();
   const occurrences = listHolidayOccurrences(holiday, year, rotations);
-  const parents = [
-    ...new Set(occurrences.flatMap(({ parts }) => parts.map((part) => part.parent))),
-  ];
+  const parents = [...new Set(listEffectiveParts(occurrences).map((part) => part.parent))];
   const title = localization.getHolidayName(holiday);
   const subtitle =
     occurrences.length > 0
@@ -97,11 +96,11 @@ export function HolidayRow({ holiday, icon, year, rotations }: HolidayRowProps):
       subtitle={subtitle}
       label={joinLabels(title, ...subtitle.split('\n'), ...parents.map((slot) => names[slot]))}
       trailing={
-        <Box aria-hidden flexShrink={1} alignItems="flex-end" gap="xxs">
+        <Row aria-hidden flexShrink={1} flexWrap="wrap" gap="xs" paddingVertical="xxs">
           {parents.map((slot) => (
             <ParentChip key={slot} slot={slot} maxNameLength={9} />
           ))}
-        </Box>
+        </Row>
       }
       onPress={openHoliday}
     />

@@ -200,7 +200,7 @@ describe('a holiday’s screen', () => {
   test('suggests the other parent’s weeks for a second summer block', async () => {
     await openHolidaysWith([summer]);
     await pressRow('Summer');
-    await pressButton('Add a block');
+    await pressButton('Add more dates');
     await pressButton('Save');
     expect(await findButton('2027, Alex 5–25 Jul, Sam 26 Jul – 15 Aug')).toBeOnTheScreen();
   });
@@ -233,7 +233,7 @@ describe('one year’s own dates', () => {
 
   test('reject blocks that overlap', async () => {
     await openSummer2027();
-    await pressButton('Add a block');
+    await pressButton('Add more dates');
     await enterWeeks(29, 30);
     await pressButton('Save');
     expect(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShortParentNames } from '../../../components/useShortParentNames';
 import type { ParentSlot } from '../../../domain/family/parentSlot';
+import { listEffectiveParts } from '../../../domain/holidays/listEffectiveParts';
 import type { HolidayOccurrence } from '../../../domain/schedule/listHolidayOccurrences';
 import type { Localization } from '../../../i18n/createLocalization';
 import { useLocalization } from '../../../i18n/useLocalization';
@@ -17,16 +18,14 @@ type Band = { key: string; parent: ParentSlot; dates: string };
 /** One band for each stay or daytime visit of `occurrences`. */
 export function listBands(occurrences: HolidayOccurrence[], localization: Localization): Band[] {
   const { formatDateRange, formatTimeRange } = localization;
-  return occurrences.flatMap(({ parts, visitTimes }, index) =>
-    parts.map((part) => ({
-      key: `${index}-${part.startDate}`,
-      parent: part.parent,
-      dates: joinDetails(
-        formatDateRange(part, 'dayMonthShort'),
-        visitTimes && formatTimeRange(visitTimes),
-      ),
-    })),
-  );
+  return listEffectiveParts(occurrences).map((part, index) => ({
+    key: `${index}-${part.startDate}`,
+    parent: part.parent,
+    dates: joinDetails(
+      formatDateRange(part, 'dayMonthShort'),
+      part.visitTimes && formatTimeRange(part.visitTimes),
+    ),
+  }));
 }
 
 /** Who has which dates, in the parents' colors. */

@@ -10,6 +10,8 @@ import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { listBands, OccurrenceBands } from './OccurrenceBands';
 
+const YEAR_WIDTH = 44;
+
 type YearRowProps = {
   year: number;
   occurrences: HolidayOccurrence[];
@@ -31,26 +33,31 @@ export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps)
   const label = joinLabels(String(year), ...(isEmpty ? [emptyText] : stays), ownDatesText);
 
   const content = (
-    <Row minHeight={60} paddingLeft="l" paddingRight={onPress ? 's' : 'm'} paddingVertical="s">
-      <Box minWidth={44}>
-        <Text variant="row" isTabular>
-          {year}
-        </Text>
-      </Box>
-      <Box aria-hidden flex={1} gap="xxs">
-        {isEmpty ? (
-          <Text variant="secondary">{emptyText}</Text>
-        ) : (
-          <OccurrenceBands occurrences={occurrences} />
-        )}
-        {hasOwnDates && (
+    <Box paddingLeft="l" paddingRight={onPress ? 's' : 'm'} paddingVertical="s" gap="xxs">
+      <Row minHeight={44}>
+        <Box minWidth={YEAR_WIDTH}>
+          <Text variant="row" isTabular>
+            {year}
+          </Text>
+        </Box>
+        <Box aria-hidden flex={1}>
+          {isEmpty ? (
+            <Text variant="secondary">{emptyText}</Text>
+          ) : (
+            <OccurrenceBands occurrences={occurrences} />
+          )}
+        </Box>
+        {onPress && <DisclosureIcon />}
+      </Row>
+      {hasOwnDates && (
+        <Row aria-hidden>
+          <Box width={YEAR_WIDTH} />
           <Text variant="caption" paddingLeft="m">
             {ownDatesText}
           </Text>
-        )}
-      </Box>
-      {onPress && <DisclosureIcon />}
-    </Row>
+        </Row>
+      )}
+    </Box>
   );
 
   if (!onPress) {

@@ -75,7 +75,7 @@ async function savePastChange() {
   const app = await renderRotation({ children: [{ name: 'Emma' }, { name: 'Noah' }] });
   await pressRow('One week each');
   await pressControl('radio', 'Sam');
-  await pickDate('First day', '2027-03-07');
+  await pickDate('Change starts', '2027-03-07');
   await pressButton('Save');
   return app;
 }
@@ -129,7 +129,7 @@ test('a first day on which another version starts is refused', async () => {
 test('a future version can be moved', async () => {
   const app = await renderRotation(TWO_VERSIONS);
   await pressRow('Two weeks each');
-  await pickDate('This version begins', '2027-08-16');
+  await pickDate('Version starts', '2027-08-16');
 
   await pressButton('Save');
 

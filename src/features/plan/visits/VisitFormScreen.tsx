@@ -6,6 +6,7 @@ import { FormScreen } from '../../../components/FormScreen';
 import { usePlanWrite } from '../../../components/usePlanWrite';
 import type { LocalDate } from '../../../domain/dates/types';
 import { getStoredFields } from '../../../domain/plan/getStoredFields';
+import { moveStartToFirstVisit } from '../../../domain/plan/listUpcomingVisits';
 import { clampDate } from '../../../domain/plan/rotationVersions';
 import {
   applyVisitRuleEdit,
@@ -41,7 +42,9 @@ export function VisitFormScreen({
   const visitRuleId = route.params.visitRuleId ?? null;
   const opened = plan.visitRules.find(({ id }) => id === visitRuleId);
   const [defaultValues] = useState(() =>
-    opened ? getStoredFields(opened) : createDefaultVisitRule(plan, today),
+    opened
+      ? getStoredFields(opened)
+      : moveStartToFirstVisit(plan, createDefaultVisitRule(plan, today)),
   );
   const form = useForm<VisitRule>({ defaultValues, resolver: arktypeResolver(visitRuleSchema) });
   const visitRule = { ...defaultValues, ...useWatch({ control: form.control }) };

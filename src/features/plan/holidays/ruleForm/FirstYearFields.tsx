@@ -41,7 +41,7 @@ export function FirstYearFields({
         label={t('rotation.appliesFrom.label')}
         hint={value === null ? describeAllDates() : undefined}
         options={[
-          { value: true, label: String(value ?? suggestedYear) },
+          { value: true, label: t('holidays.form.fromYear') },
           { value: false, label: t('rotation.appliesFrom.allDates') },
         ]}
         value={value !== null}

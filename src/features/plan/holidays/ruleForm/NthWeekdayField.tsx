@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ChoiceGrid, type GridOption } from '../../../../components/pickers/ChoiceGrid';
 import { createWeekdayOptions } from '../../../../components/pickers/createWeekdayOptions';
 import { PickerField } from '../../../../components/pickers/PickerField';
 import { Sheet } from '../../../../components/Sheet';
@@ -7,11 +8,11 @@ import type { NthWeekdayRule } from '../../../../domain/holidays/dateRules';
 import { capitalizeText } from '../../../../i18n/createFormatter';
 import { useLocalization } from '../../../../i18n/useLocalization';
 import { Button } from '../../../../ui/Button';
-import { ChipGroup, type ChoiceOption } from '../../../../ui/ChipGroup';
 import { Section } from '../../../../ui/Section';
 import { describeNthWeekday, ORDINALS } from '../describeRule';
 
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+const MONTH_COLUMN_COUNT = 3;
 
 type NthWeekdayFieldProps = {
   value: NthWeekdayRule;
@@ -22,17 +23,20 @@ type NthWeekdayFieldProps = {
 /** "Fourth Thursday of November", chosen in one sheet. */
 export function NthWeekdayField({ value, hint, onChange }: NthWeekdayFieldProps): ReactElement {
   const localization = useLocalization();
-  const { t, firstWeekday, formatMonthName } = localization;
+  const { t, firstWeekday, formatMonthName, formatWeekday } = localization;
   const valueText = describeNthWeekday(value, localization);
 
   function renderChoice(
     key: 'ordinal' | 'weekday' | 'month',
-    options: ChoiceOption<number>[],
+    options: GridOption<number>[],
+    columnCount: number,
   ): ReactElement {
     const label = t(`holidays.form.${key}`);
     return (
       <Section title={label}>
-        <ChipGroup
+        <ChoiceGrid
+          size="compact"
+          columnCount={columnCount}
           label={label}
           options={options}
           value={value[key]}
@@ -47,7 +51,9 @@ export function NthWeekdayField({ value, hint, onChange }: NthWeekdayFieldProps)
       value: ordinal.value,
       label: t(`holidays.ordinals.${ordinal.key}`),
     }));
-    const weekdays = createWeekdayOptions(listWeekdays(firstWeekday), localization);
+    const weekdays = createWeekdayOptions(listWeekdays(firstWeekday), localization).map(
+      (option) => ({ ...option, text: capitalizeText(formatWeekday(option.value, 'short')) }),
+    );
     const months = MONTHS.map((month) => ({
       value: month,
       label: capitalizeText(formatMonthName(month, 'long')),
@@ -58,9 +64,9 @@ export function NthWeekdayField({ value, hint, onChange }: NthWeekdayFieldProps)
         onClose={closeSheet}
         footer={<Button label={t('common.done')} onPress={closeSheet} />}
       >
-        {renderChoice('ordinal', ordinals)}
-        {renderChoice('weekday', weekdays)}
-        {renderChoice('month', months)}
+        {renderChoice('ordinal', ordinals, ordinals.length)}
+        {renderChoice('weekday', weekdays, weekdays.length)}
+        {renderChoice('month', months, MONTH_COLUMN_COUNT)}
       </Sheet>
     );
   }

@@ -126,7 +126,7 @@ export function HolidayYearFormScreen({
         <Button
           variant="secondary"
           icon={Plus}
-          label={t('holidays.detail.addBlock')}
+          label={t('holidays.detail.addDates')}
           onPress={() =>
             field.onChange([
               ...drafts,
