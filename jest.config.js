@@ -56,7 +56,7 @@ module.exports = {
   maxWorkers: 2,
   projects: [
     createProject('node', nodePreset, ['<rootDir>/**/*.test.ts']),
-    createPhoneProject('ios', iosPreset, ['<rootDir>/**/*.test.tsx', `!${ANDROID_TESTS}`]),
+    createPhoneProject('ios', iosPreset, ['<rootDir>/**/*.test.tsx', '!**/test/android/**']),
     createPhoneProject('android', androidPreset, [CROSS_PLATFORM_TESTS, ANDROID_TESTS]),
   ],
 };
