@@ -124,6 +124,17 @@ describe('restoring from Settings', () => {
     expect(app.readData()).toEqual(backupData);
   });
 
+  test('the result leads to Undo restore', async () => {
+    const app = await renderBackupScreen();
+    await chooseBackupFile();
+    await startRestore();
+    await app.answerConfirmation(true);
+
+    await pressButton('Go to Undo restore');
+
+    expect(await findButton('Undo restore')).toBeOnTheScreen();
+  });
+
   test('can be undone after a restart', async () => {
     const app = await renderBackupScreen({ scenario: 'typical' });
     const initialData = app.readData();

@@ -260,3 +260,14 @@ describe('the totals of the typical family in 2027', () => {
     ]).toEqual([187, 186, 178, 179]);
   });
 });
+
+test('the warning about a missing rotation opens the rotation of the exported child', async () => {
+  const children = [{ name: 'Emma' }, { name: 'Noah', ownPlan: { rotations: [] } }];
+  await renderApp({ scenario: createScenario({ children }) });
+  await openExport();
+  await pickOption('Child', 'Noah');
+
+  await pressButton('Open rotation settings');
+
+  expect(await screen.findByText('No rotation yet')).toBeOnTheScreen();
+});
