@@ -10,7 +10,7 @@ type ListRowProps = Omit<RowContentProps, 'detail'> & {
   value?: string;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
-  /** Defaults to the overline, title, subtitle and value, joined by commas. */
+  /** Defaults to the overline, title, subtitle, footnote and value, joined by commas. */
   label?: string;
 };
 
@@ -19,7 +19,9 @@ export function ListRow({ value, onPress, label, trailing, ...props }: ListRowPr
   if (!onPress) return <RowContent {...props} detail={detail} />;
   return (
     <Touchable
-      label={label ?? joinLabels(props.overline, props.title, props.subtitle, value)}
+      label={
+        label ?? joinLabels(props.overline, props.title, props.subtitle, props.footnote, value)
+      }
       onPress={onPress}
     >
       <RowContent {...props} detail={detail} trailing={<DisclosureIcon />} />

@@ -48,8 +48,10 @@ function getCellParent({ isInMonth, day }: MonthCell): ParentSlot | null {
   return isInMonth ? day.effectiveParent : null;
 }
 
-function isHolidayCell({ isInMonth, day }: MonthCell): boolean {
-  return isInMonth && getDisplayedHoliday(day) !== null;
+/** An underline ends with its band, so that it never crosses the gap at a handover. */
+function getHolidayParent(cell: MonthCell): ParentSlot | 'unassigned' | null {
+  if (!cell.isInMonth || getDisplayedHoliday(cell.day) === null) return null;
+  return cell.day.effectiveParent ?? 'unassigned';
 }
 
 /** Leaves out the dates of the neighboring months. */
@@ -59,8 +61,8 @@ export function buildMiniMonthPaths(layout: MonthLayout): MiniMonthPaths {
     for (const { value: parent, startIndex, length } of findRuns(cells, getCellParent)) {
       if (parent) paths[parent] += buildBandPath(rowIndex, startIndex, length, BAND_RADII[parent]);
     }
-    for (const { value: isHoliday, startIndex, length } of findRuns(cells, isHolidayCell)) {
-      if (isHoliday) paths.holidays += buildUnderlinePath(rowIndex, startIndex, length);
+    for (const { value: parent, startIndex, length } of findRuns(cells, getHolidayParent)) {
+      if (parent) paths.holidays += buildUnderlinePath(rowIndex, startIndex, length);
     }
   });
   return paths;
