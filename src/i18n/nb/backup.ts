@@ -54,10 +54,9 @@ export const backup: typeof english = {
   },
   problems: {
     unreadable:
-      'Kunne ikke lese filen som en sikkerhetskopi. Velg en sikkerhetskopi, som slutter på .json. Ligger den i skyen, må du laste den ned først.',
+      'Kunne ikke lese filen som en sikkerhetskopi. Velg en fil som slutter på .json. Ligger den i skyen, må du laste den ned først.',
     empty: 'Filen er tom. Last den ned eller kopier den på nytt.',
-    notBackup:
-      'Filen er ikke en sikkerhetskopi fra denne appen. Velg en sikkerhetskopi, som slutter på .json.',
+    notBackup: 'Filen er ikke en sikkerhetskopi fra denne appen. Velg en fil som slutter på .json.',
     truncated:
       'Sikkerhetskopien er ufullstendig eller skadet. Last den ned eller kopier den på nytt.',
     newerVersion:

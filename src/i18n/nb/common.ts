@@ -21,7 +21,7 @@ export const common: typeof english = {
   increase: 'Øk {{label}}',
   clearField: 'Tøm {{label}}',
   listPair: '{{first}} og {{last}}',
-  saveFailed: 'Kunne ikke lagre, endringene er ikke lagret',
+  saveFailed: 'Kunne ikke lagre endringene. Prøv igjen.',
   checkFields: 'Ikke lagret ennå. Sjekk de merkede feltene.',
   nights_one: '{{count}} natt',
   nights_other: '{{count}} netter',

@@ -25,7 +25,7 @@ export const deviations: typeof english = {
   },
   form: {
     newTitle: 'Nytt avvik',
-    editTitle: 'Rediger avvik',
+    editTitle: 'Endre avvik',
     actualParent: 'Faktisk hos',
     reason: 'Årsak',
     noReason: 'Ingen',

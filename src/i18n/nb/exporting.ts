@@ -31,7 +31,7 @@ export const exporting: typeof english = {
     icalendar: { create: 'Lag kalenderfil', failed: 'Kunne ikke lage kalenderfilen, prøv igjen' },
     csv: { create: 'Lag regneark', failed: 'Kunne ikke lage regnearket, prøv igjen' },
   },
-  creating: 'Lager …',
+  creating: 'Lager filen …',
   changePeriod: 'Endre datoene over for å fortsette',
   year: 'År',
   timeWith: 'Samvær med',

@@ -1,7 +1,7 @@
 import type { holidays as english } from '../en/holidays';
 
 export const holidays: typeof english = {
-  title: 'Ferier og høytider',
+  title: 'Ferier og merkedager',
   year: 'År',
   list: {
     heading: 'Hvem har hva i {{year}}',
@@ -18,7 +18,7 @@ export const holidays: typeof english = {
   },
   order: {
     title: 'Rekkefølge',
-    explanation: 'Når to ferier har samme natt, går den som står høyest i listen, foran.',
+    explanation: 'Når to ferier overlapper, gjelder den som står øverst.',
     moveUp: 'Flytt {{name}} opp',
     moveDown: 'Flytt {{name}} ned',
     position: '{{name}} er nummer {{position}} av {{total}}',
@@ -64,7 +64,7 @@ export const holidays: typeof english = {
     daytimeHint: 'En merkedag på dagtid kan ikke ha egne datoer for ett år.',
     ownDates: 'Egne datoer',
     blockOverlap:
-      'To perioder overlapper {{dates}}. Den som starter først, går foran, eller den øverste hvis de starter samtidig.',
+      'To perioder overlapper {{dates}}. Den som starter først, gjelder. Starter de samtidig, gjelder den øverste.',
     delete: 'Slett',
     deleteMessage:
       'Den fjernes fra alle år, også tidligere. Slå heller av «Gjentas hvert år» hvis du vil beholde historikken.',
@@ -93,7 +93,7 @@ export const holidays: typeof english = {
     alternates: 'Annethvert år',
     always: 'Alltid {{name}}',
     alwaysFirst: '{{name}} først',
-    half: 'deles på midten',
+    half: 'deles likt',
     weekly: 'annenhver uke',
     splitOn: 'deles {{date}}',
     fromYear: 'Fra {{year}}',
@@ -110,10 +110,10 @@ export const holidays: typeof english = {
     easter: 'påsken',
     summer: 'disse nettene',
     christmas: 'julen',
-    custom: 'den',
+    custom: 'samværet',
   },
   form: {
-    newTitle: 'Ny merkedag',
+    newTitle: 'Ferie/merkedag',
     name: 'Navn',
     when: 'Når er det?',
     firstBlockHint:
@@ -124,7 +124,7 @@ export const holidays: typeof english = {
     dateTypes: {
       iso_weeks: 'Ukenummer',
       fixed_dates: 'Faste datoer',
-      easter: 'Påsken, automatisk',
+      easter: 'Påsken',
       nth_weekday: 'En ukedag i en måned',
     },
     dateTypeExamples: {
@@ -147,7 +147,7 @@ export const holidays: typeof english = {
       easter: 'Første påskedag er {{date}} i {{year}}.',
       nth_weekday: 'Det er {{date}} i {{year}}.',
     },
-    who: 'Hvem har den?',
+    who: 'Hvem har samværet?',
     mode: 'Fra år til år',
     modes: {
       alternate: 'Annethvert år',
@@ -157,7 +157,7 @@ export const holidays: typeof english = {
     modeHints: {
       alternate: 'Dere har hvert deres år',
       fixed: 'Likt hvert år',
-      previous_night: 'Lar en fridag forlenge helgen til den som har den',
+      previous_night: 'Den som har helgen, får også fridagen',
     },
     whoInYear: 'Hvem har {{holiday}} i {{year}}?',
     whoFirstInYear: 'Hvem har første del i {{year}}?',
@@ -165,7 +165,7 @@ export const holidays: typeof english = {
     whoFirstAlways: 'Hvem har første del hvert år?',
     alternation: '{{evenName}} i partallsår, {{oddName}} i oddetallsår',
     split: 'Deles mellom dere',
-    splits: { none: 'Nei', half: 'På midten', fixed_date: 'På en dato', weekly: 'Uke for uke' },
+    splits: { none: 'Nei', half: 'Likt', fixed_date: 'Fra en dato', weekly: 'Uke for uke' },
     splitExamples: {
       none: 'Én forelder har alle nettene',
       half: 'Den første får en eventuell ekstra natt',
@@ -173,14 +173,14 @@ export const holidays: typeof english = {
       weekly: 'Sju netter hos hver, etter tur',
     },
     splitDate: 'Andre del starter',
-    unsplitYear: 'I {{year}} deler ikke denne datoen nettene, så én forelder har alle.',
+    unsplitYear: 'I {{year}} faller datoen utenfor ferien, så én forelder har alle nettene.',
     daytime: 'Bare på dagtid',
     daytimeHint: 'Samvær mellom to klokkeslett. Nettene endres ikke.',
     preview: 'De neste årene',
     noWeek53: 'Ingen uke 53 dette året',
     needsRotation: 'Krever en samværsordning',
     ownDatesYears: 'Disse årene har egne datoer, som ikke endres av dette: {{years}}.',
-    fromYear: 'Et år',
+    fromYear: 'Fra et år',
     firstYear: 'Første år',
     appliesFromHint: 'Tidligere år endres ikke.',
     allDatesHint: 'Gjelder også tidligere år.',

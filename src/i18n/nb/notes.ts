@@ -16,7 +16,7 @@ export const notes: typeof english = {
     action: 'Vis alle notater',
   },
   form: {
-    editTitle: 'Rediger notat',
+    editTitle: 'Endre notat',
     title: 'Tittel',
     body: 'Notat',
     date: 'Dato',

@@ -28,7 +28,7 @@ export const settings: typeof english = {
     footnote:
       'Barn med samme plan har felles samværsordning, ferier og dagsamvær. Notater og avvik føres for hvert barn.',
     addTitle: 'Nytt barn',
-    editTitle: 'Rediger barn',
+    editTitle: 'Endre barn',
     delete: 'Slett barnet',
     deleteItems: '{{items}} blir slettet.',
     deleteWithPlan: 'Planen slettes også, med samværsordning og ferier. Dette kan ikke angres.',
@@ -54,7 +54,7 @@ export const settings: typeof english = {
     light: 'Lyst',
     dark: 'Mørkt',
     footnote:
-      'Automatisk følger telefonen. Datoer og klokkeslett skrives slik telefonens region gjør det.',
+      'Automatisk følger telefonen. Datoer og klokkeslett skrives etter regionen som er valgt på telefonen.',
   },
   about: {
     title: 'Om appen',

@@ -26,7 +26,7 @@ export const statistics: typeof english = {
   beforePlan_other: 'Tar med {{count}} netter før {{date}}, som om samme plan gjaldt da.',
   future_one: '{{count}} natt ligger fram i tid.',
   future_other: '{{count}} av nettene ligger fram i tid.',
-  disclaimer: 'Tallene teller netter. De sier ingenting om barnebidrag.',
+  disclaimer: 'Tallene viser antall netter. De sier ingenting om barnebidrag.',
   empty: {
     title: 'Ingen netter å telle',
     message:

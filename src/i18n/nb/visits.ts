@@ -26,7 +26,7 @@ export const visits: typeof english = {
     stop: 'Avslutt fra {{date}}',
     stopTitle: 'Avslutte dette samværet?',
     stopMessage: 'Samvær før {{date}} blir stående i kalenderen.',
-    stopConfirm: 'Avslutt',
+    stopConfirm: 'Avslutt samværet',
     remove: 'Slett fra alle datoer',
     removeTitle: 'Slette dette samværet?',
     removeMessage: '{{description}} hos {{name}} fjernes fra alle datoer.',
