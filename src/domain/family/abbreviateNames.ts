@@ -47,7 +47,7 @@ export function abbreviateNames(names: NamesBySlot, maxLength: number): NamesByS
   });
 }
 
-function getInitial(name: string): string {
+export function getInitial(name: string): string {
   return splitCharacters(name.trim())[0]?.toUpperCase() ?? '';
 }
 
