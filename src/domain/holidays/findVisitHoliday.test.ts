@@ -1,4 +1,8 @@
-import { createCustomHoliday, createHolidayRule } from '../../../preview/scenarios/builders';
+import {
+  createCustomHoliday,
+  createHolidayRule,
+  createWeekRule,
+} from '../../../preview/scenarios/builders';
 import { createSchedulePlan } from '../../../test/support/planFixtures';
 import { getDayRange } from '../dates/dateRange';
 import { resolveDays } from '../schedule/resolveDays';
@@ -22,4 +26,11 @@ test.each([
   ['end time', { endTime: '16:00' }],
 ] as const)('finds no holiday for a visit with another %s', (_, overrides) => {
   expect(findVisitHoliday(day, { parent: 'A', ...visitTimes, ...overrides }, [])).toBeUndefined();
+});
+
+test('finds the holiday of a visit in a week 1 that starts in December', () => {
+  const holiday = createCustomHoliday('Week 1', [createWeekRule(1, 1, 'B', { visitTimes })]);
+  const weekPlan = createSchedulePlan({ holidays: [holiday] });
+  const [decemberDay] = resolveDays(weekPlan, [], getDayRange('2025-12-30'));
+  expect(findVisitHoliday(decemberDay, { parent: 'B', ...visitTimes }, [])).toBe(holiday);
 });
