@@ -74,6 +74,8 @@ export type Services = {
   getTimestamp: () => Timestamp;
   createId: () => string;
   getDeviceLocale: () => DeviceLocale;
+  /** The device's text size setting. The default size is 1. */
+  getFontScale: () => number;
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
   playHaptic: (type: HapticType) => void;
   hideSplashScreen: () => void;

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import initSqlJs from 'sql.js';
 import { SCENARIO_TODAY, type Scenario } from '../../preview/scenarios/builders';
@@ -46,6 +46,8 @@ export class PreviewApp {
     const { now = SCENARIO_TODAY, faults = [] } = options;
     const { localeTag, hasLongNames } = this.settings;
     const parameters = new URLSearchParams({ locale: localeTag, now, faults: faults.join(',') });
+    const { fontScale } = test.info().project.metadata;
+    if (fontScale) parameters.set('fontScale', String(fontScale));
     if (typeof scenario === 'string') {
       parameters.set('scenario', scenario);
       if (hasLongNames && scenario !== 'specialNames') parameters.set('names', 'long');

@@ -67,6 +67,7 @@ export async function createPreviewServices(): Promise<Services> {
     getTimestamp,
     createId: () => crypto.randomUUID(),
     getDeviceLocale,
+    getFontScale: () => Number(getUrlParameter('fontScale') ?? 1),
     requestConfirmation: showDialog,
     playHaptic: () => {},
     hideSplashScreen: () => document.getElementById('splash')?.remove(),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { PixelRatio } from 'react-native';
 import type { Services } from '../services';
 import { createDatabaseFile } from './createDatabaseFile';
 import { createFileService } from './createFileService';
@@ -17,6 +18,7 @@ export function createPhoneServices(): Services {
     getTimestamp: getCurrentTimestamp,
     createId: randomUUID,
     getDeviceLocale,
+    getFontScale: () => PixelRatio.getFontScale(),
     requestConfirmation,
     playHaptic,
     hideSplashScreen,

@@ -41,7 +41,12 @@ export function Banner({ tone, message, icon, action }: BannerProps): ReactEleme
       </Row>
       {action && (
         <Touchable label={action.label} onPress={action.onPress} style={{ marginLeft: ICON_SIZE }}>
-          <Text variant="control" paddingLeft="m" textDecorationLine="underline">
+          <Text
+            variant="control"
+            paddingLeft="m"
+            paddingVertical="s"
+            textDecorationLine="underline"
+          >
             {action.label}
           </Text>
         </Touchable>

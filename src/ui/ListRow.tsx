@@ -10,7 +10,7 @@ type ListRowProps = Omit<RowContentProps, 'detail'> & {
   value?: string;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
-  /** Defaults to the overline, title, subtitle, footnote and value, joined by commas. */
+  /** Defaults to the overline, title, subtitle, value and footnote, joined by commas. */
   label?: string;
 };
 
@@ -20,7 +20,7 @@ export function ListRow({ value, onPress, label, trailing, ...props }: ListRowPr
   return (
     <Touchable
       label={
-        label ?? joinLabels(props.overline, props.title, props.subtitle, props.footnote, value)
+        label ?? joinLabels(props.overline, props.title, props.subtitle, value, props.footnote)
       }
       onPress={onPress}
     >

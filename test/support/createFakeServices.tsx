@@ -102,6 +102,7 @@ export async function createFakeServices(options: FakeServicesOptions = {}) {
     },
     createId: () => `id-${String(++idCount).padStart(6, '0')}`,
     getDeviceLocale: () => DEVICE_LOCALES[device.locale],
+    getFontScale: () => 1,
     requestConfirmation: (request) =>
       new Promise((resolve) => {
         device.openConfirmation = { ...request, resolve };

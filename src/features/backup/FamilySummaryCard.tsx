@@ -8,13 +8,19 @@ import { Box } from '../../ui/Box';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { useFontScale } from '../../ui/useFontScale';
+
+const MIN_TILE_WIDTH = 96;
 
 function CountTile({ count, label }: { count: number; label: string }): ReactElement {
   const { formatNumber } = useLocalization();
+  const fontScale = useFontScale();
   return (
     <Box
       accessible
-      flex={1}
+      flexGrow={1}
+      flexBasis={MIN_TILE_WIDTH * fontScale}
+      flexShrink={1}
       backgroundColor="surfaceMuted"
       borderRadius="field"
       paddingHorizontal="m"
@@ -53,7 +59,7 @@ export function FamilySummaryCard({ summary, children }: FamilySummaryCardProps)
           </Row>
         </ParentsProvider>
       </Box>
-      <Row alignItems="stretch">
+      <Row alignItems="stretch" flexWrap="wrap">
         <CountTile count={deviationCount} label={t('common.tabs.deviations')} />
         <CountTile count={noteCount} label={t('common.tabs.notes')} />
       </Row>

@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { useFontScale } from '../../ui/useFontScale';
 
 /** Below this window width the longest month name needs a smaller title to stay on one line. */
 const NARROW_WINDOW_WIDTH = 385;
@@ -38,10 +39,12 @@ export function CalendarHeader({
 }: CalendarHeaderProps): ReactElement {
   const { t } = useLocalization();
   const fontSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 20 : 24;
+  // Under large text every month puts the controls on a second line, so that they never move.
+  const hasTwoLines = useFontScale() > 1 && titleSuffix !== undefined;
   const titleProps = { variant: 'title', fontSize, maxFontSizeMultiplier: 1.3 } as const;
   return (
     <Row flexWrap="wrap" gap="none" justifyContent="flex-end">
-      <Box flexGrow={1} alignItems="flex-start">
+      <Box flexGrow={1} flexBasis={hasTwoLines ? '100%' : 'auto'} alignItems="flex-start">
         <Touchable {...titleAction}>
           <Row gap="xxs">
             <Text {...titleProps}>

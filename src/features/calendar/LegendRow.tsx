@@ -6,7 +6,7 @@ import { StatisticsLink } from './StatisticsLink';
 export function LegendRow({ year, children }: { year: number; children: ReactNode }): ReactElement {
   return (
     <Row justifyContent="space-between" gap="m">
-      <Row flexShrink={1} flexWrap="wrap" columnGap="m" rowGap="xxs">
+      <Row flexShrink={1} flexWrap="wrap" columnGap="m" rowGap="xxs" paddingVertical="xs">
         {children}
       </Row>
       <StatisticsLink year={year} />

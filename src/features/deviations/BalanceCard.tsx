@@ -12,7 +12,10 @@ import { joinLabels } from '../../ui/joinTexts';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { getParentToken } from '../../ui/theme';
+import { useFontScale } from '../../ui/useFontScale';
 import { MAX_BALANCE_NAME_LENGTH, useBalanceText } from './useBalanceText';
+
+const MIN_TILE_WIDTH = 96;
 
 function formatSignedNumber(value: number): string {
   if (value === 0) return '0';
@@ -23,13 +26,16 @@ function ParentTotal({ slot, dayCount }: { slot: ParentSlot; dayCount: number })
   const { t } = useLocalization();
   const { names } = useParentLabels();
   const shortNames = useShortParentNames(MAX_BALANCE_NAME_LENGTH);
+  const fontScale = useFontScale();
   const unit = t('deviations.balance.extraDays', { count: dayCount });
   return (
     <Box
       accessible
       role="group"
       aria-label={joinLabels(names[slot], `${dayCount} ${unit}`)}
-      flex={1}
+      flexGrow={1}
+      flexBasis={MIN_TILE_WIDTH * fontScale}
+      flexShrink={1}
       justifyContent="space-between"
       padding="m"
       paddingBottom="s"
@@ -61,7 +67,7 @@ export function BalanceCard({ counts, children }: BalanceCardProps): ReactElemen
   const net = formatSignedNumber(counts.net);
   return (
     <Card>
-      <Row alignItems="stretch">
+      <Row alignItems="stretch" flexWrap="wrap">
         {PARENT_SLOTS.map((slot) => (
           <ParentTotal key={slot} slot={slot} dayCount={counts[slot]} />
         ))}

@@ -50,7 +50,7 @@ export function DocumentPicker({ value, onChange }: DocumentPickerProps): ReactE
             <Card
               flexGrow={1}
               alignItems="center"
-              padding="xxs"
+              padding="xs"
               paddingVertical="s"
               gap="xs"
               borderWidth={2}

@@ -1,7 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { listNamesOnPlan } from '../../domain/family/planSharing';
+import { shortenChildNames } from '../../domain/family/shortenChildNames';
 import { useLocalization } from '../../i18n/useLocalization';
-import { useFamily, usePlanChildren } from '../../state/useFamily';
+import { useFamily } from '../../state/useFamily';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -10,7 +12,7 @@ import { Text } from '../../ui/Text';
 export function AffectedChildren({ planId }: { planId: string }): ReactElement | null {
   const { t, formatList } = useLocalization();
   const { children } = useFamily();
-  const names = usePlanChildren(planId).map((child) => child.name);
+  const names = listNamesOnPlan(shortenChildNames(children), planId);
   if (children.length < 2) return null;
   return (
     <Row paddingHorizontal="xs">

@@ -6,6 +6,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useHolidaySummaries } from '../../components/useHolidaySummaries';
 import { listNamesOnPlan } from '../../domain/family/planSharing';
+import { shortenChildNames } from '../../domain/family/shortenChildNames';
 import { findVersionOn, getVersionStatus } from '../../domain/plan/rotationVersions';
 import { getCycleName } from '../../domain/rotation/templates';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -24,7 +25,7 @@ export function PlanSection({ planId }: { planId: string }): ReactElement {
   const holidaySummaries = useHolidaySummaries(planId);
   const rotation = findVersionOn(plan, today)?.rotation;
   const visitRules = plan.visitRules.filter((rule) => getVersionStatus(rule, today) !== 'past');
-  const names = formatList(listNamesOnPlan(children, planId));
+  const names = formatList(listNamesOnPlan(shortenChildNames(children), planId));
 
   return (
     <Section title={t('settings.sections.plan', { names })}>

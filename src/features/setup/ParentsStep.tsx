@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { ParentFields } from '../../components/ParentFields';
 import type { ParentProfiles } from '../../components/ParentsProvider';
+import { useErrorMessage } from '../../components/useErrorMessage';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -15,13 +16,14 @@ type ParentsStepProps = { form: UseFormReturn<ParentProfiles>; onContinue: () =>
 export function ParentsStep({ form, onContinue }: ParentsStepProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
   const { errors } = useFormState({ control: form.control });
   return (
     <SetupStep
       step={1}
       title={t('setup.parents.title')}
       subtitle={t('setup.parents.subtitle')}
-      hasError={errors.B?.color !== undefined}
+      error={getErrorMessage(errors.B?.color)}
       primaryAction={{ label: t('setup.continue'), onPress: onContinue }}
       secondaryAction={{
         label: t('backup.restore.action'),

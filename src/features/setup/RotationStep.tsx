@@ -45,7 +45,7 @@ export function RotationStep({
       title={t('setup.rotation.title')}
       subtitle={t('setup.rotation.subtitle')}
       summary={summary}
-      hasError={findDraftViolation(draft) !== null}
+      error={findDraftViolation(draft) ? t('common.checkFields') : undefined}
       primaryAction={{ label: t('setup.rotation.finish'), onPress: onFinish }}
       onBack={onBack}
     >

@@ -36,7 +36,7 @@ describe('names and colors', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  test('rejects equal colors', async () => {
+  test('rejects equal colors, beside the palette and above Continue', async () => {
     await renderApp();
     await enterText('Parent A', 'Alex');
     await enterText('Parent B', 'Sam');
@@ -44,7 +44,7 @@ describe('names and colors', () => {
 
     await pressButton('Continue');
 
-    expect(await screen.findByText('Choose a different colour for each parent')).toBeOnTheScreen();
+    expect(await screen.findAllByText('Choose a different colour for each parent')).toHaveLength(2);
   });
 
   test('rejects an empty child name', async () => {

@@ -30,8 +30,8 @@ type SetupStepProps = {
   secondaryAction?: Action;
   /** Stays above the primary button. */
   summary?: ReactNode;
-  /** Replaces `summary` with a notice, for a field's message that may be scrolled out of view. */
-  hasError?: boolean;
+  /** Replaces `summary`. It stands in for a field's message that may be scrolled out of view. */
+  error?: string;
   onBack?: () => void;
   children: ReactNode;
 };
@@ -43,7 +43,7 @@ export function SetupStep({
   primaryAction,
   secondaryAction,
   summary,
-  hasError = false,
+  error,
   onBack,
   children,
 }: SetupStepProps): ReactElement {
@@ -89,12 +89,12 @@ export function SetupStep({
           paddingHorizontal="l"
           paddingVertical="s"
           borderColor="border"
-          borderTopWidth={summary || hasError ? 1 : 0}
+          borderTopWidth={summary || error ? 1 : 0}
           style={{ marginBottom: insets.bottom }}
         >
-          {hasError ? (
+          {error ? (
             <Text variant="secondary" color="danger" textAlign="center" paddingBottom="s">
-              {t('common.checkFields')}
+              {error}
             </Text>
           ) : (
             summary

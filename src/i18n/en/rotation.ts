@@ -71,6 +71,7 @@ export const rotation = {
     from: 'From {{date}}',
     until: 'Until {{date}}',
     handover: 'Handover {{when}}',
+    atTime: 'at {{time}}',
     add: 'Plan a change from a date',
     footer: 'Days that have passed stay as they are unless you choose to change them.',
   },

@@ -73,6 +73,7 @@ export const rotation: typeof english = {
     from: 'Fra {{date}}',
     until: 'Til og med {{date}}',
     handover: 'Overlevering {{when}}',
+    atTime: 'kl.\u00a0{{time}}',
     add: 'Planlegg en endring fra en dato',
     footer: 'Dager som har vært, står som de er med mindre du velger å endre dem.',
   },

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StepHeader } from '../../../components/pickers/StepHeader';
 import { useShortParentNames } from '../../../components/useShortParentNames';
+import { getMonthParts } from '../../../domain/dates/months';
 import { PARENT_SLOTS } from '../../../domain/family/parentSlot';
 import type { MonthNightCounts } from '../../../domain/totals/countNightsByMonth';
+import { capitalizeText } from '../../../i18n/createFormatter';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Box } from '../../../ui/Box';
 import { Card } from '../../../ui/Card';
@@ -16,7 +18,7 @@ const MAX_NAME_LENGTH = 10;
 
 /** Effective nights by month. A period of more than 12 months is shown a page at a time. */
 export function MonthChart({ months }: { months: MonthNightCounts[] }): ReactElement {
-  const { t, formatMonth } = useLocalization();
+  const { t, formatMonthName } = useLocalization();
   const names = useShortParentNames(MAX_NAME_LENGTH);
   const [startIndex, setStartIndex] = useState(0);
   const endIndex = startIndex + MONTHS_PER_PAGE;
@@ -24,6 +26,10 @@ export function MonthChart({ months }: { months: MonthNightCounts[] }): ReactEle
   const boundaryMonths = pageMonths.filter(
     (_, index) => index === 0 || index === pageMonths.length - 1,
   );
+  const pageTitle = boundaryMonths
+    .map((counts) => getMonthParts(counts.month))
+    .map(({ year, month }) => `${formatMonthName(month, 'long')} ${year}`)
+    .join(' – ');
   const maxCounts = {
     A: Math.max(...months.map(({ effective }) => effective.A)),
     B: Math.max(...months.map(({ effective }) => effective.B)),
@@ -37,7 +43,7 @@ export function MonthChart({ months }: { months: MonthNightCounts[] }): ReactEle
     >
       {months.length > MONTHS_PER_PAGE && (
         <StepHeader
-          title={boundaryMonths.map(({ month }) => formatMonth(month)).join(' – ')}
+          title={capitalizeText(pageTitle)}
           previous={{
             label: t('statistics.earlierMonths'),
             isDisabled: startIndex === 0,

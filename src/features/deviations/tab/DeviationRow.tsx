@@ -52,7 +52,7 @@ export function DeviationRow({ summary }: DeviationRowProps): ReactElement {
       subtitleLineCount={2}
       footnote={countRemark}
       value={countText}
-      label={joinLabels(dates, subtitle, countRemark, countText, comment && parentText)}
+      label={joinLabels(dates, subtitle, countText, countRemark, comment && parentText)}
       onPress={() => navigation.navigate('DeviationForm', { deviationId: id })}
     />
   );

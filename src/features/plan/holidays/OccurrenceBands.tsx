@@ -9,9 +9,11 @@ import { Box } from '../../../ui/Box';
 import { joinDetails } from '../../../ui/joinTexts';
 import { Text } from '../../../ui/Text';
 import { getParentToken } from '../../../ui/theme';
+import { useFontScale } from '../../../ui/useFontScale';
 
 const HALF_WIDTH_NAME_LENGTH = 11;
 const FULL_WIDTH_NAME_LENGTH = 22;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 type Band = { key: string; parent: ParentSlot; dates: string };
 
@@ -35,8 +37,10 @@ export function OccurrenceBands({
   occurrences: HolidayOccurrence[];
 }): ReactElement {
   const bands = listBands(occurrences, useLocalization());
+  const fontScale = useFontScale();
+  const hasTwoColumns = bands.length > 1 && fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
   const shortNames = useShortParentNames(
-    bands.length > 1 ? HALF_WIDTH_NAME_LENGTH : FULL_WIDTH_NAME_LENGTH,
+    hasTwoColumns ? HALF_WIDTH_NAME_LENGTH : FULL_WIDTH_NAME_LENGTH,
   );
   return (
     <Box flexDirection="row" flexWrap="wrap" gap="xs">
@@ -44,7 +48,7 @@ export function OccurrenceBands({
         <Box
           key={key}
           flexGrow={1}
-          flexBasis="40%"
+          flexBasis={hasTwoColumns ? '40%' : '100%'}
           minWidth={0}
           paddingLeft="m"
           paddingRight="xs"

@@ -8,6 +8,7 @@ import { joinLabels } from '../../../ui/joinTexts';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
+import { useFontScale } from '../../../ui/useFontScale';
 import { listBands, OccurrenceBands } from './OccurrenceBands';
 
 const YEAR_WIDTH = 44;
@@ -24,6 +25,7 @@ type YearRowProps = {
 export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps): ReactElement {
   const localization = useLocalization();
   const { names } = useParentLabels();
+  const yearWidth = YEAR_WIDTH * useFontScale();
   const isEmpty = occurrences.length === 0;
   const hasOwnDates = occurrences.some(({ origin }) => origin.type === 'period');
   const ownDatesText = hasOwnDates ? localization.t('holidays.detail.ownDates') : undefined;
@@ -35,7 +37,7 @@ export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps)
   const content = (
     <Box paddingLeft="l" paddingRight={onPress ? 's' : 'm'} paddingVertical="s" gap="xxs">
       <Row minHeight={44}>
-        <Box minWidth={YEAR_WIDTH}>
+        <Box minWidth={yearWidth}>
           <Text variant="row" isTabular>
             {year}
           </Text>
@@ -51,7 +53,7 @@ export function YearRow({ year, occurrences, emptyText, onPress }: YearRowProps)
       </Row>
       {hasOwnDates && (
         <Row aria-hidden>
-          <Box width={YEAR_WIDTH} />
+          <Box width={yearWidth} />
           <Text variant="caption" paddingLeft="m">
             {ownDatesText}
           </Text>

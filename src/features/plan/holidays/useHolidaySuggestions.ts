@@ -7,6 +7,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { shortenChildNames } from '../../../domain/family/shortenChildNames';
 import type { Child } from '../../../domain/family/types';
 import { createFixedDatesRule } from '../../../domain/holidays/dateRules';
 import { createTerms } from '../../../domain/holidays/defaultTerms';
@@ -52,7 +53,7 @@ export type HolidaySuggestion = {
 /** The suggested holidays: the birthdays of the plan's children, then the presets. */
 export function useHolidaySuggestions(planId: string): HolidaySuggestion[] {
   const { t, regionCode } = useLocalization();
-  const children = usePlanChildren(planId);
+  const children = shortenChildNames(usePlanChildren(planId));
 
   function suggestBirthday({ id, name, birthDate }: Child): HolidaySuggestion {
     const fullName = t('holidays.add.birthday', { name });

@@ -23,7 +23,8 @@ export function VersionCard({ version, onPress }: VersionCardProps): ReactElemen
   const title = t(`rotation.names.${getCycleName(rotation)}`);
   const handoverParts = [
     'handoverWeekday' in rotation && formatWeekday(rotation.handoverWeekday, 'long'),
-    rotation.handoverTime && formatTime(rotation.handoverTime),
+    rotation.handoverTime &&
+      t('rotation.versions.atTime', { time: formatTime(rotation.handoverTime) }),
   ].filter(Boolean);
   const details = [useRangeLabel(version)];
   if (handoverParts.length > 0) {

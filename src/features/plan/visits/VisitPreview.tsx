@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useParentLabels } from '../../../components/ParentsProvider';
 import { ParentSwatch } from '../../../components/ParentSwatch';
+import { useShortParentNames } from '../../../components/useShortParentNames';
 import type { LocalDate } from '../../../domain/dates/types';
 import { listUpcomingVisits, type UpcomingVisit } from '../../../domain/plan/listUpcomingVisits';
 import type { StoredPlan } from '../../../domain/schedule/storedTypes';
@@ -14,6 +14,7 @@ import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 
+const MAX_NAME_LENGTH = 20;
 const SHOWN_DATE_COUNT = 5;
 
 function VisitRow({
@@ -22,7 +23,7 @@ function VisitRow({
   visitRule,
 }: UpcomingVisit & { visitRule: VisitRule }): ReactElement {
   const { t, formatDate, formatTimeRange, getHolidayName } = useLocalization();
-  const { names } = useParentLabels();
+  const names = useShortParentNames(MAX_NAME_LENGTH);
 
   function describeVisit(): string {
     if (skipReason === null) return formatTimeRange(visitRule);

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Smile from 'lucide-react-native/icons/smile';
 import type { ReactElement } from 'react';
 import { NoChildState } from '../../../components/NoChildState';
 import { StackScreen } from '../../../components/StackScreen';
+import { getInitial } from '../../../domain/family/abbreviateNames';
 import { listPlanSiblingNames } from '../../../domain/family/planSharing';
 import type { Child } from '../../../domain/family/types';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useFamily } from '../../../state/useFamily';
+import { Avatar } from '../../../ui/Avatar';
 import { Button } from '../../../ui/Button';
-import { IconTile } from '../../../ui/IconTile';
 import { joinLabels } from '../../../ui/joinTexts';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
@@ -33,7 +33,7 @@ function ChildRow({ child }: { child: Child }): ReactElement {
 
   return (
     <ListRow
-      leading={<IconTile icon={Smile} />}
+      leading={<Avatar initials={getInitial(child.name)} />}
       title={child.name}
       subtitle={details.join('\n')}
       label={joinLabels(child.name, ...details)}
