@@ -103,6 +103,7 @@ export const useGridStyles = createStylesHook(({ colors, borderRadii: { band } }
     numberUnassigned: { color: colors.text },
     numberFaded: { color: colors.onFadedParent, fontFamily: FONT_FAMILIES.medium },
     numberToday: {
+      paddingHorizontal: 3,
       borderRadius: NUMBER_SIZE,
       overflow: 'hidden',
       backgroundColor: colors.onParent,
