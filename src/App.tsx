@@ -5,6 +5,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FontScaleProvider } from './components/FontScaleProvider';
 import { ParentsProvider } from './components/ParentsProvider';
 import { PreferencesProvider } from './components/PreferencesProvider';
 import { DEFAULT_PREFERENCES } from './domain/family/types';
@@ -68,9 +69,11 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ErrorBoundary FallbackComponent={FailureFallback}>
-              <DatabaseScreens />
-            </ErrorBoundary>
+            <FontScaleProvider>
+              <ErrorBoundary FallbackComponent={FailureFallback}>
+                <DatabaseScreens />
+              </ErrorBoundary>
+            </FontScaleProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Box } from './Box';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useFontScale } from './useFontScale';
 
 const MIN_TITLE_WIDTH = 112;
-
-const styles = StyleSheet.create({ footnote: { width: '100%' } });
+/** The width of an avatar or an icon tile. */
+const LEADING_WIDTH = 36;
 
 export type RowContentProps = {
   title: string;
@@ -15,7 +14,7 @@ export type RowContentProps = {
   subtitle?: string;
   /** Truncates `subtitle`; unlimited by default. */
   subtitleLineCount?: number;
-  /** A remark below `subtitle` and `detail`. */
+  /** A remark below the row, aligned with `title`. */
   footnote?: string;
   /** Stands after the title, or below it when large text leaves the title too little width. */
   detail?: ReactNode;
@@ -38,8 +37,14 @@ export function RowContent({
   titleVariant = 'row',
 }: RowContentProps): ReactElement {
   const fontScale = useFontScale();
-  return (
-    <Row minHeight={56} paddingHorizontal="l" paddingVertical="m" gap="m">
+  const row = (
+    <Row
+      minHeight={56}
+      paddingHorizontal="l"
+      paddingTop="m"
+      paddingBottom={footnote ? 'xxs' : 'm'}
+      gap="m"
+    >
       {leading}
       <Row flex={1} flexWrap="wrap" columnGap="m" rowGap="none">
         <Box flexGrow={1} flexShrink={1} flexBasis={MIN_TITLE_WIDTH * fontScale}>
@@ -52,13 +57,18 @@ export function RowContent({
           ) : null}
         </Box>
         {detail}
-        {footnote ? (
-          <Text variant="caption" paddingTop="xxs" style={styles.footnote}>
-            {footnote}
-          </Text>
-        ) : null}
       </Row>
       {trailing}
     </Row>
+  );
+  if (!footnote) return row;
+  return (
+    <Box>
+      {row}
+      <Row paddingHorizontal="l" paddingBottom="m" gap="m">
+        {leading && <Box width={LEADING_WIDTH} />}
+        <Text variant="caption">{footnote}</Text>
+      </Row>
+    </Box>
   );
 }
