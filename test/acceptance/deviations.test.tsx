@@ -11,8 +11,8 @@ import {
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-/** Alex is planned for 1 to 7 March 2027. */
-const scenario = createScenario({ deviations: [createDeviation('2027-03-02', '2027-03-04', 'B')] });
+/** Alex is planned for 4 to 10 January and 1 to 7 March 2027. */
+const threeDaysWithSam = createDeviation('2027-03-02', '2027-03-04', 'B');
 
 async function registerActualStay(dayLabel: RegExp, startDate: string, endDate: string) {
   await pressButton(dayLabel);
@@ -51,7 +51,7 @@ describe('check 6: register a deviation', () => {
 
 describe('check 7: overlapping deviation', () => {
   test('Save is blocked with the overlap message', async () => {
-    const app = await renderApp({ scenario });
+    const app = await renderApp({ scenario: createScenario({ deviations: [threeDaysWithSam] }) });
 
     await registerActualStay(/^Friday 5 March, with Alex/, '2027-03-04', '2027-03-05');
 
@@ -62,7 +62,8 @@ describe('check 7: overlapping deviation', () => {
 
 describe('check 8: delete a deviation', () => {
   async function deleteDeviation() {
-    const app = await renderApp({ scenario });
+    const deviations = [createDeviation('2027-01-05', '2027-01-05', 'B'), threeDaysWithSam];
+    const app = await renderApp({ scenario: createScenario({ deviations }) });
     await openTab('Deviations');
     await layOutLists();
     await pressButton(/^2–4 March/);
@@ -80,9 +81,9 @@ describe('check 8: delete a deviation', () => {
     expect(screen.queryByTestId('deviation-mark')).toBeNull();
   });
 
-  test('the totals decrease', async () => {
+  test('the total decreases from 4 days to 1', async () => {
     await deleteDeviation();
 
-    expect(await screen.findByLabelText('Sam, 0 extra days')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Sam, 1 extra day')).toBeOnTheScreen();
   });
 });
