@@ -8,14 +8,14 @@ export function openFileDatabase(filePath: string, onStatement?: (sql: string) =
 
   function prepareSync(sql: string) {
     const statement = connection.prepare(sql);
-    const execute = (parameters: unknown[], isArrayMode: boolean) => {
+    const executeStatement = (parameters: unknown[], isArrayMode: boolean) => {
       statement.setReturnArrays(isArrayMode);
       const rows = statement.all(...parameters);
       return { getAllSync: () => rows };
     };
     return {
-      executeSync: (parameters: unknown[]) => execute(parameters, false),
-      executeForRawResultSync: (parameters: unknown[]) => execute(parameters, true),
+      executeSync: (parameters: unknown[]) => executeStatement(parameters, false),
+      executeForRawResultSync: (parameters: unknown[]) => executeStatement(parameters, true),
     };
   }
 
