@@ -4,6 +4,7 @@ import { createYearMonth, getYearMonth } from '../domain/dates/months';
 import { getTimestampDate, getTimestampTime } from '../domain/dates/timestamp';
 import type { DateRange, LocalDate, LocalTime, Timestamp, YearMonth } from '../domain/dates/types';
 import type { TimeRange } from '../domain/schedule/types';
+import { memoizeFunction } from './memoizeFunction';
 
 /** The examples are for `en-GB`. */
 const DATE_STYLES = {
@@ -25,10 +26,23 @@ const DATE_STYLES = {
   weekdayDateShort: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const FORMAT_OPTIONS = {
+  ...DATE_STYLES,
+  monthYear: { month: 'long', year: 'numeric' },
+  longMonth: { month: 'long' },
+  shortMonth: { month: 'short' },
+  longWeekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+  time24Hours: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  time12Hours: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
 const RANGE_START_STYLES = { date: 'dayMonth', dateShort: 'dayMonthShort' } as const;
 const DAY_NUMBER_PATTERN = /\d+\.?/;
 const REFERENCE_SUNDAY: LocalDate = '2023-12-31';
 
+type FormatName = keyof typeof FORMAT_OPTIONS;
 export type DateStyle = keyof typeof DATE_STYLES;
 export type DateRangeStyle = 'dayMonth' | 'dayMonthShort' | 'date' | 'dateShort';
 
@@ -56,37 +70,36 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
-  const value = cache.get(key) ?? create();
-  cache.set(key, value);
-  return value;
+function createNumberFormat(
+  locale: string,
+  style: 'decimal' | 'percent',
+  digits: number,
+): Intl.NumberFormat {
+  return new Intl.NumberFormat(locale, {
+    style,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
 }
 
 /** Each `Intl` format is created once, on first use: a constructor call costs 2 to 5 ms on Android. */
 export function createFormatter(locale: string, uses24HourClock: boolean): Formatter {
-  const dateFormats = new Map<string, Intl.DateTimeFormat>();
-  const numberFormats = new Map<string, Intl.NumberFormat>();
+  const getDateFormat = memoizeFunction(
+    (name: FormatName) =>
+      new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, {
+        ...FORMAT_OPTIONS[name],
+        timeZone: 'UTC',
+      }),
+  );
+  const getDecimalFormat = memoizeFunction((digits: number) =>
+    createNumberFormat(locale, 'decimal', digits),
+  );
+  const getPercentFormat = memoizeFunction((digits: number) =>
+    createNumberFormat(locale, 'percent', digits),
+  );
 
-  function getDateFormat(key: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-    return getOrCreate(
-      dateFormats,
-      key,
-      () => new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...options, timeZone: 'UTC' }),
-    );
-  }
-
-  function formatWith(date: LocalDate, key: string, options: Intl.DateTimeFormatOptions): string {
-    return getDateFormat(key, options).format(toEpochDay(date) * MILLISECONDS_PER_DAY);
-  }
-
-  function formatDecimal(value: number, style: 'decimal' | 'percent', digits: number): string {
-    const options = { style, minimumFractionDigits: digits, maximumFractionDigits: digits };
-    const createFormat = (): Intl.NumberFormat => new Intl.NumberFormat(locale, options);
-    return getOrCreate(numberFormats, `${style}${digits}`, createFormat).format(value);
-  }
-
-  function formatDate(date: LocalDate, style: DateStyle): string {
-    return formatWith(date, style, DATE_STYLES[style]);
+  function formatDate(date: LocalDate, name: FormatName): string {
+    return getDateFormat(name).format(toEpochDay(date) * MILLISECONDS_PER_DAY);
   }
 
   // Hermes has no dependable `formatRange`, so the range is assembled from its two ends.
@@ -104,28 +117,25 @@ export function createFormatter(locale: string, uses24HourClock: boolean): Forma
   }
 
   function formatTime(time: LocalTime): string {
-    const hour = uses24HourClock ? '2-digit' : 'numeric';
-    const hourCycle = uses24HourClock ? 'h23' : 'h12';
-    const format = getDateFormat('time', { hour, minute: '2-digit', hourCycle });
+    const format = getDateFormat(uses24HourClock ? 'time24Hours' : 'time12Hours');
     return format.format(Date.parse(`1970-01-01T${time}:00Z`));
   }
 
   return {
     formatDate,
     formatDateRange,
-    formatMonth: (month) =>
-      capitalizeText(formatWith(`${month}-01`, 'monthYear', { month: 'long', year: 'numeric' })),
+    formatMonth: (month) => capitalizeText(formatDate(`${month}-01`, 'monthYear')),
     formatMonthName: (month, width) =>
-      formatWith(`${createYearMonth(2024, month)}-01`, `month-${width}`, { month: width }),
+      formatDate(`${createYearMonth(2024, month)}-01`, `${width}Month`),
     formatWeekday: (weekday, width) =>
-      formatWith(addDays(REFERENCE_SUNDAY, weekday), `weekday-${width}`, { weekday: width }),
+      formatDate(addDays(REFERENCE_SUNDAY, weekday), `${width}Weekday`),
     formatTime,
     formatTimeRange: ({ startTime, endTime }) => `${formatTime(startTime)}–${formatTime(endTime)}`,
     formatTimestampParts: (timestamp, style) => ({
       date: formatDate(getTimestampDate(timestamp), style),
       time: formatTime(getTimestampTime(timestamp)),
     }),
-    formatNumber: (value, fractionDigits = 0) => formatDecimal(value, 'decimal', fractionDigits),
-    formatPercent: (percent) => formatDecimal(percent / 100, 'percent', 1),
+    formatNumber: (value, fractionDigits = 0) => getDecimalFormat(fractionDigits).format(value),
+    formatPercent: (percent) => getPercentFormat(1).format(percent / 100),
   };
 }

@@ -4,6 +4,7 @@ import type { ParentSlot } from '../../domain/family/parentSlot';
 import type { Holiday, ResolvedDay } from '../../domain/schedule/types';
 import { capitalizeText } from '../../i18n/createFormatter';
 import type { Localization } from '../../i18n/createLocalization';
+import { memoizeFunction } from '../../i18n/memoizeFunction';
 
 const NAME_CHARACTERS_PER_COLUMN = 6;
 
@@ -16,26 +17,17 @@ export type GridLabels = {
   describeDay: (day: ResolvedDay, noteCount: number, isToday: boolean) => string;
 };
 
-function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? compute(key);
-    values.set(key, value);
-    return value;
-  };
-}
-
 /** Texts that repeat are memoized: translating them for each cell took a tenth of a render. */
 export function createGridLabels(
   localization: Localization,
   names: Record<ParentSlot, string>,
 ): GridLabels {
   const { t, firstWeekday, formatDate, formatWeekday, formatTimeRange } = localization;
-  const getHolidayName = memoize(localization.getHolidayName);
-  const describeParent = memoize((name: string) => t('common.day.withParent', { name }));
-  const describePlan = memoize((name: string) => t('common.day.plannedWith', { name }));
-  const describeNotes = memoize((count: number) => t('common.notes', { count }));
-  const getBandNames = memoize((columnCount: number) =>
+  const getHolidayName = memoizeFunction(localization.getHolidayName);
+  const describeParent = memoizeFunction((name: string) => t('common.day.withParent', { name }));
+  const describePlan = memoizeFunction((name: string) => t('common.day.plannedWith', { name }));
+  const describeNotes = memoizeFunction((count: number) => t('common.notes', { count }));
+  const getBandNames = memoizeFunction((columnCount: number) =>
     abbreviateNames(names, columnCount * NAME_CHARACTERS_PER_COLUMN - 1),
   );
 
