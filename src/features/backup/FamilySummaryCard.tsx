@@ -60,8 +60,11 @@ export function FamilySummaryCard({ summary, children }: FamilySummaryCardProps)
         </ParentsProvider>
       </Box>
       <Row alignItems="stretch" flexWrap="wrap">
-        <CountTile count={deviationCount} label={t('common.tabs.deviations')} />
-        <CountTile count={noteCount} label={t('common.tabs.notes')} />
+        <CountTile
+          count={deviationCount}
+          label={t('backup.counts.deviations', { count: deviationCount })}
+        />
+        <CountTile count={noteCount} label={t('backup.counts.notes', { count: noteCount })} />
       </Row>
       {children}
     </Card>

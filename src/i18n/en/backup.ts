@@ -2,6 +2,12 @@ export const backup = {
   title: 'Backup and restore',
   dateAndTime: '{{date}} at {{time}}',
   currentData: 'On this phone now',
+  counts: {
+    deviations_one: 'Deviation',
+    deviations_other: 'Deviations',
+    notes_one: 'Note',
+    notes_other: 'Notes',
+  },
   status: {
     label: 'Last backup file created',
     never: 'No backup yet',

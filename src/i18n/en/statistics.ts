@@ -22,8 +22,8 @@ export const statistics = {
   chartBottom: '{{name}} (bottom)',
   beforePlan_one: 'Includes {{count}} night before {{date}}, as if the same plan applied then.',
   beforePlan_other: 'Includes {{count}} nights before {{date}}, as if the same plan applied then.',
-  future_one: '{{count}} night is still to come.',
-  future_other: '{{count}} of these nights are still to come.',
+  future_one: '{{count}} night of the period is still to come.',
+  future_other: '{{count}} nights of the period are still to come.',
   disclaimer: 'These figures count nights. They say nothing about child support.',
   empty: {
     title: 'No nights to count',

@@ -4,6 +4,12 @@ export const backup: typeof english = {
   title: 'Sikkerhetskopi',
   dateAndTime: '{{date}} kl. {{time}}',
   currentData: 'På telefonen nå',
+  counts: {
+    deviations_one: 'Avvik',
+    deviations_other: 'Avvik',
+    notes_one: 'Notat',
+    notes_other: 'Notater',
+  },
   status: {
     label: 'Siste sikkerhetskopi laget',
     never: 'Ingen sikkerhetskopi ennå',

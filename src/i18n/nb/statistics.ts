@@ -24,8 +24,8 @@ export const statistics: typeof english = {
   chartBottom: '{{name}} (nederst)',
   beforePlan_one: 'Tar med {{count}} natt før {{date}}, som om samme plan gjaldt da.',
   beforePlan_other: 'Tar med {{count}} netter før {{date}}, som om samme plan gjaldt da.',
-  future_one: '{{count}} natt ligger fram i tid.',
-  future_other: '{{count}} av nettene ligger fram i tid.',
+  future_one: '{{count}} natt i perioden ligger fram i tid.',
+  future_other: '{{count}} netter i perioden ligger fram i tid.',
   disclaimer: 'Tallene viser antall netter. De sier ingenting om barnebidrag.',
   empty: {
     title: 'Ingen netter å telle',

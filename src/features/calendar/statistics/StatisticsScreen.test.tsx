@@ -47,7 +47,7 @@ test('says how many nights are before the start date or still to come', async ()
   await openStatistics();
   expect(
     screen.getByText(
-      'Includes 3 nights before 4 January 2027, as if the same plan applied then. 296 of these nights are still to come.',
+      'Includes 3 nights before 4 January 2027, as if the same plan applied then. 296 nights of the period are still to come.',
     ),
   ).toBeOnTheScreen();
 });

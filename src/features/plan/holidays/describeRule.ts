@@ -83,12 +83,15 @@ function describeParent(
   { t }: Localization,
 ): string {
   if (assignment === 'previous_night') return t('holidays.form.modes.previous_night');
-  if (assignment !== 'A' && assignment !== 'B') return t('holidays.summary.alternates');
+  if (assignment !== 'A' && assignment !== 'B') {
+    const name = names[assignment === 'alternate_even_A' ? 'A' : 'B'];
+    return t(split ? 'holidays.summary.alternatesFirst' : 'holidays.summary.alternates', { name });
+  }
   const key = split ? 'holidays.summary.alwaysFirst' : 'holidays.summary.always';
   return t(key, { name: names[assignment] });
 }
 
-/** "Alternates each year · split in half". */
+/** "Alternates, Sam first in even years · split in half". */
 export function describeSharing(
   terms: HolidayTerms,
   names: Record<ParentSlot, string>,
