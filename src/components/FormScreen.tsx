@@ -38,7 +38,7 @@ export function FormScreen<Values extends FieldValues, ValidValues>({
   const { playHaptic } = useServices();
   const navigation = useNavigation();
   const { isDirty, errors, submitCount } = useFormState({ control: form.control });
-  const { runAction, isFinished } = useFinalAction();
+  const { runAction, isRunning, isFinished } = useFinalAction();
   const [, setWriteError] = useWriteErrorState();
   const hasErrors = Object.keys(errors).length > 0;
 
@@ -69,6 +69,7 @@ export function FormScreen<Values extends FieldValues, ValidValues>({
         <HeaderButton
           label={t('common.save')}
           isPrimary
+          isBusy={isRunning}
           onPress={() => void runAction(submitForm)}
         />
       }

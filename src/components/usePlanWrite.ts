@@ -11,6 +11,7 @@ import { usePlan, usePlanChildren } from '../state/useFamily';
 import type { WriteOptions } from '../state/useWrite';
 import { joinSentences } from '../ui/joinTexts';
 import { useConfirmation } from './useConfirmation';
+import { waitForNextFrame } from './waitForNextFrame';
 
 export type PlanEdit = (plan: StoredPlan, context: WriteContext) => StoredPlan;
 
@@ -36,7 +37,12 @@ function usePastChangeConfirmation(): (changes: PastChanges) => Promise<boolean>
 
 /** Stores a change of plan, after a confirmation where it alters past days or deviation counts. */
 export function usePlanChangeWrite(): PlanChangeWrite {
-  return useCheckedPlanWrite(usePastChangeConfirmation());
+  const writeCheckedChange = useCheckedPlanWrite(usePastChangeConfirmation());
+  return async (createChange, options) => {
+    // The past-days check blocks the thread, so the form's spinner is drawn first.
+    await waitForNextFrame();
+    return writeCheckedChange(createChange, options);
+  };
 }
 
 /** The only way to edit a plan. Resolves to true when the edit is stored or changes nothing. */

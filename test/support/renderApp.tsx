@@ -4,6 +4,7 @@ import type { Database } from '../../src/database/Database';
 import { readAllData } from '../../src/database/readAllData';
 import type { ConfirmationRequest } from '../../src/services';
 import { createFakeServices, type FakeServicesOptions } from './createFakeServices';
+import { advanceTwoFrames } from './userSteps';
 
 export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
@@ -33,6 +34,7 @@ export async function renderApp(options: FakeServicesOptions = {}) {
     });
     device.openConfirmation = null;
     await act(async () => resolve(isConfirmed));
+    await advanceTwoFrames();
     return request;
   }
 

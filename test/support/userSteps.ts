@@ -1,10 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform, View } from 'react-native';
 import type { LocaleTag } from '../../preview/services/deviceLocales';
 import { createPickerSteps, type PickerDriver } from './createPickerSteps';
 import { createTestLocalization } from './createTestLocalization';
 
 const ROW_HEIGHT = 80;
+const FRAME_MILLISECONDS = 16;
 const LIST_LAYOUT = { x: 0, y: 0, width: 390, height: 4000 };
 
 function getLast<Element>(elements: Element[], description: string): Element {
@@ -61,9 +62,15 @@ export function findButton(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
 
+/** A plan write starts two frames after its press, once the spinner is drawn. */
+export async function advanceTwoFrames() {
+  await act(() => jest.advanceTimersByTimeAsync(2 * FRAME_MILLISECONDS));
+}
+
 /** Of several matches, the last belongs to the topmost screen. */
 export async function pressControl(role: string, name: string | RegExp) {
   await fireEvent.press(getLast(await screen.findAllByRole(role, { name }), `${role} ${name}`));
+  await advanceTwoFrames();
 }
 
 export async function pressButton(name: string | RegExp) {
@@ -85,6 +92,7 @@ export async function setSwitch(name: string | RegExp, value: boolean) {
   // Testing Library finds Android's switch by its label, but not by its role.
   const switches = await screen.findAllByLabelText(name);
   await fireEvent(getLast(switches, `switch ${name}`), 'valueChange', value);
+  await advanceTwoFrames();
 }
 
 export async function openTab(name: string) {

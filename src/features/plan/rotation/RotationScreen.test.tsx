@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createRotation,
   createScenario,
@@ -37,6 +37,15 @@ async function changeToTwoTwoThree() {
 function readRotations(app: TestApp) {
   return app.readData()?.plans[0].rotations;
 }
+
+test('Save shows progress before the past-days check starts', async () => {
+  await renderRotation();
+  await changeToTwoTwoThree();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+});
 
 test('a change starts a version today and lists the earlier one', async () => {
   await renderRotation();
