@@ -25,11 +25,14 @@ export function RowBackground({
   selectedRange,
   labels,
 }: RowBackgroundProps): ReactElement {
-  const { names, pills } = positionRowLabels(row, hasHolidayPills);
+  const { names: bandNames, pills } = positionRowLabels(row, hasHolidayPills);
   const fadedSpans = findColumnSpans(row, (cell) => !cell.isInMonth);
   const selectedSpans = selectedRange
     ? findColumnSpans(row, (cell) => containsDate(selectedRange, cell.day.date))
     : [];
+  // The selection's outline runs between two columns, and would cross a wider name.
+  const names =
+    selectedSpans.length > 0 ? bandNames.map((name) => ({ ...name, columnCount: 1 })) : bandNames;
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

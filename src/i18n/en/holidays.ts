@@ -171,7 +171,8 @@ export const holidays = {
       weekly: 'Changes parent every 7 nights',
     },
     splitDate: 'Second part starts',
-    unsplitYear: 'In {{year}} this date doesn’t divide the nights, so one parent has them all.',
+    unsplitYear:
+      'In some years, first in {{year}}, this date doesn’t divide the nights, so one parent has them all.',
     daytime: 'Daytime only',
     daytimeHint: 'A visit between two times. The nights stay as they are.',
     preview: 'The next years',

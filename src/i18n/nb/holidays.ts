@@ -174,7 +174,8 @@ export const holidays: typeof english = {
       weekly: 'Sju netter hos hver, etter tur',
     },
     splitDate: 'Andre del starter',
-    unsplitYear: 'I {{year}} faller datoen utenfor ferien, så én forelder har alle nettene.',
+    unsplitYear:
+      'Noen år, første gang i {{year}}, deler ikke datoen ferien. Da har én forelder alle nettene.',
     daytime: 'Bare på dagtid',
     daytimeHint: 'Samvær mellom to klokkeslett. Nettene endres ikke.',
     preview: 'De neste årene',

@@ -100,7 +100,9 @@ export function HolidayYearFormScreen({
         <HolidayNameField control={form.control} name="name" />
       )}
       <Section footnote={t('holidays.yearForm.explanation', { year })}>
-        <OccurrenceBands occurrences={validPeriods.map(getPeriodOccurrence)} />
+        {validPeriods.length > 0 && (
+          <OccurrenceBands occurrences={validPeriods.map(getPeriodOccurrence)} />
+        )}
       </Section>
       {drafts.map((draft, index) => (
         <PeriodCard
